@@ -1,0 +1,21 @@
+import { execFileSync } from "node:child_process";
+import { mkdirSync } from "node:fs";
+import { dirname } from "node:path";
+
+import { SAMPLE_RATE_HZ } from "../signal/samples";
+
+const RAW_FORMAT = ["-f", "f32le", "-ac", "1", "-ar", String(SAMPLE_RATE_HZ)];
+
+function runFfmpeg(args: string[], input?: Float32Array): Buffer {
+  return execFileSync("ffmpeg", ["-v", "error", "-y", ...args], { input, maxBuffer: Infinity });
+}
+
+function writeAudio(path: string, samples: Float32Array, codecArgs: string[]): void {
+  mkdirSync(dirname(path), { recursive: true });
+  // -bitexact omits the encoder tag, which leaves a WAV with the plain 44-byte header.
+  runFfmpeg([...RAW_FORMAT, "-i", "-", ...codecArgs, "-bitexact", path], samples);
+}
+
+export function writeWav(path: string, samples: Float32Array): void {
+  writeAudio(path, samples, ["-c:a", "pcm_s16le"]);
+}
