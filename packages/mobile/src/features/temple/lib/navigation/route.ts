@@ -1,0 +1,81 @@
+import type { Viewpoint } from "../../data/places";
+import { clamp, getDampingFraction, lerp } from "../interpolation";
+import { getDistance, getYawDifference, getYawTowards, type Point } from "../planGeometry";
+import { findPath } from "./findPath";
+
+export const WALK_METRES_PER_SECOND = 3.2;
+const BRISK_METRES_PER_SECOND = 7;
+const BRISK_BEYOND_METRES = 40;
+/** Travel from the Places list speeds up so that it takes about this long at most. */
+const MAX_TRAVEL_SECONDS = 4;
+const FINAL_TURN_SECONDS = 1.1;
+const BRAKING_SECONDS = 0.3;
+const TURN_RATE = 3.5;
+const ANGLE_TOLERANCE = 0.004;
+
+export type Route = {
+  waypoints: Point[];
+  remainingMetres: number;
+  metresPerSecond: number;
+  /** The facing to end on. Without it the route ends facing the way it went. */
+  arrival?: Viewpoint;
+};
+
+export function planWalk(start: Point, target: Point): Route {
+  const waypoints = findPath(start, target);
+  const isDistant = getDistance(start, target) > BRISK_BEYOND_METRES;
+  return {
+    waypoints,
+    remainingMetres: waypoints.reduce(
+      (sum, point, index) => sum + getDistance(waypoints[index - 1] ?? start, point),
+      0,
+    ),
+    metresPerSecond: isDistant ? BRISK_METRES_PER_SECOND : WALK_METRES_PER_SECOND,
+  };
+}
+
+export function planTravel(start: Point, arrival: Viewpoint): Route {
+  const route = planWalk(start, arrival);
+  const metresPerSecond = Math.max(
+    BRISK_METRES_PER_SECOND,
+    route.remainingMetres / MAX_TRAVEL_SECONDS,
+  );
+  return { ...route, metresPerSecond, arrival };
+}
+
+function advancePosition(route: Route, pose: Point, metres: number): void {
+  route.remainingMetres -= metres;
+  for (let next = route.waypoints[0]; next && metres > 0; next = route.waypoints[0]) {
+    const gap = getDistance(pose, next);
+    const isReached = gap <= metres;
+    pose.x = isReached ? next.x : lerp(pose.x, next.x, metres / gap);
+    pose.z = isReached ? next.z : lerp(pose.z, next.z, metres / gap);
+    if (isReached) route.waypoints.shift();
+    metres -= gap;
+  }
+}
+
+/** Advances `pose` in place and returns whether the route is complete. */
+export function followRoute(
+  route: Route,
+  pose: Viewpoint,
+  deltaSeconds: number,
+  canTurn: boolean,
+): boolean {
+  const remainingSeconds = route.remainingMetres / route.metresPerSecond;
+  const braking = clamp(remainingSeconds / BRAKING_SECONDS, 0.2, 1);
+  advancePosition(route, pose, route.metresPerSecond * braking * deltaSeconds);
+
+  const next = route.waypoints[0];
+  if (!canTurn) return !next;
+  const turn = getDampingFraction(TURN_RATE, deltaSeconds);
+  if (route.arrival && remainingSeconds < FINAL_TURN_SECONDS) {
+    const yawGap = getYawDifference(pose.yaw, route.arrival.yaw);
+    const pitchGap = route.arrival.pitch - pose.pitch;
+    pose.yaw += yawGap * turn;
+    pose.pitch += pitchGap * turn;
+    return !next && Math.abs(yawGap) + Math.abs(pitchGap) < ANGLE_TOLERANCE;
+  }
+  if (next) pose.yaw += getYawDifference(pose.yaw, getYawTowards(pose, next)) * turn;
+  return !next;
+}
