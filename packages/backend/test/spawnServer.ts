@@ -1,7 +1,7 @@
 import { spawn } from "node:child_process";
 import { fileURLToPath } from "node:url";
 
-const SERVER_ENTRY_URL = new URL("../src/main.ts", import.meta.url);
+export const SERVER_ENTRY_URL = new URL("../src/main.ts", import.meta.url);
 const LISTENING_PATTERN = /Server listening at (http:\/\/[^"\s]+)["\s]/;
 
 export type ServerProcess = {
