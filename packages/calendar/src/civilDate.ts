@@ -35,10 +35,14 @@ export function formatIsoDate({ year, month, day }: DateParts): IsoDate {
   return `${year}-${String(month).padStart(2, "0")}-${String(day).padStart(2, "0")}`;
 }
 
+export function countDaysSinceEpoch(year: number, month: number, day: number): number {
+  return Date.UTC(year, month - 1, day) / MS_PER_DAY;
+}
+
 /** Returns the count of days since 1970-01-01. */
 export function toDayNumber(date: IsoDate): number {
   const { year, month, day } = parseIsoDate(date);
-  return Date.UTC(year, month - 1, day) / MS_PER_DAY;
+  return countDaysSinceEpoch(year, month, day);
 }
 
 export function fromDayNumber(dayNumber: number): IsoDate {

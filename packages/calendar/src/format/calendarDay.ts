@@ -1,0 +1,34 @@
+import { parseIsoDate, type IsoDate } from "../civilDate";
+import type { Calendar, Month } from "../engines/calendar";
+import { getCalendar } from "../engines/getCalendar";
+import { getItem } from "../getItem";
+import { toSupportedJulianDay } from "../supportedRange";
+import type { TraditionId } from "../traditions";
+
+/** Everything that writing a date can depend on. */
+export type CalendarDay = {
+  calendar: Calendar;
+  julianDay: number;
+  gregorianYear: number;
+  month: Month;
+  day: number;
+  isWaxing: boolean;
+  /** 1 to 15, counted within the waxing or the waning half. */
+  fortnightDay: number;
+};
+
+export function getCalendarDay(traditionId: TraditionId, date: IsoDate): CalendarDay {
+  const julianDay = toSupportedJulianDay(date);
+  const calendar = getCalendar(traditionId);
+  const month = calendar.findMonth(julianDay);
+  const day = getItem(month.days, julianDay - month.firstDay);
+  const isWaxing = day <= 15;
+  const fortnightDay = isWaxing ? day : day - 15;
+  const gregorianYear = parseIsoDate(date).year;
+  return { calendar, julianDay, gregorianYear, month, day, isWaxing, fortnightDay };
+}
+
+/** Tells whether this is the first of two days with one number, which is the extra one. */
+export function isExtraDay({ julianDay, month, day }: CalendarDay): boolean {
+  return month.days[julianDay - month.firstDay + 1] === day;
+}

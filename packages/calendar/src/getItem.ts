@@ -1,0 +1,8 @@
+/** Returns `items[index]`, and throws rather than letting `undefined` into a date. */
+export function getItem<Item>(items: ArrayLike<Item>, index: number): Item {
+  const item = items[index];
+  if (item === undefined) {
+    throw new RangeError(`index must be from 0 to ${items.length - 1}, received ${index}`);
+  }
+  return item;
+}

@@ -1,0 +1,35 @@
+import { getLoengSakDay, getMohaSongkranDay } from "../../engines/thai";
+import { onLunarDay, type YearlyRule } from "../dateRules";
+import type { ObservanceTable } from "../tableTypes";
+import { createUposathaRows, RAINS_RETREAT } from "./theravada";
+
+const onKhmerNewYear: YearlyRule = (_calendar, year) => {
+  const julianDay = getMohaSongkranDay(year);
+  return { julianDay, dayCount: getLoengSakDay(year) - julianDay + 1 };
+};
+
+export const CAMBODIA = {
+  monthlyKind: "uposatha",
+  monthlyDays: createUposathaRows({ name: "thngai-sel", native: "ថ្ងៃសីល" }),
+  defaultSets: ["four-uposathas"],
+  festivals: [
+    { id: "magha-puja", rule: onLunarDay(3, 15), native: "មាឃបូជា" },
+    {
+      id: "new-year",
+      name: "khmer-new-year",
+      about: "songkran",
+      rule: onKhmerNewYear,
+      native: "ចូលឆ្នាំថ្មី",
+    },
+    { id: "vesak", rule: onLunarDay(6, 15), native: "វិសាខបូជា" },
+    { id: "royal-ploughing", rule: onLunarDay(6, 19), native: "ច្រត់ព្រះនង្គ័ល" },
+    { id: "asalha-puja", rule: onLunarDay(8, 15, "last"), native: "អាសាឡ្ហបូជា" },
+    { id: "rains-start", rule: onLunarDay(8, 16, "last"), native: "ចូលវស្សា" },
+    { id: "kan-ben", rule: onLunarDay(10, 16), native: "កាន់បិណ្ឌ" },
+    { id: "pchum-ben", rule: onLunarDay(10, 30), native: "ភ្ជុំបិណ្ឌ" },
+    { id: "rains-end", rule: onLunarDay(11, 15), native: "ចេញវស្សា" },
+    { id: "kathina", rule: onLunarDay(11, 16), native: "កឋិន" },
+    { id: "water-festival", rule: onLunarDay(12, 15), native: "បុណ្យអុំទូក" },
+  ],
+  retreats: [RAINS_RETREAT],
+} as const satisfies ObservanceTable;

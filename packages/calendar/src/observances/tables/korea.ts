@@ -1,0 +1,113 @@
+import { getItem } from "../../getItem";
+import { onLunarDay, onSolarTerm, resolveDay, type YearlyRule } from "../dateRules";
+import type { ObservanceTable } from "../tableTypes";
+import { SUMMER_RETREAT } from "./china";
+
+const KOREA_UTC_OFFSET_HOURS = 9;
+const ANGEO_LUNATION_COUNT = 3;
+
+const TEN = ["ten-fast-days"] as const;
+const SIX_AND_TEN = ["six-fast-days", ...TEN] as const;
+const MAIN = "main-monthly-days";
+
+/**
+ * Angeo lasts three lunations. With a leap month inside it, the last day is held and the opening
+ * moves, which the monastic codes leave open.
+ */
+function onAngeoStart(usualMonth: number): YearlyRule {
+  return (calendar, year) => {
+    const months = [...calendar.getMonths(year), ...calendar.getMonths(year + 1)];
+    const regularMonths = months.filter((month) => !month.isLeap);
+    const endMonth = getItem(regularMonths, usualMonth - 1 + ANGEO_LUNATION_COUNT);
+    const startMonth = getItem(months, months.indexOf(endMonth) - ANGEO_LUNATION_COUNT);
+    const provisional = startMonth.isLeap || startMonth.number !== usualMonth;
+    return { ...resolveDay(startMonth, 15), provisional };
+  };
+}
+
+export const KOREA = {
+  monthlyKind: "fast",
+  monthlyDays: [
+    {
+      id: "new-moon",
+      day: 1,
+      sets: [MAIN, "new-and-full-moon", ...TEN],
+      native: "초하루 (정광재일)",
+    },
+    {
+      id: "medicine-buddha-day",
+      about: "medicine-buddha-birthday",
+      day: 8,
+      sets: [MAIN, ...SIX_AND_TEN],
+      native: "약사재일",
+    },
+    { id: "thousand-buddhas-day", day: 14, sets: SIX_AND_TEN, native: "현겁천불재일" },
+    {
+      id: "full-moon",
+      day: 15,
+      sets: [MAIN, "new-and-full-moon", ...SIX_AND_TEN],
+      native: "보름 (미타재일)",
+    },
+    {
+      id: "ksitigarbha-day",
+      about: "ksitigarbha-birthday",
+      day: 18,
+      sets: [MAIN, ...TEN],
+      native: "지장재일",
+    },
+    {
+      id: "mahasthamaprapta-day",
+      about: "mahasthamaprapta-birthday",
+      day: 23,
+      sets: SIX_AND_TEN,
+      native: "대세지재일",
+    },
+    {
+      id: "avalokitesvara-day",
+      about: "guanyin-birthday",
+      day: 24,
+      sets: [MAIN, ...TEN],
+      native: "관음재일",
+    },
+    { id: "fast-day", day: 27, monthLength: 29, sets: TEN, native: "십재일" },
+    { id: "vairocana-day", day: 28, monthLength: 29, sets: SIX_AND_TEN, native: "노사나재일" },
+    { id: "vairocana-day", day: 28, monthLength: 30, sets: TEN, native: "노사나재일" },
+    {
+      id: "medicine-king-day",
+      about: "medicine-king-birthday",
+      day: 29,
+      sets: SIX_AND_TEN,
+      native: "약왕재일",
+    },
+    { id: "shakyamuni-day", day: 30, sets: SIX_AND_TEN, native: "석가재일" },
+  ],
+  defaultSets: [MAIN],
+  festivals: [
+    { id: "new-year", name: "seollal", rule: onLunarDay(1, 1), native: "설날" },
+    {
+      id: "winter-retreat-end",
+      about: "summer-retreat-end",
+      rule: onLunarDay(1, 15),
+      native: "동안거 해제",
+    },
+    { id: "renunciation-day", rule: onLunarDay(2, 8), native: "출가재일" },
+    { id: "nirvana-day", rule: onLunarDay(2, 15), native: "열반재일" },
+    { id: "buddha-birthday", rule: onLunarDay(4, 8), native: "부처님오신날" },
+    { id: "summer-retreat-start", rule: onAngeoStart(4), native: "하안거 결제" },
+    { id: "chilseok", rule: onLunarDay(7, 7), native: "칠석" },
+    { id: "ullambana", rule: onLunarDay(7, 15), native: "백중 (우란분절)" },
+    { id: "summer-retreat-end", rule: onLunarDay(7, 15), native: "하안거 해제" },
+    {
+      id: "winter-retreat-start",
+      about: "summer-retreat-start",
+      rule: onAngeoStart(10),
+      native: "동안거 결제",
+    },
+    { id: "dongji", rule: onSolarTerm(12, KOREA_UTC_OFFSET_HOURS), native: "동지" },
+    { id: "bodhi-day", rule: onLunarDay(12, 8), native: "성도재일" },
+  ],
+  retreats: [
+    SUMMER_RETREAT,
+    { id: "winter", startId: "winter-retreat-start", endId: "winter-retreat-end" },
+  ],
+} as const satisfies ObservanceTable;
