@@ -10,6 +10,10 @@ function runFfmpeg(args: string[], input?: Float32Array): Buffer {
   return execFileSync("ffmpeg", ["-v", "error", "-y", ...args], { input, maxBuffer: Infinity });
 }
 
+function decodeSamples(args: string[], input?: Float32Array): Float32Array {
+  return new Float32Array(new Uint8Array(runFfmpeg([...args, ...RAW_FORMAT, "-"], input)).buffer);
+}
+
 function writeAudio(path: string, samples: Float32Array, codecArgs: string[]): void {
   mkdirSync(dirname(path), { recursive: true });
   // -bitexact omits the encoder tag, which leaves a WAV with the plain 44-byte header.
@@ -18,4 +22,22 @@ function writeAudio(path: string, samples: Float32Array, codecArgs: string[]): v
 
 export function writeWav(path: string, samples: Float32Array): void {
   writeAudio(path, samples, ["-c:a", "pcm_s16le"]);
+}
+
+export function writeAac(path: string, samples: Float32Array): void {
+  writeAudio(path, samples, ["-c:a", "aac", "-b:a", "48k", "-movflags", "+faststart"]);
+}
+
+export function readAudio(path: string): Float32Array {
+  return decodeSamples(["-i", path]);
+}
+
+/** In `filterGraph`, input 0 is `samples` and later inputs are `inputPaths`. */
+export function applyFilterGraph(
+  samples: Float32Array,
+  filterGraph: string,
+  inputPaths: string[] = [],
+): Float32Array {
+  const inputArgs = ["-", ...inputPaths].flatMap((path) => ["-i", path]);
+  return decodeSamples([...RAW_FORMAT, ...inputArgs, "-filter_complex", filterGraph], samples);
 }
