@@ -1,0 +1,7 @@
+import { RootNavigator } from "@/shell/RootNavigator";
+
+export { CrashScreen as ErrorBoundary } from "@/shell/CrashScreen";
+
+export default function RootLayout() {
+  return <RootNavigator />;
+}

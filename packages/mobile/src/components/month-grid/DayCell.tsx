@@ -1,0 +1,81 @@
+import { type IsoDate, parseIsoDate } from "@pinegate/calendar/civilDate";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable } from "react-native";
+
+import { useLayout } from "@/hooks/useLayout";
+import { useFormatters } from "@/i18n/useFormatters";
+import { createThemedStyles } from "@/theme/createThemedStyles";
+import { CONTROL_SIZE, RADIUS, SPACE } from "@/theme/tokens";
+
+import { AppText } from "../ui/app-text/AppText";
+
+export type DayCellContent = {
+  /** Drawn below the day number. */
+  marks: ReactNode;
+  /** Spoken after the date. */
+  descriptions: string[];
+  tint?: "brandWash" | "highlightWash";
+};
+
+type DayCellProps = {
+  date: IsoDate;
+  content: DayCellContent;
+  isToday: boolean;
+  isSelected: boolean;
+  onPress: (date: IsoDate) => void;
+  testID: string;
+};
+
+export function DayCell({ date, content, isToday, isSelected, onPress, testID }: DayCellProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatDigits } = useFormatters();
+  const { isCompact } = useLayout();
+  const styles = useStyles();
+  const labelParts = [
+    formatDate(date, "full"),
+    ...(isToday ? [t("common.today")] : []),
+    ...content.descriptions,
+  ];
+  return (
+    <Pressable
+      role="button"
+      aria-label={labelParts.join(", ")}
+      onPress={() => onPress(date)}
+      testID={testID}
+      style={({ pressed }) => [
+        styles.cell,
+        content.tint && styles[content.tint],
+        isSelected && styles.selected,
+        isToday && styles.today,
+        pressed && styles.pressed,
+      ]}
+    >
+      <AppText
+        variant={isCompact ? "tinyBold" : "label"}
+        color={isToday ? "brand" : "text"}
+        align="center"
+      >
+        {formatDigits(parseIsoDate(date).day)}
+      </AppText>
+      {content.marks}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  cell: {
+    flexGrow: 1,
+    gap: 2,
+    minHeight: CONTROL_SIZE.regular,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.field,
+    borderWidth: 2,
+    borderColor: "transparent",
+  },
+  brandWash: { backgroundColor: colors.brandWash },
+  highlightWash: { backgroundColor: colors.highlightWash },
+  selected: { borderColor: colors.highlight },
+  today: { borderColor: colors.brand },
+  pressed: { backgroundColor: colors.rule },
+}));

@@ -1,0 +1,86 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
+
+import { getDirection } from "@/i18n/scripts";
+import { useFormatters } from "@/i18n/useFormatters";
+import { useLanguage } from "@/i18n/useLanguage";
+import { addMonths, getFirstDate, type IsoMonth } from "@/lib/isoMonth";
+import { SPACE } from "@/theme/tokens";
+
+import { AppText } from "../ui/app-text/AppText";
+import { Panel } from "../ui/panel/Panel";
+import { RoundButton } from "../ui/round-button/RoundButton";
+import { MonthGrid, type MonthGridProps } from "./MonthGrid";
+
+type MonthCardProps = MonthGridProps & {
+  onChangeMonth: (month: IsoMonth) => void;
+  subtitle?: ReactNode;
+  legend?: ReactNode;
+};
+
+const SWIPE_ACTIVATION_DISTANCE = 20;
+const SWIPE_COMPLETION_DISTANCE = 50;
+
+export function MonthCard({ onChangeMonth, subtitle, legend, ...gridProps }: MonthCardProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const isRightToLeft = getDirection(useLanguage()) === "rtl";
+  const { month, testIDPrefix } = gridProps;
+
+  const swipeGesture = usePanGesture({
+    disableReanimated: true,
+    activeOffsetX: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
+    failOffsetY: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
+    onDeactivate: ({ translationX }) => {
+      if (Math.abs(translationX) < SWIPE_COMPLETION_DISTANCE) return;
+      const isForward = isRightToLeft ? translationX > 0 : translationX < 0;
+      onChangeMonth(addMonths(month, isForward ? 1 : -1));
+    },
+  });
+
+  return (
+    <Panel style={styles.card}>
+      <View style={styles.header}>
+        <RoundButton
+          glyph="chevron-left"
+          label={t("common.previousMonth")}
+          onPress={() => onChangeMonth(addMonths(month, -1))}
+          testID={`${testIDPrefix}-previous-month`}
+        />
+        <View style={styles.titles}>
+          <AppText
+            role="heading"
+            aria-level={2}
+            aria-live="polite"
+            variant="subheading"
+            align="center"
+            testID={`${testIDPrefix}-month`}
+          >
+            {formatDate(getFirstDate(month), "monthYear")}
+          </AppText>
+          {subtitle}
+        </View>
+        <RoundButton
+          glyph="chevron-right"
+          label={t("common.nextMonth")}
+          onPress={() => onChangeMonth(addMonths(month, 1))}
+          testID={`${testIDPrefix}-next-month`}
+        />
+      </View>
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <View collapsable={false}>
+          <MonthGrid {...gridProps} />
+        </View>
+      </GestureDetector>
+      {legend}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm, padding: SPACE.sm, paddingBottom: SPACE.md },
+  header: { flexDirection: "row", alignItems: "center" },
+  titles: { flex: 1 },
+});

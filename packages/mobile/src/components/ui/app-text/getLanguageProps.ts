@@ -1,0 +1,3 @@
+export function getLanguageProps(languageTag: string) {
+  return { accessibilityLanguage: languageTag };
+}

@@ -1,0 +1,9 @@
+export type ChoiceProps<Value> = {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string; language?: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Each option's testID is `<testIDPrefix>-<value>`. */
+  testIDPrefix?: string;
+};

@@ -1,0 +1,63 @@
+import { TextInput, type TextInputProps, View } from "react-native";
+
+import { useLanguage } from "@/i18n/useLanguage";
+import { createThemedStyles } from "@/theme/createThemedStyles";
+import { CONTROL_SIZE, RADIUS, SPACE } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+
+import { AppText } from "../app-text/AppText";
+import { getTextStyle } from "../app-text/getTextStyle";
+
+type FieldProps = Omit<TextInputProps, "style"> & {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  hint?: string;
+  error?: string;
+};
+
+export function Field({ label, hint, error, ...inputProps }: FieldProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const language = useLanguage();
+  return (
+    <View style={styles.field}>
+      <AppText variant="captionBold" color="muted">
+        {label}
+      </AppText>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={colors.muted}
+        selectionColor={colors.brand}
+        {...inputProps}
+        style={[getTextStyle("body", language, 17), styles.input, Boolean(error) && styles.invalid]}
+      />
+      {error ? (
+        <AppText role="alert" aria-live="polite" variant="caption" color="critical">
+          {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="caption" color="muted">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: SPACE.xs },
+  input: {
+    minHeight: CONTROL_SIZE.regular,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.field,
+    borderWidth: 1.5,
+    borderColor: colors.edge,
+    backgroundColor: colors.lifted,
+    color: colors.text,
+  },
+  invalid: { borderColor: colors.critical },
+}));

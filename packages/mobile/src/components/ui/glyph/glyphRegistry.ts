@@ -1,0 +1,99 @@
+// Each icon is imported by path, because the package's index adds 2.3 MB to the bundle.
+import Bell from "lucide-react-native/icons/bell";
+import BellRing from "lucide-react-native/icons/bell-ring";
+import BookOpen from "lucide-react-native/icons/book-open";
+import Bookmark from "lucide-react-native/icons/bookmark";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import Check from "lucide-react-native/icons/check";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Clock from "lucide-react-native/icons/clock";
+import Copy from "lucide-react-native/icons/copy";
+import Download from "lucide-react-native/icons/download";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Flame from "lucide-react-native/icons/flame";
+import Flower2 from "lucide-react-native/icons/flower-2";
+import Headphones from "lucide-react-native/icons/headphones";
+import Heart from "lucide-react-native/icons/heart";
+import Info from "lucide-react-native/icons/info";
+import Landmark from "lucide-react-native/icons/landmark";
+import Languages from "lucide-react-native/icons/languages";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Minus from "lucide-react-native/icons/minus";
+import Moon from "lucide-react-native/icons/moon";
+import Pause from "lucide-react-native/icons/pause";
+import Pencil from "lucide-react-native/icons/pencil";
+import Play from "lucide-react-native/icons/play";
+import Plus from "lucide-react-native/icons/plus";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import Search from "lucide-react-native/icons/search";
+import Settings from "lucide-react-native/icons/settings";
+import Share2 from "lucide-react-native/icons/share-2";
+import Square from "lucide-react-native/icons/square";
+import Sunrise from "lucide-react-native/icons/sunrise";
+import Timer from "lucide-react-native/icons/timer";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import Upload from "lucide-react-native/icons/upload";
+import Users from "lucide-react-native/icons/users";
+import Volume2 from "lucide-react-native/icons/volume-2";
+import VolumeX from "lucide-react-native/icons/volume-x";
+import X from "lucide-react-native/icons/x";
+
+import { BowGlyph, LotusGlyph, MalaGlyph, MoktakGlyph, TempleGlyph } from "./practiceGlyphs";
+
+export const GLYPHS = {
+  bell: Bell,
+  "bell-ring": BellRing,
+  "book-open": BookOpen,
+  bookmark: Bookmark,
+  bow: BowGlyph,
+  "calendar-days": CalendarDays,
+  "chart-column": ChartColumn,
+  check: Check,
+  "chevron-down": ChevronDown,
+  "chevron-left": ChevronLeft,
+  "chevron-right": ChevronRight,
+  "circle-alert": CircleAlert,
+  clock: Clock,
+  copy: Copy,
+  download: Download,
+  ellipsis: Ellipsis,
+  flame: Flame,
+  "flower-2": Flower2,
+  headphones: Headphones,
+  heart: Heart,
+  info: Info,
+  landmark: Landmark,
+  languages: Languages,
+  lotus: LotusGlyph,
+  mala: MalaGlyph,
+  "map-pin": MapPin,
+  minus: Minus,
+  moktak: MoktakGlyph,
+  moon: Moon,
+  pause: Pause,
+  pencil: Pencil,
+  play: Play,
+  plus: Plus,
+  "rotate-ccw": RotateCcw,
+  search: Search,
+  settings: Settings,
+  "share-2": Share2,
+  square: Square,
+  sunrise: Sunrise,
+  temple: TempleGlyph,
+  timer: Timer,
+  "trash-2": Trash2,
+  "undo-2": Undo2,
+  upload: Upload,
+  users: Users,
+  "volume-2": Volume2,
+  "volume-x": VolumeX,
+  x: X,
+};
+
+export type GlyphName = keyof typeof GLYPHS;

@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { Pressable } from "react-native";
+
+import { Glyph } from "../glyph/Glyph";
+import { RowContent, type RowContentProps } from "./RowContent";
+import { useRowStyles } from "./useRowStyles";
+
+type ListRowProps = RowContentProps & {
+  onPress: () => void;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** When set, the row is a radio option with a check mark instead of a chevron. */
+  isSelected?: boolean;
+  testID?: string;
+};
+
+export function ListRow({
+  onPress,
+  leading,
+  trailing,
+  isSelected,
+  testID,
+  ...content
+}: ListRowProps) {
+  const styles = useRowStyles();
+  const isOption = isSelected !== undefined;
+  return (
+    <Pressable
+      role={isOption ? "radio" : "button"}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      testID={testID}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {leading}
+      <RowContent {...content} />
+      {trailing}
+      {isSelected && <Glyph name="check" color="brand" />}
+      {!isOption && <Glyph name="chevron-right" size={18} color="edge" />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
+
+import { createThemedStyles } from "@/theme/createThemedStyles";
+
+import { DirectionRoot } from "../direction-root/DirectionRoot";
+
+type OverlayProps = { isOpen: boolean; label: string; onClose: () => void; children: ReactNode };
+
+export function Overlay({ isOpen, label, onClose, children }: OverlayProps) {
+  const styles = useStyles();
+  return (
+    <Modal
+      visible={isOpen}
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={onClose}
+    >
+      <DirectionRoot>
+        <View
+          aria-hidden
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={styles.content}
+          onAccessibilityEscape={onClose}
+        >
+          {children}
+        </KeyboardAvoidingView>
+      </DirectionRoot>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.veil },
+  content: { flex: 1, pointerEvents: "box-none" },
+}));

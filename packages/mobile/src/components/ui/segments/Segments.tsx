@@ -1,0 +1,68 @@
+import { Pressable, View } from "react-native";
+
+import { createThemedStyles } from "@/theme/createThemedStyles";
+import { CONTROL_SIZE, PRESSED_TRANSFORM, RADIUS, SPACE } from "@/theme/tokens";
+
+import { AppText } from "../app-text/AppText";
+import type { ChoiceProps } from "../chip/choice";
+
+export function Segments<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  testIDPrefix,
+}: ChoiceProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            testID={testIDPrefix && `${testIDPrefix}-${option.value}`}
+            style={({ pressed }) => [
+              styles.segment,
+              pressed && styles.pressed,
+              isSelected && styles.selected,
+            ]}
+          >
+            <AppText
+              variant="label"
+              color={isSelected ? "brand" : "muted"}
+              align="center"
+              language={option.language}
+            >
+              {option.label}
+            </AppText>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    padding: 2,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.well,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: "center",
+    minHeight: CONTROL_SIZE.regular,
+    minWidth: CONTROL_SIZE.regular,
+    maxWidth: "100%",
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.sheet,
+  },
+  selected: { backgroundColor: colors.lifted, boxShadow: shadows.card },
+  pressed: { backgroundColor: colors.rule, transform: PRESSED_TRANSFORM },
+}));

@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createThemedStyles } from "@/theme/createThemedStyles";
+import { CONTENT_WIDTH, RADIUS, SPACE } from "@/theme/tokens";
+
+import { AppText } from "../app-text/AppText";
+import { Overlay } from "../overlay/Overlay";
+import { RoundButton } from "../round-button/RoundButton";
+
+type SheetProps = {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  testID?: string;
+};
+
+export function Sheet({ isOpen, title, onClose, children, testID }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay isOpen={isOpen} label={title} onClose={onClose}>
+      <View style={styles.sheet} testID={testID}>
+        <View style={styles.header}>
+          <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
+            {title}
+          </AppText>
+          <RoundButton glyph="x" label={t("common.close")} onPress={onClose} testID="sheet-close" />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: SPACE.xl + insets.bottom }]}
+        >
+          {children}
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  sheet: {
+    alignSelf: "center",
+    marginTop: "auto",
+    width: "100%",
+    maxWidth: CONTENT_WIDTH.regular,
+    maxHeight: "85%",
+    borderTopStartRadius: RADIUS.sheet,
+    borderTopEndRadius: RADIUS.sheet,
+    backgroundColor: colors.panel,
+    boxShadow: shadows.floating,
+  },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingTop: SPACE.md,
+    paddingStart: SPACE.xl,
+    paddingEnd: SPACE.sm,
+  },
+  title: { flex: 1, minWidth: 0 },
+  content: { gap: SPACE.lg, paddingTop: SPACE.sm, paddingHorizontal: SPACE.xl },
+}));

@@ -1,0 +1,29 @@
+import { getLocalDate, type IsoDate } from "@pinegate/calendar/civilDate";
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+
+import { getPracticeDate } from "@/lib/practice/practiceSession";
+
+import { useSetting } from "./useSetting";
+
+const POLL_INTERVAL_MS = 30_000;
+
+function subscribeToClock(onChange: () => void): () => void {
+  const interval = setInterval(onChange, POLL_INTERVAL_MS);
+  const subscription = AppState.addEventListener("change", onChange);
+  return () => {
+    clearInterval(interval);
+    subscription.remove();
+  };
+}
+
+/** The civil date, which changes at midnight. */
+export function useToday(): IsoDate {
+  return useSyncExternalStore(subscribeToClock, () => getLocalDate(Date.now()));
+}
+
+/** The date that practice counts for, which changes at the `dayEndHour` setting. */
+export function usePracticeDate(): IsoDate {
+  const dayEndHour = useSetting("dayEndHour");
+  return useSyncExternalStore(subscribeToClock, () => getPracticeDate(Date.now(), dayEndHour));
+}

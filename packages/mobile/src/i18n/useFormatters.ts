@@ -1,0 +1,11 @@
+import { createContext, use } from "react";
+
+import type { Formatters } from "./createFormatters";
+
+export const FormattersContext = createContext<Formatters | null>(null);
+
+export function useFormatters(): Formatters {
+  const formatters = use(FormattersContext);
+  if (!formatters) throw new Error("useFormatters requires a FormattersContext provider");
+  return formatters;
+}

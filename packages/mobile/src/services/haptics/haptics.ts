@@ -1,0 +1,4 @@
+export type Haptics = {
+  playTap: () => void;
+  playCompletion: () => void;
+};

@@ -1,0 +1,9 @@
+import type { Haptics } from "./haptics/haptics";
+import type { KeyValueStorage } from "./storage/keyValueStorage";
+
+/** Every external dependency of the app. An entry point builds them and passes them to `App`. */
+export type Services = {
+  storage: KeyValueStorage;
+  haptics: Haptics;
+  createId: () => string;
+};

@@ -1,0 +1,47 @@
+import { Redirect } from "expo-router";
+import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { BottomNav } from "@/components/ui/bottom-nav/BottomNav";
+import { useRuntime } from "@/hooks/useRuntime";
+
+const TABS = [
+  { routeName: "index", screen: "temple", glyph: "temple" },
+  { routeName: "calendar", screen: "calendar", glyph: "calendar-days" },
+  { routeName: "practice", screen: "practice", glyph: "lotus" },
+  { routeName: "texts", screen: "texts", glyph: "book-open" },
+  { routeName: "more", screen: "more", glyph: "ellipsis" },
+] as const;
+
+function TabNavigatorBar({ state, navigateToTab }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const tabs = TABS.flatMap(({ routeName, screen, glyph }) => {
+    const route = state.routes.find(({ name }) => name === routeName);
+    if (!route) return [];
+    return {
+      label: t(`common.screens.${screen}`),
+      glyph,
+      isSelected: route === state.routes[state.index],
+      onPress: () => navigateToTab(route.key),
+      testID: `tab-${screen}`,
+    };
+  });
+  return <BottomNav tabs={tabs} />;
+}
+
+export function TabNavigator() {
+  // Unreadable settings are not a first launch, so they do not restart onboarding.
+  const needsOnboarding = useStore(
+    useRuntime().settings.store,
+    ({ isLoaded, value }) => isLoaded && !value.hasOnboarded,
+  );
+  if (needsOnboarding) return <Redirect href="/onboarding" />;
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabNavigatorBar {...props} />}>
+      {TABS.map(({ routeName }) => (
+        <Tabs.Screen key={routeName} name={routeName} />
+      ))}
+    </Tabs>
+  );
+}
