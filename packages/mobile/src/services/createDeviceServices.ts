@@ -1,6 +1,8 @@
 import { randomUUID } from "expo-crypto";
 
+import { createDeviceFiles } from "./files/createDeviceFiles";
 import { createDeviceHaptics } from "./haptics/createDeviceHaptics";
+import { createDeviceNotifier } from "./notifier/createDeviceNotifier";
 import type { Services } from "./services";
 import { createDeviceStorage } from "./storage/createDeviceStorage";
 
@@ -8,6 +10,8 @@ export function createDeviceServices(): Services {
   return {
     storage: createDeviceStorage(),
     haptics: createDeviceHaptics(),
+    notifier: createDeviceNotifier(),
+    files: createDeviceFiles(),
     createId: randomUUID,
   };
 }

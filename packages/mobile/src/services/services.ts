@@ -1,9 +1,13 @@
+import type { Files } from "./files/files";
 import type { Haptics } from "./haptics/haptics";
+import type { Notifier } from "./notifier/notifier";
 import type { KeyValueStorage } from "./storage/keyValueStorage";
 
 /** Every external dependency of the app. An entry point builds them and passes them to `App`. */
 export type Services = {
   storage: KeyValueStorage;
   haptics: Haptics;
+  notifier: Notifier;
+  files: Files;
   createId: () => string;
 };

@@ -1,0 +1,18 @@
+export type TextFile = { name: string; mimeType: string; text: string };
+
+/** Nothing is read until a read function is called, so check `sizeBytes` first. */
+export type PickedFile = {
+  name: string;
+  sizeBytes: number;
+  /** Temporary: a cache file on a phone, an object URL in a browser. */
+  uri: string;
+  /** Decodes the file as UTF-8. */
+  readText: () => Promise<string>;
+};
+
+export type Files = {
+  /** Opens the share sheet on a phone and starts a download in a browser. */
+  saveTextFile: (file: TextFile) => Promise<void>;
+  /** Offers every type if `mimeTypes` is omitted. Resolves to null if the user cancels. */
+  pickFile: (mimeTypes?: string[]) => Promise<PickedFile | null>;
+};
