@@ -1,5 +1,7 @@
 import { randomUUID } from "expo-crypto";
 
+import { createAudioService } from "./audio/audioService";
+import { createDeviceAudioDriver } from "./audio/createDeviceAudioDriver";
 import { createDeviceFiles } from "./files/createDeviceFiles";
 import { createDeviceHaptics } from "./haptics/createDeviceHaptics";
 import { createDeviceNotifier } from "./notifier/createDeviceNotifier";
@@ -9,6 +11,7 @@ import { createDeviceStorage } from "./storage/createDeviceStorage";
 export function createDeviceServices(): Services {
   return {
     storage: createDeviceStorage(),
+    audio: createAudioService(createDeviceAudioDriver()),
     haptics: createDeviceHaptics(),
     notifier: createDeviceNotifier(),
     files: createDeviceFiles(),

@@ -1,3 +1,4 @@
+import type { AudioService } from "./audio/audioService";
 import type { Files } from "./files/files";
 import type { Haptics } from "./haptics/haptics";
 import type { Notifier } from "./notifier/notifier";
@@ -6,6 +7,7 @@ import type { KeyValueStorage } from "./storage/keyValueStorage";
 /** Every external dependency of the app. An entry point builds them and passes them to `App`. */
 export type Services = {
   storage: KeyValueStorage;
+  audio: AudioService;
   haptics: Haptics;
   notifier: Notifier;
   files: Files;

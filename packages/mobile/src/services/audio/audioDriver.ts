@@ -1,0 +1,49 @@
+import type { Track } from "./playlist";
+import type { SoundId } from "./sounds";
+
+export type AudioMode = {
+  playsInSilentMode: boolean;
+  shouldPlayInBackground: boolean;
+  interruptionMode: "mixWithOthers" | "doNotMix";
+};
+
+export type PlaybackState = "loading" | "playing" | "paused" | "finished" | "failed";
+export type PlaybackStatus = { state: PlaybackState; positionSec: number };
+
+/** Called every `STATUS_INTERVAL_MS` of playback, even where JavaScript timers are suspended. */
+export type StatusListener = (status: PlaybackStatus) => void;
+export const STATUS_INTERVAL_MS = 500;
+
+export type LockScreenInfo = { title: string; isSeekable: boolean };
+
+export type Player = {
+  play: () => void;
+  pause: () => void;
+  seekTo: (positionSec: number) => Promise<void>;
+  setVolume: (volume: number) => void;
+  /** Stops playback and status events. The player cannot be used afterwards. */
+  release: () => void;
+};
+
+export type BackgroundPlayer = Player & {
+  /** Android stops background playback after about three minutes unless this is set. */
+  setLockScreen: (info: LockScreenInfo | null) => void;
+};
+
+export type StreamId = "chant";
+export type StreamSource = { id: StreamId } | { uri: string };
+
+/** The platform's players. It makes no decisions; `createAudioService` does. */
+export type AudioDriver = {
+  setMode: (mode: AudioMode) => Promise<void>;
+  createSoundPlayer: (soundId: SoundId, onStatus: StatusListener) => Player;
+  createStreamPlayer: (
+    source: StreamSource,
+    options: { isLooping: boolean },
+    onStatus: StatusListener,
+  ) => BackgroundPlayer;
+  /** Loops one minute of wooden fish strikes. */
+  createRhythmPlayer: (bpm: number, onStatus: StatusListener) => Promise<Player>;
+  /** Positions are measured from the start of the first track. */
+  createPlaylistPlayer: (tracks: readonly Track[], onStatus: StatusListener) => BackgroundPlayer;
+};

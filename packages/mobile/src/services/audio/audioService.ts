@@ -1,0 +1,24 @@
+import type { AudioDriver, StatusListener } from "./audioDriver";
+import { createAudioModeManager } from "./audioModeManager";
+import { createChantPlayer, type ChantPlayer } from "./chantPlayer";
+import { startRhythm, type Rhythm } from "./rhythm";
+import { createSoundPool, type SoundPool, type SoundUsage } from "./soundPool";
+import type { SoundId } from "./sounds";
+
+/** Plays all of the app's audio, and is the only owner of the global audio mode. */
+export type AudioService = {
+  chant: ChantPlayer;
+  /** Preloads one-shot sounds. The caller must release the pool. */
+  loadSounds: <Id extends SoundId>(usage: SoundUsage, soundIds: readonly Id[]) => SoundPool<Id>;
+  /** Strikes the wooden fish at an integer `bpm` until stopped. */
+  startRhythm: (bpm: number, onStatus?: StatusListener) => Rhythm;
+};
+
+export function createAudioService(driver: AudioDriver): AudioService {
+  const modeManager = createAudioModeManager(driver);
+  return {
+    chant: createChantPlayer(driver, modeManager),
+    loadSounds: (usage, soundIds) => createSoundPool(driver, modeManager, usage, soundIds),
+    startRhythm: (bpm, onStatus) => startRhythm(driver, modeManager, bpm, onStatus),
+  };
+}

@@ -1,0 +1,98 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { AudioDriver, BackgroundPlayer, PlaybackState } from "./audioDriver";
+import type { AudioModeManager } from "./audioModeManager";
+
+export type ChantRequest = {
+  /** null plays the bundled chant. */
+  uri: string | null;
+  /** Set to ignore the silent switch and continue in the background. null is the ambient mode. */
+  privateListening: { lockScreenTitle: string } | null;
+};
+
+/** "suspended" means that a higher-priority usage, such as a sit, holds the audio mode. */
+export type ChantState = PlaybackState | "off" | "suspended";
+
+export type ChantPlayer = {
+  store: StoreApi<{ state: ChantState }>;
+  /** Starts the loop, switches its source or mode, or resumes it after the system paused it. */
+  play: (request: ChantRequest) => void;
+  setGain: (gain: number) => void;
+  stop: () => void;
+};
+
+export function createChantPlayer(driver: AudioDriver, modeManager: AudioModeManager): ChantPlayer {
+  const store = createStore<{ state: ChantState }>(() => ({ state: "off" }));
+  let request: ChantRequest | null = null;
+  let player: BackgroundPlayer | null = null;
+  let releaseLease: (() => void) | null = null;
+  let lockScreenTitle: string | null = null;
+  let gain = 0;
+
+  function releasePlayer(state: ChantState): void {
+    // Pausing is not enough: iOS restarts a paused player when the app returns to the foreground.
+    player?.release();
+    player = null;
+    lockScreenTitle = null;
+    store.setState({ state });
+  }
+
+  function isOutranked({ privateListening }: ChantRequest): boolean {
+    return modeManager.getActiveUsage() !== (privateListening ? "privateListening" : "temple");
+  }
+
+  async function startPlayback(): Promise<void> {
+    await modeManager.synchronizeMode();
+    if (!request) return;
+    if (isOutranked(request)) return releasePlayer("suspended");
+
+    player ??= driver.createStreamPlayer(
+      request.uri === null ? { id: "chant" } : { uri: request.uri },
+      { isLooping: true },
+      ({ state }) => store.setState({ state }),
+    );
+    const title = request.privateListening?.lockScreenTitle ?? null;
+    if (title !== lockScreenTitle) {
+      player.setLockScreen(title === null ? null : { title, isSeekable: false });
+      lockScreenTitle = title;
+    }
+    player.setVolume(gain);
+    player.play();
+  }
+
+  function replaceRequest(nextRequest: ChantRequest | null): void {
+    // The lease listener ignores the intermediate states while `request` is null.
+    request = null;
+    releaseLease?.();
+    releaseLease = nextRequest?.privateListening
+      ? modeManager.acquireLease("privateListening")
+      : null;
+    request = nextRequest;
+  }
+
+  modeManager.addLeaseListener(() => {
+    if (!request) return;
+    if (isOutranked(request)) releasePlayer("suspended");
+    else if (!player) void startPlayback();
+  });
+
+  return {
+    store,
+    play(nextRequest) {
+      const needsNewPlayer =
+        nextRequest.uri !== request?.uri || store.getState().state === "failed";
+      if (needsNewPlayer) releasePlayer("loading");
+      replaceRequest(nextRequest);
+      void startPlayback();
+    },
+    setGain(nextGain) {
+      if (nextGain === gain) return;
+      gain = nextGain;
+      player?.setVolume(gain);
+    },
+    stop() {
+      releasePlayer("off");
+      replaceRequest(null);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import type { AudioPlayer, AudioPlaylist, AudioPlaylistStatus, AudioStatus } from "expo-audio";
+
+import type { BackgroundPlayer, PlaybackState } from "../audioDriver";
+
+export function getPlaybackState(status: AudioStatus | AudioPlaylistStatus): PlaybackState {
+  if ("error" in status && status.error) return "failed";
+  if (status.didJustFinish) return "finished";
+  if (status.playing) return "playing";
+  return status.isBuffering || !status.isLoaded ? "loading" : "paused";
+}
+
+/** Adapts the controls that expo-audio's player and playlist have in common. */
+export function adaptControls(
+  playable: AudioPlayer | AudioPlaylist,
+): Omit<BackgroundPlayer, "seekTo" | "release"> {
+  return {
+    play: () => playable.play(),
+    pause: () => playable.pause(),
+    setVolume(volume) {
+      playable.volume = volume;
+    },
+    setLockScreen(info) {
+      if (!info) return playable.clearLockScreenControls();
+      playable.setActiveForLockScreen(
+        true,
+        { title: info.title },
+        { isLiveStream: !info.isSeekable },
+      );
+    },
+  };
+}

@@ -1,0 +1,30 @@
+const GESTURE_EVENTS = ["pointerdown", "pointerup", "keydown"];
+
+let contextPromise: Promise<AudioContext> | undefined;
+
+/** Browsers refuse playback, and log a warning, until the user has interacted with the page. */
+function waitForUserActivation(): Promise<void> {
+  return new Promise((resolve) => {
+    const listeners = new AbortController();
+    function checkActivation(): void {
+      if (!navigator.userActivation.hasBeenActive) return;
+      listeners.abort();
+      resolve();
+    }
+    for (const eventName of GESTURE_EVENTS) {
+      window.addEventListener(eventName, checkActivation, {
+        capture: true,
+        signal: listeners.signal,
+      });
+    }
+    checkActivation();
+  });
+}
+
+/** Resolves to the page's shared context, after the first user gesture. */
+export async function getRunningContext(): Promise<AudioContext> {
+  contextPromise ??= waitForUserActivation().then(() => new AudioContext());
+  const context = await contextPromise;
+  if (context.state !== "running") await context.resume();
+  return context;
+}

@@ -1,0 +1,73 @@
+import type { PlaybackState, Player, StatusListener } from "../audioDriver";
+import { getRunningContext } from "./audioContext";
+
+const STATUS_EVENTS = ["timeupdate", "playing", "pause", "ended", "error"];
+const GAIN_SMOOTHING_SEC = 0.05;
+
+function getPlaybackState(media: HTMLAudioElement): PlaybackState {
+  if (media.error) return "failed";
+  if (media.ended) return "finished";
+  if (media.paused) return "paused";
+  return media.readyState < media.HAVE_FUTURE_DATA ? "loading" : "playing";
+}
+
+/** Streams a long file. Volume uses a gain node, since Safari on iOS ignores `media.volume`. */
+export function createMediaPlayer(
+  uri: string,
+  isLooping: boolean,
+  onStatus: StatusListener,
+): Player {
+  const media = new Audio(uri);
+  media.loop = isLooping;
+  const listeners = new AbortController();
+  let output: GainNode | null = null;
+  let shouldPlay = false;
+  let volume = 1;
+
+  function reportStatus(): void {
+    onStatus({ state: getPlaybackState(media), positionSec: media.currentTime });
+  }
+
+  async function startPlayback(): Promise<void> {
+    const context = await getRunningContext();
+    if (!shouldPlay) return;
+    if (!output) {
+      output = new GainNode(context, { gain: volume });
+      context.createMediaElementSource(media).connect(output).connect(context.destination);
+    }
+    await media.play();
+  }
+
+  function pause(): void {
+    shouldPlay = false;
+    media.pause();
+  }
+
+  for (const eventName of STATUS_EVENTS) {
+    media.addEventListener(eventName, reportStatus, { signal: listeners.signal });
+  }
+
+  return {
+    play() {
+      shouldPlay = true;
+      startPlayback().catch(() => {
+        if (shouldPlay) reportStatus();
+      });
+    },
+    pause,
+    async seekTo(positionSec) {
+      media.currentTime = positionSec;
+    },
+    setVolume(nextVolume) {
+      volume = nextVolume;
+      output?.gain.setTargetAtTime(volume, output.context.currentTime, GAIN_SMOOTHING_SEC);
+    },
+    release() {
+      listeners.abort();
+      pause();
+      output?.disconnect();
+      media.removeAttribute("src");
+      media.load();
+    },
+  };
+}
