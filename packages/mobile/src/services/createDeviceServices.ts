@@ -5,16 +5,23 @@ import { createDeviceAudioDriver } from "./audio/createDeviceAudioDriver";
 import { createDeviceFiles } from "./files/createDeviceFiles";
 import { createDeviceHaptics } from "./haptics/createDeviceHaptics";
 import { createDeviceNotifier } from "./notifier/createDeviceNotifier";
+import { createDailyIdProvider } from "./presence/createDailyIdProvider";
+import { createHttpPresenceClient } from "./presence/createHttpPresenceClient";
 import type { Services } from "./services";
 import { createDeviceStorage } from "./storage/createDeviceStorage";
 
 export function createDeviceServices(): Services {
+  const storage = createDeviceStorage();
+  const presenceUrl = process.env.EXPO_PUBLIC_PRESENCE_URL;
   return {
-    storage: createDeviceStorage(),
     audio: createAudioService(createDeviceAudioDriver()),
+    storage,
     haptics: createDeviceHaptics(),
     notifier: createDeviceNotifier(),
     files: createDeviceFiles(),
+    presence: presenceUrl
+      ? createHttpPresenceClient(presenceUrl, createDailyIdProvider(storage, randomUUID))
+      : null,
     createId: randomUUID,
   };
 }

@@ -2,6 +2,7 @@ import type { AudioService } from "./audio/audioService";
 import type { Files } from "./files/files";
 import type { Haptics } from "./haptics/haptics";
 import type { Notifier } from "./notifier/notifier";
+import type { PresenceClient } from "./presence/presenceClient";
 import type { KeyValueStorage } from "./storage/keyValueStorage";
 
 /** Every external dependency of the app. An entry point builds them and passes them to `App`. */
@@ -11,5 +12,7 @@ export type Services = {
   haptics: Haptics;
   notifier: Notifier;
   files: Files;
+  /** null when the build has no presence server URL. */
+  presence: PresenceClient | null;
   createId: () => string;
 };
