@@ -31,6 +31,7 @@ export const settingsSchema = v.object({
   malaGoal: v.fallback(v.nullable(v.picklist(MALA_GOALS)), 108),
   /** null selects the first phrase of the user's tradition. */
   malaPhraseId: v.fallback(v.nullable(v.string()), null),
+  malaSoundOn: v.fallback(v.boolean(), true),
   moktakBpm: v.fallback(createIntegerSchema(MOKTAK_BPM_RANGE), 72),
   showStreak: v.fallback(v.boolean(), true),
   dayEndHour: v.fallback(v.picklist(DAY_END_HOURS), 0),

@@ -12,7 +12,7 @@ import { decodeSession, encodeSession, sessionRowSchema } from "./sessionRows";
 const DRAFT_KEY_PREFIX = "draft/v1/";
 
 type PendingWrite =
-  | { action: "draft" | "commit"; session: PracticeSession }
+  | { action: "draft" | "commit" | "delete"; session: PracticeSession }
   | { action: "discard" };
 
 export type PracticeRecorder = ReturnType<typeof createPracticeRecorder>;
@@ -40,6 +40,7 @@ export function createPracticeRecorder(
       await executeWrite(key, { ...write, action: "draft" }).catch(() => undefined);
       await log.saveSessions([write.session]);
     }
+    if (write.action === "delete") await log.deleteSessions([write.session]);
     return storage.removeItem(key);
   }
 
@@ -105,6 +106,9 @@ export function createPracticeRecorder(
     commitSession: (session: PracticeSession) =>
       scheduleWrite(session.id, { action: "commit", session }),
     discardDraft: (sessionId: string) => scheduleWrite(sessionId, { action: "discard" }),
+    /** Removes a session's draft and its log entry, whichever exist. */
+    deleteSession: (session: PracticeSession) =>
+      scheduleWrite(session.id, { action: "delete", session }),
     recoverDrafts,
   };
 }
