@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 
 import { createAudioService } from "./audio/audioService";
 import { createDeviceAudioDriver } from "./audio/createDeviceAudioDriver";
+import { createDeviceFileStore } from "./file-store/createDeviceFileStore";
 import { createDeviceFiles } from "./files/createDeviceFiles";
 import { createDeviceHaptics } from "./haptics/createDeviceHaptics";
 import { createDeviceNotifier } from "./notifier/createDeviceNotifier";
@@ -19,6 +20,7 @@ export function createDeviceServices(): Services {
     haptics: createDeviceHaptics(),
     notifier: createDeviceNotifier(),
     files: createDeviceFiles(),
+    fileStore: createDeviceFileStore(),
     presence: presenceUrl
       ? createHttpPresenceClient(presenceUrl, createDailyIdProvider(storage, randomUUID))
       : null,

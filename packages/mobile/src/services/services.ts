@@ -1,4 +1,5 @@
 import type { AudioService } from "./audio/audioService";
+import type { FileStore } from "./file-store/fileStore";
 import type { Files } from "./files/files";
 import type { Haptics } from "./haptics/haptics";
 import type { Notifier } from "./notifier/notifier";
@@ -12,6 +13,7 @@ export type Services = {
   haptics: Haptics;
   notifier: Notifier;
   files: Files;
+  fileStore: FileStore;
   /** null when the build has no presence server URL. */
   presence: PresenceClient | null;
   createId: () => string;

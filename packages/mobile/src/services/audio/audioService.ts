@@ -1,5 +1,6 @@
 import type { AudioDriver, StatusListener } from "./audioDriver";
 import { createAudioModeManager } from "./audioModeManager";
+import { canPlayFile } from "./canPlayFile";
 import { createChantPlayer, type ChantPlayer } from "./chantPlayer";
 import { startRhythm, type Rhythm } from "./rhythm";
 import { createSoundPool, type SoundPool, type SoundUsage } from "./soundPool";
@@ -8,6 +9,7 @@ import type { SoundId } from "./sounds";
 /** Plays all of the app's audio, and is the only owner of the global audio mode. */
 export type AudioService = {
   chant: ChantPlayer;
+  canPlayFile: (uri: string) => Promise<boolean>;
   /** Preloads one-shot sounds. The caller must release the pool. */
   loadSounds: <Id extends SoundId>(usage: SoundUsage, soundIds: readonly Id[]) => SoundPool<Id>;
   /** Strikes the wooden fish at an integer `bpm` until stopped. */
@@ -18,6 +20,7 @@ export function createAudioService(driver: AudioDriver): AudioService {
   const modeManager = createAudioModeManager(driver);
   return {
     chant: createChantPlayer(driver, modeManager),
+    canPlayFile: (uri) => canPlayFile(driver, modeManager, uri),
     loadSounds: (usage, soundIds) => createSoundPool(driver, modeManager, usage, soundIds),
     startRhythm: (bpm, onStatus) => startRhythm(driver, modeManager, bpm, onStatus),
   };
