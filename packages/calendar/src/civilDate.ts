@@ -1,9 +1,11 @@
-/** A Gregorian date as `YYYY-MM-DD`. It has no time zone, so it never passes through `Date`. */
+/** A Gregorian date as `YYYY-MM-DD`. It has no time zone, so never read it with a local `Date`. */
 export type IsoDate = string;
 
 export type DateParts = { year: number; month: number; day: number };
 
 const ISO_DATE_PATTERN = /^(\d{4})-(\d{2})-(\d{2})$/;
+/** Matches days 1 to 28, which every month has, so that they skip the slower full check. */
+const COMMON_DAY_PATTERN = /^\d\d\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
 const MS_PER_DAY = 86_400_000;
 const EPOCH_WEEKDAY = 4;
 
@@ -25,9 +27,13 @@ export function isIsoDate(value: unknown): value is IsoDate {
   return typeof value === "string" && matchIsoDate(value) !== null;
 }
 
+function createInvalidDateError(date: string): RangeError {
+  return new RangeError(`date must be a valid YYYY-MM-DD string, received "${date}"`);
+}
+
 export function parseIsoDate(date: IsoDate): DateParts {
   const parts = matchIsoDate(date);
-  if (!parts) throw new RangeError(`date must be a valid YYYY-MM-DD string, received "${date}"`);
+  if (!parts) throw createInvalidDateError(date);
   return parts;
 }
 
@@ -41,8 +47,9 @@ export function countDaysSinceEpoch(year: number, month: number, day: number): n
 
 /** Returns the count of days since 1970-01-01. */
 export function toDayNumber(date: IsoDate): number {
-  const { year, month, day } = parseIsoDate(date);
-  return countDaysSinceEpoch(year, month, day);
+  if (!COMMON_DAY_PATTERN.test(date) && !isIsoDate(date)) throw createInvalidDateError(date);
+  // The language defines a date-only ISO string as midnight UTC in every time zone.
+  return Math.floor(Date.parse(date) / MS_PER_DAY);
 }
 
 export function fromDayNumber(dayNumber: number): IsoDate {

@@ -5,6 +5,10 @@ export function mod(dividend: number, divisor: number): number {
   return ((dividend % divisor) + divisor) % divisor;
 }
 
+export function toRadians(degrees: number): number {
+  return degrees * RADIANS_PER_DEGREE;
+}
+
 export function sinDegrees(degrees: number): number {
   return Math.sin(degrees * RADIANS_PER_DEGREE);
 }

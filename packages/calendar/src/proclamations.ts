@@ -21,12 +21,14 @@ export const POSTPONED_VESAK_YEARS = [
 /** The dates for which Sri Lanka's Poya lists are at hand. Others are provisional. */
 export const GAZETTED_POYA_RANGE = { from: "2003-01-01", to: "2027-12-31" };
 
+export const LAST_PUBLISHED_MALAYSIAN_YEAR = 2026;
+
 export const MALAYSIAN_WESAK_DATES: ProclaimedDates = {
   // The federal holiday, reported in https://github.com/vacanza/holidays/issues/3139.
   2026: { month: 5, day: 31 },
 };
 
-/** From Bhutan's yearly holiday announcements. */
+/** Bhutan's announced holidays, as listed in vacanza/holidays. */
 export const BHUTANESE_NYILO_DATES: ProclaimedDates = {
   2019: { month: 1, day: 3 },
   2022: { month: 1, day: 1 },
@@ -42,8 +44,8 @@ export const WASO_FULL_MOON_OFFSETS: Record<number, number> = {
 export const THAI_LEAP_DAY_OVERRIDES: Record<number, boolean> = {};
 
 /**
- * The Thai almanac table in vacanza/holidays has leap days in 2032 and 2043 where the formula has
- * 2030 and 2041, so dates in between may be announced one day earlier.
+ * The Thai almanac table in vacanza/holidays places the leap days of 2030 and 2041 and the leap
+ * month of 2042 later than the formula does, so these dates may be announced earlier.
  */
 export const THAI_DISPUTED_RANGES = [
   { from: "2030-06-29", to: "2032-07-07" },

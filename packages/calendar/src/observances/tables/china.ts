@@ -4,7 +4,7 @@ import type { Calendar } from "../../engines/calendar";
 import { toTraditionalCharacters } from "../../format/traditionalCharacters";
 import { getJulianDay } from "../../julianDay";
 import { mod } from "../../math";
-import { MALAYSIAN_WESAK_DATES } from "../../proclamations";
+import { LAST_PUBLISHED_MALAYSIAN_YEAR, MALAYSIAN_WESAK_DATES } from "../../proclamations";
 import {
   applyProclamations,
   findLeapMonth,
@@ -36,9 +36,9 @@ const onSecondSundayOfMay: YearlyRule = (_calendar, year) => ({
 
 /** Malaysia takes the first day 15 in May, but has not always done so when it precedes 4/15. */
 const onMalaysianWesak: YearlyRule = (calendar, year) => {
-  const { julianDay } = onLunarDay(3, 15)(calendar, year);
-  if (julianDay >= getJulianDay(year, 5, 1)) return { julianDay, provisional: true };
-  return onLunarDay(4, 15)(calendar, year);
+  const { julianDay } = onLunarDay(3, 15, "last")(calendar, year);
+  if (julianDay < getJulianDay(year, 5, 1)) return onLunarDay(4, 15)(calendar, year);
+  return { julianDay, provisional: year > LAST_PUBLISHED_MALAYSIAN_YEAR };
 };
 
 const SHARED_FESTIVALS = [

@@ -49,7 +49,8 @@ export const TIBET = {
     { id: "summer-retreat-end", rule: onTibetanDay(7, 30) },
     { id: "lhabab-duchen", rule: onTibetanDay(9, 22), native: "ལྷ་བབས་དུས་ཆེན" },
     { id: "ganden-ngamchoe", rule: onTibetanDay(10, 25), native: "དགའ་ལྡན་ལྔ་མཆོད" },
-    { id: "gutor", rule: onTibetanDay(12, 29), native: "དགུ་གཏོར" },
+    // Gutor closes the year, so it takes the second of a doubled month 12.
+    { id: "gutor", rule: onLunarDay(12, 29, "last"), native: "དགུ་གཏོར" },
   ],
   retreats: [SUMMER_RETREAT],
 } as const satisfies ObservanceTable;

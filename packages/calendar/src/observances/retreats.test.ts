@@ -1,0 +1,32 @@
+import { describe, expect, it } from "vitest";
+
+import { formatMonthAndDay } from "../../test/helpers";
+import { findRetreat } from "./retreats";
+
+describe("findRetreat", () => {
+  it.each(["2027-07-19", "2027-09-01", "2027-10-15"])("finds the Thai rains on %s", (date) => {
+    expect(findRetreat("thailand", date)).toEqual({
+      nameKey: "lunar.retreats.rains",
+      from: "2027-07-19",
+      to: "2027-10-15",
+      provisional: false,
+    });
+  });
+
+  it.each(["2027-07-18", "2027-10-16"])("finds no Thai retreat on %s", (date) => {
+    expect(findRetreat("thailand", date)).toBeNull();
+  });
+
+  it.each(["2000-01-01", "2027-02-15", "2050-12-31"])(
+    "finds Korea's winter retreat on %s",
+    (date) => {
+      expect(findRetreat("korea", date)?.nameKey).toBe("lunar.retreats.winter");
+    },
+  );
+
+  it("provisionally starts a Korean retreat a month late when it contains a leap month", () => {
+    const retreat = findRetreat("korea", "2028-08-01")!;
+    expect(formatMonthAndDay("korea", retreat.from)).toBe("5/15");
+    expect(retreat.provisional).toBe(true);
+  });
+});
