@@ -20,8 +20,8 @@ function writeAudio(path: string, samples: Float32Array, codecArgs: string[]): v
   runFfmpeg([...RAW_FORMAT, "-i", "-", ...codecArgs, "-bitexact", path], samples);
 }
 
-export function writeWav(path: string, samples: Float32Array): void {
-  writeAudio(path, samples, ["-c:a", "pcm_s16le"]);
+export function writeWav(path: string, samples: Float32Array, outputRateHz = SAMPLE_RATE_HZ): void {
+  writeAudio(path, samples, ["-c:a", "pcm_s16le", "-ar", String(outputRateHz)]);
 }
 
 export function writeAac(path: string, samples: Float32Array): void {
