@@ -1,12 +1,5 @@
-import { useTranslation } from "react-i18next";
-
-import { Page } from "@/components/ui/page/Page";
+import { PracticeScreen } from "@/features/practice/components/PracticeScreen";
 
 export default function PracticeRoute() {
-  const { t } = useTranslation();
-  return (
-    <Page title={t("common.screens.practice")} testID="practice-screen">
-      {null}
-    </Page>
-  );
+  return <PracticeScreen activeSession={null} />;
 }

@@ -1,0 +1,32 @@
+import { type ComponentProps, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ConfirmBox } from "../confirm-box/ConfirmBox";
+import { Sheet } from "./Sheet";
+
+type FormSheetProps = ComponentProps<typeof Sheet> & { hasUnsavedChanges: boolean };
+
+/** A sheet that asks before closing would discard typed text. */
+export function FormSheet({ hasUnsavedChanges, onClose, children, ...sheetProps }: FormSheetProps) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function discardChanges(): void {
+    setIsConfirming(false);
+    onClose();
+  }
+
+  return (
+    <Sheet {...sheetProps} onClose={hasUnsavedChanges ? () => setIsConfirming(true) : onClose}>
+      {children}
+      <ConfirmBox
+        isOpen={isConfirming}
+        title={t("common.discard.title")}
+        message={t("common.discard.message")}
+        confirmLabel={t("common.discard.action")}
+        onConfirm={discardChanges}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,84 @@
+import { getWeekday, type IsoDate, parseIsoDate } from "@pinegate/calendar/civilDate";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ChipGroup } from "@/components/ui/chip/ChipGroup";
+import { Figure } from "@/components/ui/figure/Figure";
+import { Panel } from "@/components/ui/panel/Panel";
+import { Section } from "@/components/ui/section/Section";
+import { Segments } from "@/components/ui/segments/Segments";
+import { useFirstWeekday } from "@/i18n/useFirstWeekday";
+import { useFormatters } from "@/i18n/useFormatters";
+import { buildMonthWeeks, getWeekDates } from "@/lib/buildMonthWeeks";
+import { getIsoMonth } from "@/lib/isoMonth";
+import type { TotalsByDate } from "@/lib/practice/practiceTotals";
+
+import { buildChartBars, CHART_METRICS, type ChartMetric } from "../lib/chartBars";
+import { BarChart } from "./BarChart";
+
+const PERIODS = ["week", "month"] as const;
+
+/** Charts the week or month that contains `date`. */
+export function ChartCard({ date, totalsByDate }: { date: IsoDate; totalsByDate: TotalsByDate }) {
+  const { t } = useTranslation();
+  const { formatDate, formatDigits, formatDuration, formatNumber, formatWeekday } = useFormatters();
+  const firstWeekday = useFirstWeekday();
+  const [period, setPeriod] = useState<(typeof PERIODS)[number]>("week");
+  const [metric, setMetric] = useState<ChartMetric>("time");
+
+  const isWeek = period === "week";
+  const dates = isWeek
+    ? getWeekDates(date, firstWeekday)
+    : buildMonthWeeks(getIsoMonth(date), firstWeekday)
+        .flat()
+        .filter((cell) => cell !== null);
+  const bars = buildChartBars(dates, totalsByDate, metric);
+  const formatValue = metric === "time" ? formatDuration : formatNumber;
+  const rangeText = [dates[0] ?? date, dates.at(-1) ?? date]
+    .map((end) => formatDate(end, "dayMonth"))
+    .join(" – ");
+  const barDescriptions = bars
+    .filter(({ total }) => total > 0)
+    .map((bar) => `${formatDate(bar.date, "dayMonth")}: ${formatValue(bar.total)}`);
+
+  function formatAxisLabel(barDate: IsoDate): string {
+    return isWeek
+      ? formatWeekday(getWeekday(barDate), "narrow")
+      : formatDigits(parseIsoDate(barDate).day);
+  }
+
+  return (
+    <Section title={t("log.chart.title")}>
+      <Panel>
+        <Segments
+          label={t("log.chart.title")}
+          options={PERIODS.map((value) => ({ value, label: t(`log.chart.${value}`) }))}
+          value={period}
+          onChange={setPeriod}
+          testIDPrefix="log-period"
+        />
+        <Figure
+          value={formatValue(bars.reduce((sum, { total }) => sum + total, 0))}
+          caption={rangeText}
+          testID="log-chart-total"
+        />
+        <BarChart
+          bars={bars}
+          barsPerLabel={isWeek ? 1 : 7}
+          formatLabel={formatAxisLabel}
+          description={[rangeText, ...barDescriptions].join(", ")}
+        />
+        <ChipGroup
+          label={t("log.kind")}
+          options={CHART_METRICS.map((value) => ({
+            value,
+            label: value === "time" ? t("log.chart.time") : t(`common.practiceTypes.${value}`),
+          }))}
+          value={metric}
+          onChange={setMetric}
+          testIDPrefix="log-metric"
+        />
+      </Panel>
+    </Section>
+  );
+}

@@ -1,0 +1,76 @@
+import type { IsoDate } from "@pinegate/calendar/civilDate";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { MonthCard } from "@/components/month-grid/MonthCard";
+import { usePracticeDayContent } from "@/components/practice-mark/usePracticeDayContent";
+import { Columns } from "@/components/ui/columns/Columns";
+import { Page } from "@/components/ui/page/Page";
+import { Spinner } from "@/components/ui/spinner/Spinner";
+import { usePracticeTotals } from "@/hooks/usePracticeTotals";
+import { usePracticeDate } from "@/hooks/useToday";
+import { useFormatters } from "@/i18n/useFormatters";
+import { getFirstDate, getIsoMonth } from "@/lib/isoMonth";
+import { sumTotals, type TotalsByDate } from "@/lib/practice/practiceTotals";
+
+import { ChartCard } from "./ChartCard";
+import { DaySessions } from "./DaySessions";
+import { StreakCards } from "./StreakCards";
+import { TotalsGroup } from "./TotalsGroup";
+
+function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const today = usePracticeDate();
+  const getDayContent = usePracticeDayContent();
+  const [chosenDate, setChosenDate] = useState<IsoDate | null>(null);
+  const date = chosenDate ?? today;
+  const isToday = date === today;
+
+  return (
+    <Columns
+      primary={
+        <>
+          <StreakCards />
+          <MonthCard
+            month={getIsoMonth(date)}
+            today={today}
+            selectedDate={date}
+            getDayContent={getDayContent}
+            onPressDate={setChosenDate}
+            onChangeMonth={(month) =>
+              setChosenDate(month === getIsoMonth(today) ? null : getFirstDate(month))
+            }
+            testIDPrefix="log"
+          />
+          <TotalsGroup
+            title={isToday ? t("common.today") : formatDate(date, "full")}
+            totals={totalsByDate[date]}
+            testIDPrefix={isToday ? "log-today" : "log-day"}
+          />
+          <DaySessions date={date} />
+        </>
+      }
+      secondary={
+        <>
+          <ChartCard date={date} totalsByDate={totalsByDate} />
+          <TotalsGroup
+            title={t("log.lifetime")}
+            totals={sumTotals(Object.values(totalsByDate))}
+            testIDPrefix="log-lifetime"
+          />
+        </>
+      }
+    />
+  );
+}
+
+export function LogScreen() {
+  const { t } = useTranslation();
+  const totalsByDate = usePracticeTotals();
+  return (
+    <Page title={t("common.screens.log")} parentRoute="/practice" width="wide" testID="log-screen">
+      {totalsByDate ? <LogContent totalsByDate={totalsByDate} /> : <Spinner />}
+    </Page>
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { PracticeMark } from "@/components/practice-mark/PracticeMark";
+import { AppText } from "@/components/ui/app-text/AppText";
+import { RoundButton } from "@/components/ui/round-button/RoundButton";
+import { usePhrases } from "@/hooks/usePhrases";
+import { useFormatters } from "@/i18n/useFormatters";
+import type { PracticeSession } from "@/lib/practice/practiceSession";
+import { SPACE } from "@/theme/tokens";
+
+type SessionRowProps = { session: PracticeSession; onEdit: () => void; onDelete: () => void };
+
+export function SessionRow({ session, onEdit, onDelete }: SessionRowProps) {
+  const { t } = useTranslation();
+  const { formatNumber, formatDuration, formatTime } = useFormatters();
+  const phrase = usePhrases().find(({ id }) => id === session.phraseId);
+  const start = new Date(session.startedAt);
+  const amount =
+    session.count === null ? formatDuration(session.durationSec) : formatNumber(session.count);
+  const title = `${t(`common.practiceTypes.${session.type}`)} · ${amount}`;
+  return (
+    <View style={styles.row} testID="session-row">
+      <PracticeMark type={session.type} />
+      <View accessible style={styles.text}>
+        <AppText variant="label">{title}</AppText>
+        <AppText variant="caption" color="muted">
+          {formatTime(start.getHours(), start.getMinutes())}
+        </AppText>
+        {phrase && (
+          <AppText variant="caption" color="muted" language={phrase.language}>
+            {phrase.text}
+          </AppText>
+        )}
+        {session.note ? (
+          <AppText variant="caption" numberOfLines={4}>
+            {session.note}
+          </AppText>
+        ) : null}
+      </View>
+      <RoundButton
+        glyph="pencil"
+        label={`${t("common.edit")}, ${title}`}
+        onPress={onEdit}
+        testID="session-edit"
+      />
+      <RoundButton
+        glyph="trash-2"
+        label={`${t("common.delete")}, ${title}`}
+        onPress={onDelete}
+        testID="session-delete"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginEnd: -SPACE.sm,
+    paddingVertical: SPACE.sm,
+  },
+  text: { flex: 1, alignItems: "flex-start", marginStart: SPACE.md },
+});

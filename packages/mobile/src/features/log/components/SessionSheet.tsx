@@ -1,0 +1,112 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/app-text/AppText";
+import { ChipGroup } from "@/components/ui/chip/ChipGroup";
+import { Field } from "@/components/ui/field/Field";
+import { PillButton } from "@/components/ui/pill-button/PillButton";
+import { FormSheet } from "@/components/ui/sheet/FormSheet";
+import {
+  isCountedType,
+  MAX_NOTE_LENGTH,
+  PRACTICE_TYPES,
+  type PracticeSession,
+} from "@/lib/practice/practiceSession";
+
+import { useSessionActions } from "../hooks/useSessionActions";
+import {
+  applySessionForm,
+  COUNT_RANGE,
+  createSessionForm,
+  MINUTES_RANGE,
+  type SessionForm,
+} from "../lib/sessionForm";
+import { DateStepper } from "./DateStepper";
+import { PhraseField } from "./PhraseField";
+
+type SessionSheetProps = { title: string; original: PracticeSession; onClose: () => void };
+
+export function SessionSheet({ title, original, onClose }: SessionSheetProps) {
+  const { t } = useTranslation();
+  const { saveSession } = useSessionActions();
+  const [changes, setChanges] = useState<Partial<SessionForm>>({});
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+
+  const form = { ...createSessionForm(original), ...changes };
+  const result = applySessionForm(form, original);
+  const invalidFields = hasSubmitted && "invalidFields" in result ? result.invalidFields : [];
+
+  function updateForm(update: Partial<SessionForm>): void {
+    setChanges((current) => ({ ...current, ...update }));
+  }
+
+  function submitForm(): void {
+    setHasSubmitted(true);
+    if ("session" in result)
+      saveSession(result.session, original).then(onClose, () => setHasSaveFailed(true));
+  }
+
+  return (
+    <FormSheet
+      isOpen
+      title={title}
+      hasUnsavedChanges={Object.keys(changes).length > 0}
+      onClose={onClose}
+    >
+      <DateStepper date={form.localDate} onChange={(localDate) => updateForm({ localDate })} />
+      <ChipGroup
+        label={t("log.kind")}
+        options={PRACTICE_TYPES.map((value) => ({
+          value,
+          label: t(`common.practiceTypes.${value}`),
+        }))}
+        value={form.type}
+        onChange={(type) => updateForm({ type })}
+        testIDPrefix="session-type"
+      />
+      {isCountedType(form.type) && (
+        <Field
+          label={t("log.count")}
+          inputMode="numeric"
+          value={form.countText}
+          onChangeText={(countText) => updateForm({ countText })}
+          error={invalidFields.includes("count") ? t("common.numberRange", COUNT_RANGE) : undefined}
+          testID="session-count"
+        />
+      )}
+      <Field
+        label={t("log.minutes")}
+        inputMode="numeric"
+        value={form.minutesText}
+        onChangeText={(minutesText) => updateForm({ minutesText })}
+        error={
+          invalidFields.includes("minutes") ? t("common.numberRange", MINUTES_RANGE) : undefined
+        }
+        testID="session-minutes"
+      />
+      <Field
+        label={t("log.note")}
+        multiline
+        maxLength={MAX_NOTE_LENGTH}
+        value={form.note}
+        onChangeText={(note) => updateForm({ note })}
+        testID="session-note"
+      />
+      {form.type === "mala" && (
+        <PhraseField phraseId={form.phraseId} onChange={(phraseId) => updateForm({ phraseId })} />
+      )}
+      {hasSaveFailed && (
+        <AppText role="alert" color="critical">
+          {t("common.saveFailed")}
+        </AppText>
+      )}
+      <PillButton
+        size="large"
+        label={t("common.save")}
+        onPress={submitForm}
+        testID="session-save"
+      />
+    </FormSheet>
+  );
+}

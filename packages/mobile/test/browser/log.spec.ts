@@ -1,0 +1,54 @@
+import { buildSession } from "../fakes/buildSession";
+import { expect, test } from "../support/appTest";
+import { openApp } from "../support/openApp";
+
+const now = "2027-01-08T09:00:00+07:00";
+const sessions = ["2027-01-06", "2027-01-07", "2027-01-08"].map((localDate) =>
+  buildSession({ localDate }),
+);
+
+test("adding past practice closes a gap in the streak", async ({ page }) => {
+  await openApp(page, "/log", { now, sessions: [sessions[0], sessions[2]] });
+  await expect(page.getByTestId("log-streak")).toHaveText("1");
+  await page.getByTestId("log-2027-01-07").click();
+  await page.getByTestId("session-add").click();
+  await page.getByTestId("session-count").fill("๒๑๖");
+  await page.getByTestId("session-save").click();
+  await expect(page.getByTestId("log-day-mala")).toHaveText("216");
+  await expect(page.getByTestId("log-streak")).toHaveText("3");
+});
+
+test("an out-of-range count shows its limits and keeps the typed text", async ({ page }) => {
+  await openApp(page, "/log", { now, sessions });
+  await page.getByTestId("session-edit").click();
+  await page.getByTestId("session-count").fill("0");
+  await page.getByTestId("session-save").click();
+  await expect(page.getByRole("alert")).toContainText("from 1 to 1,000,000");
+  await expect(page.getByTestId("session-count")).toHaveValue("0");
+});
+
+test("undoing a deletion restores the streak", async ({ page }) => {
+  await openApp(page, "/log", { now, sessions });
+  await page.getByTestId("log-2027-01-07").click();
+  await page.getByTestId("session-delete").click();
+  await expect(page.getByTestId("log-streak")).toHaveText("1");
+  await page.getByTestId("snack-action").click();
+  await expect(page.getByTestId("log-streak")).toHaveText("3");
+});
+
+for (const [path, loadedCellTestID] of [
+  ["/log", "log-2027-01-08"],
+  ["/calendar", "calendar-2027-01-08"],
+]) {
+  test(`${path} does not mention a hidden streak`, async ({ page }) => {
+    await openApp(page, path, { now, sessions, settings: { showStreak: false } });
+    await expect(page.getByTestId(loadedCellTestID)).toHaveAccessibleName(/Mala/);
+    expect(await page.locator("body").ariaSnapshot()).not.toMatch(/streak|in a row/i);
+  });
+}
+
+test("damaged records are reported while the others stay visible", async ({ page }) => {
+  await openApp(page, "/log", { now, sessions, documents: { "log/v1/2026-12/0": "damaged" } });
+  await expect(page.getByTestId("storage-notice")).toContainText("damaged");
+  await expect(page.getByTestId("log-streak")).toHaveText("3");
+});
