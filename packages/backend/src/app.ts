@@ -30,6 +30,8 @@ export async function buildServer({
     logger: { level: config.logLevel },
     // Request logs contain client addresses, and using this app reveals a religion.
     logController: new LogController({ disableRequestLogging: true }),
+    // Without request logs, a child logger for each request is wasted work.
+    childLoggerFactory: (logger) => logger,
   });
   server.setErrorHandler(handleError);
   applyConnectionLimits(server);

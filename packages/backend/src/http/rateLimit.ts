@@ -17,6 +17,12 @@ export async function registerRateLimit(server: FastifyInstance, requestsPerMinu
     max: requestsPerMinute,
     timeWindow: WINDOW_MS,
     cache: BUCKET_COUNT,
+    // These headers would tell a caller how many others on its network use the app.
+    addHeadersOnExceeding: {
+      "x-ratelimit-limit": false,
+      "x-ratelimit-remaining": false,
+      "x-ratelimit-reset": false,
+    },
     keyGenerator: (request) => {
       // request.ip is undefined when the client has already disconnected.
       const address = normalizeIP(request.ip ?? "");
