@@ -5,6 +5,7 @@ import { addDays, getWeekday, isIsoDate, toDayNumber } from "./civilDate";
 describe("civilDate", () => {
   it.each([
     "2027-02-29",
+    "2028-02-30",
     "2027-04-31",
     "2027-13-01",
     "2027-01-00",

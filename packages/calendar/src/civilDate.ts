@@ -4,8 +4,8 @@ export type IsoDate = string;
 export type DateParts = { year: number; month: number; day: number };
 
 const ISO_DATE_PATTERN = /^(\d{4})-(\d{2})-(\d{2})$/;
-/** Matches days 1 to 28, which every month has, so that they skip the slower full check. */
-const COMMON_DAY_PATTERN = /^\d\d\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
+/** Matches the valid dates other than a 31st or a leap day, which take the slower full check. */
+const COMMON_DAY_PATTERN = /^\d\d\d\d-(?!02-29|02-30)(?:0[1-9]|1[0-2])-(?:[12]\d|0[1-9]|30)$/;
 const MS_PER_DAY = 86_400_000;
 const EPOCH_WEEKDAY = 4;
 

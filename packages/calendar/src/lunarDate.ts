@@ -1,6 +1,5 @@
 import type { IsoDate } from "./civilDate";
 import { getCalendar } from "./engines/getCalendar";
-import { getItem } from "./getItem";
 import { toSupportedJulianDay } from "./supportedRange";
 import type { TraditionId } from "./traditions";
 
@@ -18,5 +17,5 @@ export type LunarDate = {
 export function lunarDate(traditionId: TraditionId, isoDate: IsoDate): LunarDate {
   const julianDay = toSupportedJulianDay(isoDate);
   const { year, number, isLeap, firstDay, days } = getCalendar(traditionId).findMonth(julianDay);
-  return { year, month: number, leapMonth: isLeap, day: getItem(days, julianDay - firstDay) };
+  return { year, month: number, leapMonth: isLeap, day: days[julianDay - firstDay]! };
 }
