@@ -1,7 +1,13 @@
+import { SitLifecycle } from "@/features/timer/components/SitLifecycle";
 import { RootNavigator } from "@/shell/RootNavigator";
 
 export { CrashScreen as ErrorBoundary } from "@/shell/CrashScreen";
 
 export default function RootLayout() {
-  return <RootNavigator />;
+  return (
+    <>
+      <RootNavigator />
+      <SitLifecycle />
+    </>
+  );
 }

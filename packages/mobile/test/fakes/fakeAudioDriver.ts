@@ -21,6 +21,7 @@ export function createFakeAudioDriver() {
   const device = {
     mode: null as AudioMode | null,
     isSilenced: false,
+    mediaVolume: 1,
     isInterrupted: false,
     backgroundedAtMs: null as number | null,
     /** Seconds played for each second of wall-clock time. */
@@ -66,6 +67,7 @@ export function createFakeAudioDriver() {
       }
       device.mode = mode;
     },
+    getMediaVolume: () => device.mediaVolume,
     createSoundPlayer: (soundId, onStatus) =>
       addPlayer(
         {

@@ -1,5 +1,5 @@
 import type { Track } from "./playlist";
-import type { SoundId } from "./sounds";
+import type { NarrationId, SoundId } from "./sounds";
 
 export type AudioMode = {
   playsInSilentMode: boolean;
@@ -14,7 +14,7 @@ export type PlaybackStatus = { state: PlaybackState; positionSec: number };
 export type StatusListener = (status: PlaybackStatus) => void;
 export const STATUS_INTERVAL_MS = 500;
 
-export type LockScreenInfo = { title: string; isSeekable: boolean };
+export type LockScreenInfo = { title: string };
 
 export type Player = {
   play: () => void;
@@ -30,12 +30,14 @@ export type BackgroundPlayer = Player & {
   setLockScreen: (info: LockScreenInfo | null) => void;
 };
 
-export type StreamId = "chant";
+export type StreamId = "chant" | NarrationId;
 export type StreamSource = { id: StreamId } | { uri: string };
 
 /** The platform's players. It makes no decisions; `createAudioService` does. */
 export type AudioDriver = {
   setMode: (mode: AudioMode) => Promise<void>;
+  /** The system media volume from 0 to 1, or null where it cannot be read. */
+  getMediaVolume: () => number | null;
   createSoundPlayer: (soundId: SoundId, onStatus: StatusListener) => Player;
   createStreamPlayer: (
     source: StreamSource,

@@ -2,9 +2,15 @@ import type { AudioDriver, StatusListener } from "./audioDriver";
 import { createAudioModeManager } from "./audioModeManager";
 import { canPlayFile } from "./canPlayFile";
 import { createChantPlayer, type ChantPlayer } from "./chantPlayer";
+import {
+  createMeditationPlayer,
+  type MeditationOptions,
+  type MeditationPlayer,
+} from "./meditationPlayer";
+import type { Track } from "./playlist";
 import { startRhythm, type Rhythm } from "./rhythm";
 import { createSoundPool, type SoundPool, type SoundUsage } from "./soundPool";
-import type { SoundId } from "./sounds";
+import type { NarrationId, SoundId } from "./sounds";
 
 /** Plays all of the app's audio, and is the only owner of the global audio mode. */
 export type AudioService = {
@@ -14,6 +20,9 @@ export type AudioService = {
   loadSounds: <Id extends SoundId>(usage: SoundUsage, soundIds: readonly Id[]) => SoundPool<Id>;
   /** Strikes the wooden fish at an integer `bpm` until stopped. */
   startRhythm: (bpm: number, onStatus?: StatusListener) => Rhythm;
+  playPlaylist: (tracks: readonly Track[], options: MeditationOptions) => MeditationPlayer;
+  playNarration: (id: NarrationId, options: MeditationOptions) => MeditationPlayer;
+  isVolumeZero: () => boolean;
 };
 
 export function createAudioService(driver: AudioDriver): AudioService {
@@ -23,5 +32,18 @@ export function createAudioService(driver: AudioDriver): AudioService {
     canPlayFile: (uri) => canPlayFile(driver, modeManager, uri),
     loadSounds: (usage, soundIds) => createSoundPool(driver, modeManager, usage, soundIds),
     startRhythm: (bpm, onStatus) => startRhythm(driver, modeManager, bpm, onStatus),
+    playPlaylist: (tracks, options) =>
+      createMeditationPlayer(
+        driver.createPlaylistPlayer(tracks, options.onStatus),
+        modeManager,
+        options,
+      ),
+    playNarration: (id, options) =>
+      createMeditationPlayer(
+        driver.createStreamPlayer({ id }, { isLooping: false }, options.onStatus),
+        modeManager,
+        options,
+      ),
+    isVolumeZero: () => driver.getMediaVolume() === 0,
   };
 }

@@ -53,7 +53,7 @@ export function createChantPlayer(driver: AudioDriver, modeManager: AudioModeMan
     );
     const title = request.privateListening?.lockScreenTitle ?? null;
     if (title !== lockScreenTitle) {
-      player.setLockScreen(title === null ? null : { title, isSeekable: false });
+      player.setLockScreen(title === null ? null : { title });
       lockScreenTitle = title;
     }
     player.setVolume(gain);

@@ -1,3 +1,4 @@
+import { requireOptionalNativeModule } from "expo";
 import { setAudioModeAsync } from "expo-audio";
 
 import type { AudioDriver } from "./audioDriver";
@@ -6,9 +7,13 @@ import { createPlaylistPlayer } from "./native/createPlaylistPlayer";
 import { createRhythmPlayer } from "./native/createRhythmPlayer";
 import { SOUND_FILES, STREAM_FILES } from "./soundFiles";
 
+/** Implemented in modules/media-volume. */
+const mediaVolumeModule = requireOptionalNativeModule<{ getVolume: () => number }>("MediaVolume");
+
 export function createDeviceAudioDriver(): AudioDriver {
   return {
     setMode: setAudioModeAsync,
+    getMediaVolume: () => mediaVolumeModule?.getVolume() ?? null,
     // iOS otherwise deactivates the session after each strike, which delays the next one.
     createSoundPlayer: (soundId, onStatus) =>
       createFilePlayer(SOUND_FILES[soundId], { keepAudioSessionActive: true }, onStatus),

@@ -52,6 +52,8 @@ export function createDeviceAudioDriver(): AudioDriver {
       const { audioSession } = navigator as NavigatorWithAudioSession;
       if (audioSession) audioSession.type = playsInSilentMode ? "playback" : "ambient";
     },
+    // Browsers do not expose the system volume.
+    getMediaVolume: () => null,
     createSoundPlayer(soundId, onStatus) {
       void loadSoundBuffer(soundId);
       const loadClips = async () => [await loadClip(soundId)];

@@ -4,6 +4,9 @@ import bowlX2 from "@/assets/sounds/bowl_x2.wav";
 import bowlX3 from "@/assets/sounds/bowl_x3.wav";
 import chant from "@/assets/sounds/chant.m4a";
 import greatBell from "@/assets/sounds/great_bell.wav";
+import bodyScan from "@/assets/sounds/guided/body_scan.m4a";
+import breathing from "@/assets/sounds/guided/breathing.m4a";
+import lovingKindness from "@/assets/sounds/guided/loving_kindness.m4a";
 import smallBell from "@/assets/sounds/small_bell.wav";
 import smallBellX2 from "@/assets/sounds/small_bell_x2.wav";
 import smallBellX3 from "@/assets/sounds/small_bell_x3.wav";
@@ -28,4 +31,9 @@ export const SOUND_FILES: Record<SoundId, number> = {
   woodenFishX3,
 };
 
-export const STREAM_FILES: Record<StreamId, number> = { chant };
+export const STREAM_FILES: Record<StreamId, number> = {
+  chant,
+  breathing,
+  lovingKindness,
+  bodyScan,
+};

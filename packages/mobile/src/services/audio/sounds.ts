@@ -7,7 +7,8 @@ export type StrikeCount = (typeof STRIKE_COUNTS)[number];
 export type BellSoundId = BellSound | `${BellSound}X2` | `${BellSound}X3`;
 export type SoundId = BellSoundId | "bead" | "greatBell";
 
-export type NarrationId = "breathing" | "lovingKindness" | "bodyScan";
+export const NARRATION_IDS = ["breathing", "lovingKindness", "bodyScan"] as const;
+export type NarrationId = (typeof NARRATION_IDS)[number];
 
 export const SOUND_DURATIONS_SEC: Record<SoundId, number> = {
   bowl: 18,

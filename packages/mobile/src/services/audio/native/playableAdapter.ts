@@ -5,8 +5,9 @@ import type { BackgroundPlayer, PlaybackState } from "../audioDriver";
 export function getPlaybackState(status: AudioStatus | AudioPlaylistStatus): PlaybackState {
   if ("error" in status && status.error) return "failed";
   if (status.didJustFinish) return "finished";
-  if (status.playing) return "playing";
-  return status.isBuffering || !status.isLoaded ? "loading" : "paused";
+  // Android sets `playing` while it is still buffering.
+  if (status.isBuffering || !status.isLoaded) return "loading";
+  return status.playing ? "playing" : "paused";
 }
 
 /** Adapts the controls that expo-audio's player and playlist have in common. */
@@ -21,11 +22,8 @@ export function adaptControls(
     },
     setLockScreen(info) {
       if (!info) return playable.clearLockScreenControls();
-      playable.setActiveForLockScreen(
-        true,
-        { title: info.title },
-        { isLiveStream: !info.isSeekable },
-      );
+      // A live stream has no scrubber, which would move playback away from the clock.
+      playable.setActiveForLockScreen(true, info, { isLiveStream: true });
     },
   };
 }

@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { KeepAwake } from "@/components/keep-awake/KeepAwake";
+import { MeditationControls } from "@/components/meditation/MeditationControls";
+import { MeditationDial } from "@/components/meditation/MeditationDial";
+import { MeditationPage } from "@/components/meditation/MeditationPage";
+import { AppText } from "@/components/ui/app-text/AppText";
+import { SPACE } from "@/theme/tokens";
+
+import { GUIDED_MEDITATIONS } from "../data/guidedMeditations";
+import { useGuided } from "../hooks/useGuided";
+import { findCaptionKey } from "../lib/findCaptionKey";
+import type { GuidedPlayback } from "../lib/guidedPlayback";
+
+export function GuidedPlayer({ playback }: { playback: GuidedPlayback }) {
+  const { t } = useTranslation();
+  const { controller } = useGuided();
+  const { meditationId, positionSec, state } = playback;
+  const captionKey = findCaptionKey(meditationId, positionSec);
+  const isPaused = state === "paused" || state === "failed";
+
+  return (
+    <MeditationPage
+      title={t(`guided.${meditationId}.title`)}
+      controls={
+        <MeditationControls
+          isPaused={isPaused}
+          onPause={controller.pause}
+          onResume={controller.resume}
+          onEnd={controller.end}
+        />
+      }
+      testID="guided-player"
+    >
+      {/* Captions are useless on a screen that has dimmed. */}
+      {!isPaused && <KeepAwake />}
+      <MeditationDial
+        valueSec={positionSec}
+        label={t(isPaused ? "timer.paused" : "timer.elapsed")}
+        color={isPaused ? "edge" : "guided"}
+        fraction={positionSec / GUIDED_MEDITATIONS[meditationId].durationSec}
+      />
+      {state === "failed" ? (
+        <AppText role="alert" color="critical" align="center" style={styles.caption}>
+          {t("guided.loadFailed")}
+        </AppText>
+      ) : (
+        <AppText variant="scripture" align="center" style={styles.caption} testID="guided-caption">
+          {t(captionKey ?? `guided.${meditationId}.about`)}
+        </AppText>
+      )}
+    </MeditationPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Four lines, so that the dial stays still as captions change.
+  caption: { minHeight: 124, paddingHorizontal: SPACE.sm },
+});

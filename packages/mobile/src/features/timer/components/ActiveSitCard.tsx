@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+
+import { ActiveMeditationCard } from "@/components/meditation/ActiveMeditationCard";
+
+import { useSit } from "../hooks/useSit";
+import { useSitClock } from "../hooks/useSitClock";
+import { getSitReading } from "../lib/getSitReading";
+import type { Sit } from "../lib/sit";
+
+/** Renders nothing while there is no sit. */
+export function ActiveSitCard() {
+  const { sit } = useSit();
+  return sit && <SitCard sit={sit} />;
+}
+
+function SitCard({ sit }: { sit: Sit }) {
+  const { t } = useTranslation();
+  const { label, valueSec } = getSitReading(sit, useSitClock(sit));
+  return (
+    <ActiveMeditationCard
+      title={t("common.practiceTypes.meditation")}
+      detail={t(`timer.${label}`)}
+      glyph="timer"
+      valueSec={valueSec}
+      route="/practice/timer"
+      testID="active-sit"
+    />
+  );
+}

@@ -1,0 +1,140 @@
+import { createStore } from "zustand/vanilla";
+
+import { createTaskQueue } from "@/lib/createTaskQueue";
+import type { MeditationResult } from "@/lib/practice/meditationResult";
+import { getPracticeDate } from "@/lib/practice/practiceSession";
+import { getActiveMeditations } from "@/store/activeMeditations";
+import { defineRuntimeSingleton, type AppRuntime } from "@/store/appRuntime";
+import { logMeditation } from "@/store/logMeditation";
+import type { TimerConfig } from "@/store/timerPresets";
+
+import {
+  buildSitSession,
+  endSit,
+  getPhase,
+  getPositionSec,
+  isRunning,
+  pauseSit,
+  resumeSit,
+  type Sit,
+} from "../lib/sit";
+import { findMissingPermission } from "./bellPermissions";
+import { startBellScheduler, type BellScheduler } from "./bells/startBellScheduler";
+import { ACTIVE_SIT_DOCUMENT } from "./timerDocuments";
+
+type SitControllerState = { result: MeditationResult | null; isAudioInterrupted: boolean };
+
+function createSitController(runtime: AppRuntime) {
+  const sitDocument = runtime.getDocument(ACTIVE_SIT_DOCUMENT);
+  const store = createStore<SitControllerState>(() => ({
+    result: null,
+    isAudioInterrupted: false,
+  }));
+  const enqueue = createTaskQueue();
+  let bells: { originMs: number; scheduler: BellScheduler } | null = null;
+  let isRinging = false;
+
+  function publishActivity(): void {
+    const isSitActive = isRinging || sitDocument.getValue() !== null;
+    getActiveMeditations(runtime).setState({ isSitActive });
+  }
+
+  function stopBells(): void {
+    bells?.scheduler.stop();
+    bells = null;
+    store.setState({ isAudioInterrupted: false });
+  }
+
+  function startBells(sit: Sit, fromPositionSec: number | null): void {
+    stopBells();
+    isRinging = true;
+    const scheduler = startBellScheduler(runtime, sit, {
+      fromPositionSec,
+      onTick(audioState) {
+        store.setState(audioState);
+        if (!isRunning(sit, Date.now()) && sitDocument.getValue()) void logEndedSit();
+      },
+      onRelease() {
+        isRinging = false;
+        publishActivity();
+      },
+    });
+    bells = { originMs: sit.originMs, scheduler };
+  }
+
+  function applyTransition(transition: (sit: Sit, nowMs: number) => Sit, nowMs = Date.now()) {
+    void sitDocument.update((sit) => sit && transition(sit, nowMs));
+  }
+
+  // The session has the sit's id, so repeating this after a kill cannot log it twice.
+  function logEndedSit(): Promise<void> {
+    return enqueue(async () => {
+      // Another browser tab may have paused or ended the sit.
+      await sitDocument.synchronize();
+      const sit = sitDocument.getValue();
+      if (!sit || getPhase(sit, Date.now()) !== "ended") return;
+      store.setState({
+        result: await logMeditation(runtime.recorder, buildSitSession(sit, Date.now())),
+      });
+      await sitDocument.update((current) => (current?.id === sit.id ? null : current));
+    });
+  }
+
+  sitDocument.store.subscribe(publishActivity);
+
+  return {
+    store,
+    async start(config: TimerConfig, { keepOtherAudio = false } = {}): Promise<void> {
+      const { notifier, createId } = runtime.services;
+      // Without permission no notification would ring, so the playlist takes over.
+      const usesNotifications = keepOtherAudio && (await findMissingPermission(notifier)) === null;
+      if (sitDocument.getValue()) return;
+      const nowMs = Date.now();
+      const sit: Sit = {
+        id: createId(),
+        config,
+        bellDelivery: usesNotifications ? "notifications" : "playlist",
+        localDate: getPracticeDate(nowMs, runtime.settings.getValue().dayEndHour),
+        startedAtMs: nowMs,
+        originMs: nowMs,
+        pausedAtMs: null,
+        endedAtMs: null,
+      };
+      store.setState({ result: null });
+      startBells(sit, 0);
+      await sitDocument.update(() => sit);
+    },
+    pause(): void {
+      applyTransition(pauseSit);
+      if (sitDocument.getValue()?.pausedAtMs) stopBells();
+    },
+    resume(): void {
+      const nowMs = Date.now();
+      const sit = sitDocument.getValue();
+      if (!sit || getPhase(sit, nowMs) !== "paused") return;
+      applyTransition(resumeSit, nowMs);
+      startBells(resumeSit(sit, nowMs), getPositionSec(sit, nowMs));
+    },
+    end(): Promise<void> {
+      stopBells();
+      applyTransition(endSit);
+      return logEndedSit();
+    },
+    /** Catches up with storage and the clock. Call at launch and on each return to the foreground. */
+    async restore(): Promise<void> {
+      await logEndedSit();
+      const sit = sitDocument.getValue();
+      if (!sit || !isRunning(sit, Date.now())) {
+        // A sit that has just been logged may still be ringing its ending bell.
+        if (!store.getState().result) stopBells();
+      } else if (bells?.originMs === sit.originMs) bells.scheduler.recoverAudio();
+      else startBells(sit, null);
+    },
+    dismissResult(): void {
+      if (!sitDocument.getValue()) stopBells();
+      store.setState({ result: null });
+    },
+  };
+}
+
+export const getSitController = defineRuntimeSingleton(createSitController);
