@@ -1,4 +1,5 @@
 import { SitLifecycle } from "@/features/timer/components/SitLifecycle";
+import { ReminderEffects } from "@/features/reminders/components/ReminderEffects";
 import { RootNavigator } from "@/shell/RootNavigator";
 
 export { CrashScreen as ErrorBoundary } from "@/shell/CrashScreen";
@@ -7,6 +8,7 @@ export default function RootLayout() {
   return (
     <>
       <RootNavigator />
+      <ReminderEffects />
       <SitLifecycle />
     </>
   );

@@ -1,5 +1,6 @@
 import { OnboardingScreen } from "@/features/onboarding/components/OnboardingScreen";
+import { ReminderOptions } from "@/features/reminders/components/ReminderOptions";
 
 export default function OnboardingRoute() {
-  return <OnboardingScreen reminderOptions={null} />;
+  return <OnboardingScreen reminderOptions={<ReminderOptions />} />;
 }

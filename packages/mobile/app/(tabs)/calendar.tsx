@@ -1,12 +1,6 @@
-import { useTranslation } from "react-i18next";
-
-import { Page } from "@/components/ui/page/Page";
+import { CalendarScreen } from "@/features/calendar/components/CalendarScreen";
+import { DaySessions } from "@/features/log/components/DaySessions";
 
 export default function CalendarRoute() {
-  const { t } = useTranslation();
-  return (
-    <Page title={t("common.screens.calendar")} testID="calendar-screen">
-      {null}
-    </Page>
-  );
+  return <CalendarScreen renderPractice={(date) => <DaySessions date={date} />} />;
 }

@@ -27,3 +27,8 @@ export function usePracticeDate(): IsoDate {
   const dayEndHour = useSetting("dayEndHour");
   return useSyncExternalStore(subscribeToClock, () => getPracticeDate(Date.now(), dayEndHour));
 }
+
+/** Changes with the device's time zone and with daylight saving time. */
+export function useTimezoneOffset(): number {
+  return useSyncExternalStore(subscribeToClock, () => new Date().getTimezoneOffset());
+}

@@ -1,4 +1,4 @@
-import { formatIsoDate, type IsoDate, parseIsoDate } from "@pinegate/calendar/civilDate";
+import { addDays, formatIsoDate, type IsoDate, parseIsoDate } from "@pinegate/calendar/civilDate";
 
 /** A Gregorian month as `YYYY-MM`. */
 export type IsoMonth = string;
@@ -17,4 +17,8 @@ export function addMonths(isoMonth: IsoMonth, monthCount: number): IsoMonth {
   return getIsoMonth(
     formatIsoDate({ year: Math.floor(monthIndex / 12), month: (monthIndex % 12) + 1, day: 1 }),
   );
+}
+
+export function getLastDate(month: IsoMonth): IsoDate {
+  return addDays(getFirstDate(addMonths(month, 1)), -1);
 }

@@ -4,18 +4,18 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 
 import { getDirection } from "@/i18n/scripts";
-import { useFormatters } from "@/i18n/useFormatters";
 import { useLanguage } from "@/i18n/useLanguage";
-import { addMonths, getFirstDate, type IsoMonth } from "@/lib/isoMonth";
+import { addMonths, type IsoMonth } from "@/lib/isoMonth";
 import { SPACE } from "@/theme/tokens";
 
-import { AppText } from "../ui/app-text/AppText";
 import { Panel } from "../ui/panel/Panel";
 import { RoundButton } from "../ui/round-button/RoundButton";
 import { MonthGrid, type MonthGridProps } from "./MonthGrid";
+import { MonthTitle } from "./MonthTitle";
 
 type MonthCardProps = MonthGridProps & {
   onChangeMonth: (month: IsoMonth) => void;
+  onPressTitle?: () => void;
   subtitle?: ReactNode;
   legend?: ReactNode;
 };
@@ -23,9 +23,14 @@ type MonthCardProps = MonthGridProps & {
 const SWIPE_ACTIVATION_DISTANCE = 20;
 const SWIPE_COMPLETION_DISTANCE = 50;
 
-export function MonthCard({ onChangeMonth, subtitle, legend, ...gridProps }: MonthCardProps) {
+export function MonthCard({
+  onChangeMonth,
+  onPressTitle,
+  subtitle,
+  legend,
+  ...gridProps
+}: MonthCardProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const isRightToLeft = getDirection(useLanguage()) === "rtl";
   const { month, testIDPrefix } = gridProps;
 
@@ -49,19 +54,12 @@ export function MonthCard({ onChangeMonth, subtitle, legend, ...gridProps }: Mon
           onPress={() => onChangeMonth(addMonths(month, -1))}
           testID={`${testIDPrefix}-previous-month`}
         />
-        <View style={styles.titles}>
-          <AppText
-            role="heading"
-            aria-level={2}
-            aria-live="polite"
-            variant="subheading"
-            align="center"
-            testID={`${testIDPrefix}-month`}
-          >
-            {formatDate(getFirstDate(month), "monthYear")}
-          </AppText>
-          {subtitle}
-        </View>
+        <MonthTitle
+          month={month}
+          subtitle={subtitle}
+          onPress={onPressTitle}
+          testID={`${testIDPrefix}-month`}
+        />
         <RoundButton
           glyph="chevron-right"
           label={t("common.nextMonth")}
@@ -82,5 +80,4 @@ export function MonthCard({ onChangeMonth, subtitle, legend, ...gridProps }: Mon
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm, padding: SPACE.sm, paddingBottom: SPACE.md },
   header: { flexDirection: "row", alignItems: "center" },
-  titles: { flex: 1 },
 });

@@ -28,6 +28,14 @@ export function createNotificationPlanner(notifier: Notifier): NotificationPlann
   // A force stop on Android clears the alarms but not the pending list, so only
   // notifications that this process scheduled are known to be armed.
   let armedIds = new Set<string>();
+  let wereArmedAsExact = false;
+
+  /** Alarms that were armed before the exact-alarm permission was granted stay inexact. */
+  async function invalidateInexactAlarms(): Promise<void> {
+    const canScheduleExact = await notifier.canScheduleExactAlarms();
+    if (canScheduleExact && !wereArmedAsExact) armedIds.clear();
+    wereArmedAsExact = canScheduleExact;
+  }
 
   /** A source that has not planned since launch keeps what the OS holds for it. */
   function adoptPending(pending: ScheduledNotification[]): void {
@@ -42,6 +50,7 @@ export function createNotificationPlanner(notifier: Notifier): NotificationPlann
     const isGranted = (await notifier.getPermission()) === "granted";
     const pending = await notifier.getPending();
     adoptPending(pending);
+    await invalidateInexactAlarms();
 
     const pendingById = new Map(pending.map((item) => [item.id, item]));
     const isPending = (item: ScheduledNotification) => shallow(item, pendingById.get(item.id));

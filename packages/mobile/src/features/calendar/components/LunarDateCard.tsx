@@ -1,0 +1,64 @@
+import {
+  describeLunarDate,
+  findRetreat,
+  formatNativeDate,
+  getMoonPhase,
+  getNativeLanguageTag,
+  type TraditionId,
+} from "@pinegate/calendar";
+import type { IsoDate } from "@pinegate/calendar/civilDate";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text/AppText";
+import { Panel } from "@/components/ui/panel/Panel";
+import { StatusPill } from "@/components/ui/status-pill/StatusPill";
+import { useFormatters } from "@/i18n/useFormatters";
+import { SPACE } from "@/theme/tokens";
+
+import { Moon } from "./Moon";
+import { RetreatNote } from "./RetreatNote";
+
+type LunarDateCardProps = { traditionId: TraditionId; date: IsoDate };
+
+export function LunarDateCard({ traditionId, date }: LunarDateCardProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const description = describeLunarDate(traditionId, date, t);
+  const retreat = findRetreat(traditionId, date);
+  return (
+    <Panel testID="day-dates">
+      <View style={styles.moon}>
+        <Moon phase={getMoonPhase(date)} />
+      </View>
+      <View style={styles.dates}>
+        <AppText role="heading" aria-level={2} variant="heading" align="center">
+          {formatDate(date, "full")}
+        </AppText>
+        <AppText
+          variant="subheading"
+          color="brand"
+          align="center"
+          language={getNativeLanguageTag(traditionId)}
+        >
+          {formatNativeDate(traditionId, date).full}
+        </AppText>
+        <AppText color="muted" align="center">
+          {description.date}
+        </AppText>
+      </View>
+      <View style={styles.pills}>
+        {description.yearLabels.map((label) => (
+          <StatusPill key={label} tone="neutral" label={label} />
+        ))}
+      </View>
+      {retreat && <RetreatNote retreat={retreat} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  moon: { alignItems: "center", paddingTop: SPACE.xs },
+  dates: { gap: SPACE.xs },
+  pills: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: SPACE.sm },
+});

@@ -1,0 +1,68 @@
+import { isSupportedDate, type TraditionId } from "@pinegate/calendar";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text/AppText";
+import { PillButton } from "@/components/ui/pill-button/PillButton";
+import { getFirstDate, getLastDate, type IsoMonth } from "@/lib/isoMonth";
+import { SPACE } from "@/theme/tokens";
+
+import { listRetreats, type ObservanceDay } from "../lib/observanceDays";
+import { ObservanceMark } from "./ObservanceMark";
+import { OutOfRangeNote } from "./OutOfRangeNote";
+import { RetreatNote } from "./RetreatNote";
+
+type MonthFooterProps = {
+  traditionId: TraditionId;
+  month: IsoMonth;
+  days: ObservanceDay[];
+  onPressToday: () => void;
+};
+
+export function MonthFooter({ traditionId, month, days, onPressToday }: MonthFooterProps) {
+  const { t } = useTranslation();
+  const firstDate = getFirstDate(month);
+  const kinds = new Set(days.flatMap(({ observances }) => observances.map(({ kind }) => kind)));
+  return (
+    <>
+      <View style={styles.row}>
+        <View aria-hidden style={styles.legend}>
+          {[...kinds].map((kind) => (
+            <View key={kind} style={styles.legendEntry}>
+              <ObservanceMark kind={kind} />
+              <AppText variant="caption" color="muted" style={styles.legendLabel}>
+                {t(`calendar.kinds.${kind}`)}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        <PillButton
+          variant="bare"
+          label={t("common.today")}
+          onPress={onPressToday}
+          testID="calendar-today"
+        />
+      </View>
+      {isSupportedDate(firstDate) ? (
+        listRetreats(traditionId, firstDate, getLastDate(month)).map((retreat) => (
+          <RetreatNote key={retreat.from} retreat={retreat} />
+        ))
+      ) : (
+        <OutOfRangeNote />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingStart: SPACE.sm,
+  },
+  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.md, maxWidth: "100%" },
+  legendEntry: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, maxWidth: "100%" },
+  legendLabel: { flexShrink: 1 },
+});

@@ -1,0 +1,34 @@
+const MAX_LINE_OCTETS = 75;
+const LINE_BREAK = "\r\n";
+
+const encoder = new TextEncoder();
+
+/** Escapes a TEXT value (RFC 5545, section 3.3.11). */
+export function escapeIcsText(text: string): string {
+  return text.replace(/[\\;,]/g, "\\$&").replace(/\r?\n/g, "\\n");
+}
+
+/** Converts an ISO 8601 date or instant to the basic format, without fractional seconds. */
+export function formatIcsDate(isoText: string): string {
+  return isoText.replace(/[-:]|\.\d+/g, "");
+}
+
+/** Folds between code points, so that no UTF-8 sequence is split (RFC 5545, section 3.1). */
+function foldLine(line: string): string {
+  let folded = "";
+  let lineOctetCount = 0;
+  for (const character of line) {
+    const octetCount = encoder.encode(character).length;
+    if (lineOctetCount + octetCount > MAX_LINE_OCTETS) {
+      folded += `${LINE_BREAK} `;
+      lineOctetCount = 1;
+    }
+    folded += character;
+    lineOctetCount += octetCount;
+  }
+  return folded;
+}
+
+export function joinIcsLines(lines: string[]): string {
+  return lines.map((line) => foldLine(line) + LINE_BREAK).join("");
+}

@@ -1,0 +1,36 @@
+import { getLocalDate } from "@pinegate/calendar/civilDate";
+import { router } from "expo-router";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { ListRow } from "@/components/ui/list-row/ListRow";
+import { RowGroup } from "@/components/ui/list-row/RowGroup";
+import { useFormatters } from "@/i18n/useFormatters";
+
+import { useReminderScheduler } from "../hooks/useReminderScheduler";
+
+export function NextReminder() {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormatters();
+  const scheduler = useReminderScheduler();
+  const reminder = useStore(scheduler.store, (status) => status.nextReminder);
+
+  // The stored reminder may have fired since the last plan.
+  useEffect(() => void scheduler.refreshPlan(), [scheduler]);
+
+  if (!reminder) return null;
+  const fireAt = new Date(reminder.fireAtMs);
+  const dateText = formatDate(getLocalDate(reminder.fireAtMs), "full");
+  return (
+    <RowGroup title={t("reminders.next")}>
+      <ListRow
+        glyph="bell"
+        title={reminder.title}
+        detail={`${dateText} · ${formatTime(fireAt.getHours(), fireAt.getMinutes())}`}
+        onPress={() => router.navigate(reminder.route)}
+        testID="next-reminder"
+      />
+    </RowGroup>
+  );
+}
