@@ -1,7 +1,7 @@
 import { spawn } from "node:child_process";
-import { fileURLToPath } from "node:url";
 
-export const SERVER_ENTRY_URL = new URL("../src/main.ts", import.meta.url);
+// A package specifier, because Playwright loads this file as CommonJS, which has no import.meta.
+export const SERVER_MODULE = "@pinegate/backend/src/main.ts";
 const LISTENING_PATTERN = /Server listening at (http:\/\/[^"\s]+)["\s]/;
 
 export type ServerProcess = {
@@ -15,9 +15,10 @@ export type ServerProcess = {
 /** Runs the server in a child process on loopback, on a free port unless `environment` sets PORT. */
 export function spawnServer(
   environment: Record<string, string>,
-  entryUrl = SERVER_ENTRY_URL,
+  entryModule = SERVER_MODULE,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ["--import", "tsx", fileURLToPath(entryUrl)], {
+  const nodeArguments = ["--import", "tsx", "--eval", `import(${JSON.stringify(entryModule)})`];
+  const child = spawn(process.execPath, nodeArguments, {
     env: { ...process.env, HOST: "127.0.0.1", PORT: "0", LOG_LEVEL: "info", ...environment },
     stdio: ["ignore", "pipe", "pipe"],
   });
