@@ -1,12 +1,33 @@
-import { useTranslation } from "react-i18next";
+import { useIsFocused } from "expo-router";
 
-import { Page } from "@/components/ui/page/Page";
+import { HallBowControls } from "@/features/bows/components/HallBowControls";
+import { ChantingButton } from "@/features/chanting/components/ChantingButton";
+import { useTempleChanting } from "@/features/chanting/hooks/useChanting";
+import { TempleScreen } from "@/features/temple/components/TempleScreen";
+import { useVisitState } from "@/features/temple/hooks/useVisit";
+import { VisitorsIndicator } from "@/features/visitors/components/VisitorsIndicator";
+import { useHeartbeats, useLiveCount } from "@/features/visitors/hooks/useLiveVisitors";
+import { useIsForeground } from "@/hooks/useIsForeground";
 
 export default function TempleRoute() {
-  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const isVisible = useIsForeground() && isFocused;
+  const setHallDistance = useTempleChanting(isVisible);
+  const liveCount = useLiveCount();
+  useHeartbeats(useVisitState("zone"), isVisible);
+
   return (
-    <Page title={t("common.screens.temple")} testID="temple-screen">
-      {null}
-    </Page>
+    <TempleScreen
+      isVisible={isVisible}
+      liveVisitorCount={liveCount ?? 0}
+      toolbarButtons={
+        <>
+          <ChantingButton />
+          <VisitorsIndicator />
+        </>
+      }
+      renderBowControls={(onBow) => <HallBowControls onBow={onBow} />}
+      onHallDistanceChange={setHallDistance}
+    />
   );
 }

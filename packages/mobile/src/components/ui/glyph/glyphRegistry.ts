@@ -1,8 +1,10 @@
 // Each icon is imported by path, because the package's index adds 2.3 MB to the bundle.
+import Amphora from "lucide-react-native/icons/amphora";
 import Bell from "lucide-react-native/icons/bell";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import BookOpen from "lucide-react-native/icons/book-open";
 import Bookmark from "lucide-react-native/icons/bookmark";
+import Bridge from "lucide-react-native/icons/bridge";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import Check from "lucide-react-native/icons/check";
@@ -12,15 +14,19 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
 import Copy from "lucide-react-native/icons/copy";
+import DoorOpen from "lucide-react-native/icons/door-open";
 import Download from "lucide-react-native/icons/download";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Flame from "lucide-react-native/icons/flame";
 import Flower2 from "lucide-react-native/icons/flower-2";
+import Footprints from "lucide-react-native/icons/footprints";
 import Headphones from "lucide-react-native/icons/headphones";
 import Heart from "lucide-react-native/icons/heart";
 import Info from "lucide-react-native/icons/info";
 import Landmark from "lucide-react-native/icons/landmark";
 import Languages from "lucide-react-native/icons/languages";
+import Layers from "lucide-react-native/icons/layers";
+import MapIcon from "lucide-react-native/icons/map";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Minus from "lucide-react-native/icons/minus";
 import Moon from "lucide-react-native/icons/moon";
@@ -36,6 +42,7 @@ import Square from "lucide-react-native/icons/square";
 import Sunrise from "lucide-react-native/icons/sunrise";
 import Timer from "lucide-react-native/icons/timer";
 import Trash2 from "lucide-react-native/icons/trash-2";
+import TreePine from "lucide-react-native/icons/tree-pine";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import Upload from "lucide-react-native/icons/upload";
 import Users from "lucide-react-native/icons/users";
@@ -46,11 +53,13 @@ import X from "lucide-react-native/icons/x";
 import { BowGlyph, LotusGlyph, MalaGlyph, MoktakGlyph, TempleGlyph } from "./practiceGlyphs";
 
 export const GLYPHS = {
+  amphora: Amphora,
   bell: Bell,
   "bell-ring": BellRing,
   "book-open": BookOpen,
   bookmark: Bookmark,
   bow: BowGlyph,
+  bridge: Bridge,
   "calendar-days": CalendarDays,
   "chart-column": ChartColumn,
   check: Check,
@@ -60,17 +69,21 @@ export const GLYPHS = {
   "circle-alert": CircleAlert,
   clock: Clock,
   copy: Copy,
+  "door-open": DoorOpen,
   download: Download,
   ellipsis: Ellipsis,
   flame: Flame,
   "flower-2": Flower2,
+  footprints: Footprints,
   headphones: Headphones,
   heart: Heart,
   info: Info,
   landmark: Landmark,
   languages: Languages,
+  layers: Layers,
   lotus: LotusGlyph,
   mala: MalaGlyph,
+  map: MapIcon,
   "map-pin": MapPin,
   minus: Minus,
   moktak: MoktakGlyph,
@@ -88,6 +101,7 @@ export const GLYPHS = {
   temple: TempleGlyph,
   timer: Timer,
   "trash-2": Trash2,
+  "tree-pine": TreePine,
   "undo-2": Undo2,
   upload: Upload,
   users: Users,

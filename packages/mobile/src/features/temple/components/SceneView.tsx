@@ -1,0 +1,54 @@
+import { useEffect, useLayoutEffect, useState } from "react";
+import { PixelRatio, StyleSheet, View } from "react-native";
+import type { SharedValue } from "react-native-reanimated";
+
+import type { LoadedScene } from "../hooks/useScene";
+import { useVisit } from "../hooks/useVisit";
+import { createAdaptiveResolution } from "../lib/pacing/adaptiveResolution";
+import { startFrameLoop } from "../store/startFrameLoop";
+import { GlSurface } from "./GlSurface";
+import type { GlSurfaceProps } from "./glSurfaceProps";
+
+type SceneViewProps = Pick<GlSurfaceProps, "onContextChange"> & {
+  /** null while there is nothing to draw, or the temple is hidden. */
+  scene: LoadedScene | null;
+  width: number;
+  height: number;
+  bellLogSwing: SharedValue<number>;
+};
+
+export function SceneView({ scene, width, height, bellLogSwing, onContextChange }: SceneViewProps) {
+  const visit = useVisit();
+  const [resolution] = useState(() => createAdaptiveResolution(PixelRatio.get()));
+  const [pixelRatio, setPixelRatio] = useState(() => resolution.getPixelRatio(true));
+  const bufferWidth = Math.ceil(width * pixelRatio);
+  const bufferHeight = Math.ceil(height * pixelRatio);
+
+  // Resizing clears the buffer, so it is redrawn before the next paint.
+  useLayoutEffect(() => {
+    scene?.resize(bufferWidth, bufferHeight);
+    scene?.drawFrame();
+  }, [scene, bufferWidth, bufferHeight]);
+
+  useEffect(() => {
+    if (!scene) return visit.finishRoute();
+    return startFrameLoop({
+      visit,
+      resolution,
+      getBellLogSwing: () => bellLogSwing.get(),
+      drawFrame: scene.drawFrame,
+      onPixelRatioChange: setPixelRatio,
+    });
+  }, [scene, visit, resolution, bellLogSwing]);
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <GlSurface
+        bufferWidth={bufferWidth}
+        bufferHeight={bufferHeight}
+        pixelRatio={pixelRatio}
+        onContextChange={onContextChange}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { useEffect, useState } from "react";
+
+import type { GlContext } from "../components/glSurfaceProps";
+import type { TempleScene } from "../scene/createTempleScene";
+import type { FrameState } from "../scene/frameState";
+import { useVisit } from "./useVisit";
+
+type SceneStatus = "loading" | "ready" | "unavailable";
+
+export type LoadedScene = TempleScene & { drawFrame: () => void };
+
+/** three loads on demand, so the first screen and the other tabs do not wait for it. */
+async function loadScene({ gl, presentFrame }: GlContext, frame: FrameState): Promise<LoadedScene> {
+  const { createTempleScene } = await import("../scene/createTempleScene");
+  const scene = await createTempleScene(gl);
+  const renderScene = () => scene.render(frame);
+  const drawFrame = () => presentFrame(renderScene);
+  // The first frame compiles the shaders, which must happen while the surface is still covered.
+  drawFrame();
+  return { ...scene, drawFrame };
+}
+
+/** Builds a scene for each GL context that `setContext` receives. null means no usable context. */
+export function useScene() {
+  const { frame } = useVisit();
+  const [context, setContext] = useState<GlContext | null>();
+  const [result, setResult] = useState<{ context: GlContext; scene: LoadedScene | null }>();
+
+  useEffect(() => {
+    if (!context) return;
+    let isCurrent = true;
+    const scenePromise = loadScene(context, frame).catch(() => null);
+    void scenePromise.then((scene) => isCurrent && setResult({ context, scene }));
+    return () => {
+      isCurrent = false;
+      void scenePromise.then((scene) => scene?.dispose());
+    };
+  }, [context, frame]);
+
+  function getStatus(): SceneStatus {
+    if (context === null) return "unavailable";
+    if (!result || result.context !== context) return "loading";
+    return result.scene ? "ready" : "unavailable";
+  }
+
+  const status = getStatus();
+  return { status, scene: status === "ready" && result ? result.scene : null, setContext };
+}

@@ -1,0 +1,40 @@
+import { SLOW_FRAME_MS } from "./framePacer";
+
+/** Buffer pixels for each layout point. */
+const MAX_PIXEL_RATIO = 2;
+const REDUCED_PIXEL_RATIOS = [1.5, 1.1, 0.8, 0.6];
+/** A still view can afford slow frames, so it stays sharp on any device. */
+const MIN_STILL_PIXEL_RATIO = 1.5;
+
+/** A level has under twice the pixels of the next, so a fast frame cannot become a slow one. */
+const FAST_FRAME_MS = SLOW_FRAME_MS / 2;
+const SLOW_FRAMES_TO_LOWER = 5;
+const FAST_FRAMES_TO_RAISE = 600;
+
+export type AdaptiveResolution = ReturnType<typeof createAdaptiveResolution>;
+
+export function createAdaptiveResolution(devicePixelRatio: number) {
+  const fullRatio = Math.min(devicePixelRatio, MAX_PIXEL_RATIO);
+  const ratios = [fullRatio, ...REDUCED_PIXEL_RATIOS.filter((ratio) => ratio < fullRatio)];
+  let level = 0;
+  let slowFrameCount = 0;
+  let fastFrameCount = 0;
+
+  function setLevel(nextLevel: number): void {
+    if (nextLevel in ratios) level = nextLevel;
+    slowFrameCount = 0;
+    fastFrameCount = 0;
+  }
+
+  return {
+    recordMovingFrame(costMs: number): void {
+      slowFrameCount = Math.max(slowFrameCount + (costMs > SLOW_FRAME_MS ? 1 : -1), 0);
+      fastFrameCount = costMs < FAST_FRAME_MS ? fastFrameCount + 1 : 0;
+      if (slowFrameCount === SLOW_FRAMES_TO_LOWER) setLevel(level + 1);
+      if (fastFrameCount === FAST_FRAMES_TO_RAISE) setLevel(level - 1);
+    },
+    getPixelRatio(isStill: boolean): number {
+      return Math.max(ratios[level]!, isStill ? Math.min(fullRatio, MIN_STILL_PIXEL_RATIO) : 0);
+    },
+  };
+}

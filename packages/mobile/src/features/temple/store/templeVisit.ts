@@ -1,0 +1,117 @@
+import { createStore } from "zustand/vanilla";
+
+import type { ZoneId } from "@/lib/zones";
+import { defineRuntimeSingleton } from "@/store/appRuntime";
+
+import { createWalker } from "../lib/navigation/createWalker";
+import type { Point } from "../lib/planGeometry";
+import { createFrameState, type FrameState } from "../scene/frameState";
+
+const TURN_RADIANS_PER_SECOND = 1.6;
+const SKIP_STEP_SECONDS = 0.25;
+/** Rounding limits how often a walk notifies subscribers. */
+const DISTANCE_STEP_METRES = 0.5;
+
+export type VisitState = {
+  zone: ZoneId;
+  /** The place being travelled to, until its zone is entered. */
+  destination: ZoneId | null;
+  /** 0 inside the main hall. */
+  hallDistanceMetres: number;
+  isSeated: boolean;
+  isIncenseLit: boolean;
+};
+
+export type TempleVisit = ReturnType<typeof createTempleVisit>;
+
+/** The user's visit. Per-frame values live in `frame`, and `store` holds only what changes rarely. */
+export function createTempleVisit() {
+  const walker = createWalker();
+  const frame = createFrameState(walker.camera);
+  const store = createStore<VisitState>(() => ({
+    zone: walker.getZone(),
+    destination: null,
+    hallDistanceMetres: getHallDistance(walker.getZone()),
+    isSeated: false,
+    isIncenseLit: false,
+  }));
+  let destination: ZoneId | null = null;
+  let turnAxis = 0;
+
+  function getHallDistance(zone: ZoneId): number {
+    if (zone === "main-hall") return 0;
+    return Math.round(walker.getDistanceToHallDoor() / DISTANCE_STEP_METRES) * DISTANCE_STEP_METRES;
+  }
+
+  function publishState(): void {
+    const zone = walker.getZone();
+    const hallDistanceMetres = getHallDistance(zone);
+    const isSeated = walker.isSeated();
+    if (zone === destination || !walker.isFollowingRoute()) destination = null;
+
+    const state = store.getState();
+    const isUnchanged =
+      zone === state.zone &&
+      destination === state.destination &&
+      hallDistanceMetres === state.hallDistanceMetres &&
+      isSeated === state.isSeated;
+    if (!isUnchanged) store.setState({ zone, destination, hallDistanceMetres, isSeated });
+  }
+
+  function skipToRouteEnd(): void {
+    while (walker.isFollowingRoute()) walker.step(SKIP_STEP_SECONDS);
+  }
+
+  return {
+    store,
+    frame: frame as Readonly<FrameState>,
+    look: walker.look,
+    startBow: walker.startBow,
+    updateFrame(changes: Partial<FrameState>): void {
+      Object.assign(frame, changes);
+    },
+    /** Each axis is -1 to 1 and holds until the next call. Positive `turn` is to the left. */
+    setAxes(right: number, forward: number, turn = 0): void {
+      walker.setJoystick(right, forward);
+      turnAxis = turn;
+    },
+    step(deltaSeconds: number, bellLogSwing: number): void {
+      if (turnAxis !== 0) walker.look(turnAxis * TURN_RADIANS_PER_SECOND * deltaSeconds, 0);
+      walker.step(deltaSeconds);
+      frame.elapsedSeconds += deltaSeconds;
+      frame.secondsSinceBellStrike += deltaSeconds;
+      frame.bellLogSwing = bellLogSwing;
+      publishState();
+    },
+    walkTo(target: Point, isInstant: boolean): void {
+      destination = null;
+      walker.walkTo(target);
+      if (isInstant) {
+        skipToRouteEnd();
+        walker.setSeated(false, true);
+      }
+      publishState();
+    },
+    travelTo(zone: ZoneId, isInstant: boolean): void {
+      destination = zone;
+      if (isInstant) walker.jumpTo(zone);
+      else walker.travelTo(zone);
+      publishState();
+    },
+    setSeated(isSeated: boolean, isInstant: boolean): void {
+      walker.setSeated(isSeated, isInstant);
+      publishState();
+    },
+    /** Completes any route, for when no more steps will follow. */
+    finishRoute(): void {
+      skipToRouteEnd();
+      publishState();
+    },
+    offerIncense(): void {
+      frame.isIncenseLit = true;
+      store.setState({ isIncenseLit: true });
+    },
+  };
+}
+
+export const getTempleVisit = defineRuntimeSingleton(createTempleVisit);
