@@ -25,6 +25,8 @@ export default defineConfig({
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // Precaching every sound in each new context would slow all tests.
+    serviceWorkers: "block",
     locale: "en-GB",
     timezoneId: "Asia/Bangkok",
   },

@@ -26,7 +26,9 @@ function drawEmblem({ moon, pine, roof, pillar }: EmblemColors, scale: number): 
     <circle r="50" fill="${moon}"/>
     <path d="M3-8c-7-8 3-12-2-24M1-17c-5 0-9-1-14-5M2-21c5 1 9 1 14-1" fill="none" stroke="${pine}" stroke-width="2.6" stroke-linecap="round"/>
     <g fill="${pine}">${drawFoliage(1, -31, 1.05)}${drawFoliage(-17, -21, 0.8)}${drawFoliage(19, -20, 0.72)}</g>
-    <g clip-path="url(#moon)" fill="${pillar}"><path d="M-22 8h7v44h-8ZM22 8h-7v44h8Z"/><rect x="-29" y="16" width="58" height="4.4" rx="2.2"/><rect x="-6" y="8" width="12" height="9"/></g>
+    <g clip-path="url(#moon)" fill="${pillar}"><path d="M-22 8h7v44h-8ZM22 8h-7v44h8Z"/></g>
+    <path fill="${pine}" d="M-35 6h70c0 4-2 7-5 7 0 3-2 4-4 4 0 2-2 4-4 4h-44c-2 0-4-2-4-4-2 0-4-1-4-4-3 0-5-3-5-7Z"/>
+    <rect x="-8" y="13" width="16" height="5.5" rx="1" fill="${moon}"/>
     <path fill="${roof}" d="M-25-13c14 4.5 36 4.5 50 0 2 7 9 12 20 11-4 9-18 13-45 13S-41 7-45-2c11 1 18-4 20-11Z"/>
   </g>`;
 }
@@ -40,6 +42,7 @@ const IMAGES = [
   { file: "assets/icons/splash.png", size: 720, svg: drawEmblem(FULL_COLOR, 1) },
   { file: "assets/icons/notification.png", size: 96, svg: drawEmblem(WHITE, 1) },
   { file: "assets/icons/favicon.png", size: 96, svg: drawEmblem(FULL_COLOR, 1) },
+  { file: "public/splash.png", size: 360, svg: drawEmblem(FULL_COLOR, 1) },
   { file: "public/icon-192.png", size: 192, svg: squareIcon },
   { file: "public/icon-512.png", size: 512, svg: squareIcon },
 ];

@@ -8,10 +8,12 @@ import { useTheme } from "@/theme/useTheme";
 
 import { SnackHost } from "./SnackHost";
 import { StorageNotice } from "./StorageNotice";
+import { useSpaceKeyActivation } from "./useSpaceKeyActivation";
 
 export function RootNavigator() {
   const { colors } = useTheme();
   const direction = getDirection(useLanguage());
+  useSpaceKeyActivation();
   useEffect(() => hideSplashScreen(), []);
   return (
     <LocaleProvider direction={direction}>

@@ -1,0 +1,2 @@
+/** iOS and Android already activate the focused control with the space key. */
+export function useSpaceKeyActivation(): void {}
