@@ -5,7 +5,7 @@ import { createRectangle, type Point, type Rectangle } from "../lib/planGeometry
 export type Platform = Rectangle & { level: number };
 
 /** A flight of steps that climbs from `baseLevel` to `level`. */
-export type Stairs = Platform & { baseLevel: number; ascent: "north" | "east" | "west" };
+export type Stairs = Platform & { baseLevel: number; ascent: "north" | "west" };
 
 export const SIDES = [-1, 1] as const;
 
@@ -15,7 +15,11 @@ export const TERRACE: Platform = { ...createRectangle(-9.6, 9.6, -27.6, -11), le
 
 export const GATE = { x: 0, z: 26.2, pillarSpacing: 3.8, pillarRadius: 0.36 };
 
-export const MAIN_HALL: Platform = { ...createRectangle(-7, 7, -25, -14), level: TERRACE.level };
+export const MAIN_HALL = {
+  ...createRectangle(-7, 7, -25, -14),
+  level: TERRACE.level,
+  pillarHeight: 5.8,
+};
 export const HALL_DOOR = { x: 0, z: -14, width: 2.8 };
 export const ALTAR: Rectangle = createRectangle(-3.6, 3.6, -25, -21.2);
 export const INCENSE_TABLE: Rectangle = { x: 0, z: -20.3, width: 1.5, depth: 0.6 };

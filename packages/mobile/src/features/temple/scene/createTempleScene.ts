@@ -1,9 +1,6 @@
-import { BoxGeometry, Color, Mesh, MeshNormalMaterial, Scene } from "three";
-
-import { OBSTACLES } from "../data/obstacles";
-import { FOREST, PLATFORMS } from "../data/sitePlan";
-import { getGroundHeight } from "../lib/navigation/ground";
 import type { Point } from "../lib/planGeometry";
+import { runInSlices } from "../lib/runInSlices";
+import { buildWorld, type World } from "./buildWorld";
 import { createCamera, pickGround, setCameraAspect, setCameraPose } from "./camera";
 import { createRenderer } from "./createRenderer";
 import type { FrameState } from "./frameState";
@@ -18,24 +15,15 @@ export type TempleScene = {
   dispose(): void;
 };
 
+// Android destroys the GL context whenever the tab is left, so the geometry outlives each scene.
+let worldPromise: Promise<World> | undefined;
+
 /** Builds the temple in slices, yielding to the event loop between them. */
 export async function createTempleScene(gl: WebGL2RenderingContext): Promise<TempleScene> {
+  worldPromise ??= runInSlices(buildWorld());
+  const world = await worldPromise;
   const renderer = createRenderer(gl);
   const camera = createCamera();
-  const scene = new Scene();
-  scene.background = new Color("#bcd6e0");
-  const material = new MeshNormalMaterial();
-  for (const { x, z, width, depth, level } of [FOREST, ...PLATFORMS]) {
-    scene.add(new Mesh(new BoxGeometry(width, 2, depth).translate(x, level - 1, z), material));
-  }
-  for (const { x, z, width, depth } of OBSTACLES) {
-    scene.add(
-      new Mesh(
-        new BoxGeometry(width + 0.3, 2, depth + 0.3).translate(x, getGroundHeight(x, z), z),
-        material,
-      ),
-    );
-  }
 
   function resize(widthPixels: number, heightPixels: number): void {
     renderer.setSize(widthPixels, heightPixels, false);
@@ -46,10 +34,15 @@ export async function createTempleScene(gl: WebGL2RenderingContext): Promise<Tem
   return {
     resize,
     render(frame) {
+      world.update(frame);
+      world.bakeShadows(renderer);
       setCameraPose(camera, frame.camera);
-      renderer.render(scene, camera);
+      renderer.render(world.scene, camera);
     },
     pickGround: (xFraction, yFraction) => pickGround(camera, xFraction, yFraction),
-    dispose: () => renderer.dispose(),
+    dispose() {
+      world.releaseGpuResources();
+      renderer.dispose();
+    },
   };
 }

@@ -6,7 +6,7 @@ import { containsPoint } from "../planGeometry";
 function getStairsHeight(stairs: Stairs, x: number, z: number): number {
   const offset =
     stairs.ascent === "north" ? (stairs.z - z) / stairs.depth : (stairs.x - x) / stairs.width;
-  return lerp(stairs.baseLevel, stairs.level, 0.5 + (stairs.ascent === "east" ? -offset : offset));
+  return lerp(stairs.baseLevel, stairs.level, 0.5 + offset);
 }
 
 export function getBridgeDeckHeight(z: number): number {

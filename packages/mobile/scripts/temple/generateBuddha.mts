@@ -1,0 +1,76 @@
+// Sculpts the statue as a distance field, and writes a simplified mesh to assets/temple/buddha.json.
+import { writeFileSync } from "node:fs";
+
+import { MeshoptSimplifier } from "meshoptimizer";
+
+import { clamp } from "../../src/features/temple/lib/interpolation";
+import { addScaled, type Vector } from "../../src/features/temple/scene/geometry/vector";
+import { BODY } from "./buddha/body";
+import { blendFields } from "./buddha/distanceFields";
+import { extractSurface, getFieldNormal } from "./buddha/extractSurface";
+import { HEAD } from "./buddha/head";
+
+const TRIANGLE_COUNT = 7500;
+const CELL_SIZE = 0.003;
+const OCCLUSION_RANGES = [0.006, 0.014, 0.03, 0.06, 0.1];
+const statue = blendFields(0.008, BODY, HEAD);
+
+/** Ambient occlusion: 1 in the open, and less where other surfaces are near. */
+function getExposure(point: Vector, normal: Vector): number {
+  const shares = OCCLUSION_RANGES.map((range) =>
+    clamp(statue(...addScaled(point, normal, range)) / range, 0, 1),
+  );
+  return shares.reduce((sum, share) => sum + share) / shares.length;
+}
+
+/** The face keeps the most triangles and the back, which nobody sees, the fewest. */
+function getImportance([, y, z]: Vector): number {
+  if (z < -0.04) return 0.05;
+  return y > 0.7 && y < 0.89 ? 2 : 1;
+}
+
+function roundAll(values: number[], digitCount: number): number[] {
+  return values.map((value) => Number(value.toFixed(digitCount)));
+}
+
+const { points, indices } = extractSurface(
+  statue,
+  [-0.42, -0.005, -0.2],
+  [0.42, 0.96, 0.36],
+  CELL_SIZE,
+);
+const normals = points.map((point) => getFieldNormal(statue, point, CELL_SIZE));
+const weightedNormals = points.flatMap((point, index) =>
+  normals[index]!.map((component) => component * getImportance(point)),
+);
+
+await MeshoptSimplifier.ready;
+const [simplified] = MeshoptSimplifier.simplifyWithAttributes(
+  new Uint32Array(indices),
+  new Float32Array(points.flat()),
+  3,
+  new Float32Array(weightedNormals),
+  3,
+  [0.3, 0.3, 0.3],
+  null,
+  3 * TRIANGLE_COUNT,
+  1,
+);
+const keptVertices = [...new Set(simplified)];
+
+const model = {
+  positions: roundAll(
+    keptVertices.flatMap((vertex) => points[vertex]!),
+    4,
+  ),
+  normals: roundAll(
+    keptVertices.flatMap((vertex) => normals[vertex]!),
+    2,
+  ),
+  exposures: roundAll(
+    keptVertices.map((vertex) => getExposure(points[vertex]!, normals[vertex]!)),
+    2,
+  ),
+  indices: Array.from(simplified, (vertex) => keptVertices.indexOf(vertex)),
+};
+writeFileSync(new URL("../../assets/temple/buddha.json", import.meta.url), JSON.stringify(model));

@@ -1,0 +1,66 @@
+import { type Platform, SIDES, type Stairs } from "../../data/sitePlan";
+import { addBeam, addBox } from "../geometry/boxes";
+import { QUARTER_TURN } from "../geometry/vector";
+import type { Builders } from "./builders";
+import { SURFACES } from "./surfaces";
+
+const CAPSTONE = { thickness: 0.18, overhang: 0.08 };
+const STEP_HEIGHT = 0.2;
+const RAIL_WIDTH = 0.36;
+
+/** A granite terrace with a projecting capstone and a paved top. */
+export function addTerrace(
+  { mesh, siteMap }: Builders,
+  platform: Platform,
+  groundLevel: number,
+): void {
+  const { x, z, width, depth, level } = platform;
+  const capY = level - CAPSTONE.thickness;
+  addBox(
+    mesh,
+    [x, groundLevel, z],
+    [width - 2 * CAPSTONE.overhang, capY - groundLevel, depth - 2 * CAPSTONE.overhang],
+    SURFACES.ashlar,
+    { top: null },
+  );
+  addBox(mesh, [x, capY, z], [width, CAPSTONE.thickness, depth], SURFACES.granite, {
+    top: SURFACES.terracePaving,
+  });
+  siteMap.stamp("contactShade", platform, 1.3, 0.4);
+}
+
+/** Granite steps between sloping side stones. */
+export function addStairs({ mesh, siteMap }: Builders, stairs: Stairs): void {
+  const isNorthward = stairs.ascent === "north";
+  const width = isNorthward ? stairs.width : stairs.depth;
+  const run = isNorthward ? stairs.depth : stairs.width;
+  const height = stairs.level - stairs.baseLevel;
+  const stepCount = Math.round(height / STEP_HEIGHT);
+  mesh.withPlacement(
+    { x: stairs.x, y: stairs.baseLevel, z: stairs.z, yaw: isNorthward ? 0 : QUARTER_TURN },
+    () => {
+      for (let step = 0; step < stepCount; step++) {
+        const setback = (run * step) / stepCount;
+        addBox(
+          mesh,
+          [0, (height * step) / stepCount, -setback / 2],
+          [width, height / stepCount, run - setback],
+          SURFACES.weatheredGranite,
+          { top: SURFACES.granite },
+        );
+      }
+      for (const side of SIDES) {
+        const x = (side * width) / 2;
+        addBeam(mesh, [x, height, -run / 2], [x, 0.1, run / 2], {
+          width: RAIL_WIDTH,
+          height: 0.5,
+          side: SURFACES.granite,
+          top: SURFACES.granite,
+        });
+        addBox(mesh, [x, 0, run / 2], [RAIL_WIDTH + 0.1, 0.62, 0.46], SURFACES.granite);
+        addBox(mesh, [x, 0, -run / 2], [RAIL_WIDTH + 0.1, height + 0.5, 0.46], SURFACES.granite);
+      }
+    },
+  );
+  siteMap.stamp("contactShade", stairs, 0.9, 0.35);
+}

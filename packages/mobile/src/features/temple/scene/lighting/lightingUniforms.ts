@@ -1,0 +1,32 @@
+import { Uniform, Vector3 } from "three";
+
+import { DAY_PHASES, getPhaseWeight } from "../../lib/dayPhase";
+import { LIGHTING_PRESETS, type LightingLevels, type LightingVectors } from "./presets";
+
+export type LightingUniforms = Record<keyof LightingVectors, Uniform<Vector3>> &
+  Record<keyof LightingLevels, Uniform<number>>;
+
+const VECTOR_NAMES = Object.keys(LIGHTING_PRESETS.day.vectors) as (keyof LightingVectors)[];
+const LEVEL_NAMES = Object.keys(LIGHTING_PRESETS.day.levels) as (keyof LightingLevels)[];
+
+export const LIGHTING_DECLARATIONS = `uniform vec3 ${VECTOR_NAMES.join(", ")};\nuniform float ${LEVEL_NAMES.join(", ")};`;
+
+export function createLightingUniforms(): LightingUniforms {
+  return Object.fromEntries([
+    ...VECTOR_NAMES.map((name) => [name, new Uniform(new Vector3())]),
+    ...LEVEL_NAMES.map((name) => [name, new Uniform(0)]),
+  ]) as LightingUniforms;
+}
+
+export function blendLighting(uniforms: LightingUniforms, localHour: number): void {
+  for (const name of VECTOR_NAMES) uniforms[name].value.setScalar(0);
+  for (const name of LEVEL_NAMES) uniforms[name].value = 0;
+  for (const phase of DAY_PHASES) {
+    const weight = getPhaseWeight(phase, localHour);
+    const { vectors, levels } = LIGHTING_PRESETS[phase];
+    for (const name of VECTOR_NAMES)
+      uniforms[name].value.addScaledVector(new Vector3(...vectors[name]), weight);
+    for (const name of LEVEL_NAMES) uniforms[name].value += levels[name] * weight;
+  }
+  uniforms.sunDirection.value.normalize();
+}

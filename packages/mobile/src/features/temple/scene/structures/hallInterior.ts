@@ -1,0 +1,60 @@
+import { ALTAR, CUSHIONS, HALL_DOOR, MAIN_HALL } from "../../data/sitePlan";
+import { lerp } from "../../lib/interpolation";
+import { expandRectangle, getEdges } from "../../lib/planGeometry";
+import { addBox } from "../geometry/boxes";
+import { addGrid } from "../geometry/curvedSurfaces";
+import { getCellCentres, sampleRange, type Vector } from "../geometry/vector";
+import type { Builders } from "../kit/builders";
+import { addPaperLantern } from "../kit/paperLanterns";
+import { createSurface, SURFACES } from "../kit/surfaces";
+
+const CUSHION = {
+  width: 0.72,
+  depth: 0.95,
+  thickness: 0.09,
+  bevel: 0.1,
+  surface: createSurface("plain", 0x9c3f34),
+};
+const LANTERN_ROWS = { count: 7, spacing: 0.8, lanternsPerRow: 19 };
+/** Above the terrace's paving, which runs under the hall. */
+const FLOOR_Y = MAIN_HALL.level + 0.02;
+
+/** Subdivided, because the indoor light is computed at vertices. */
+function addFloor({ mesh }: Builders): void {
+  const { west, east, north, south } = getEdges(expandRectangle(MAIN_HALL, -0.06));
+  const rows = sampleRange(8, (v) =>
+    sampleRange(10, (u): Vector => [lerp(west, east, u), FLOOR_Y, lerp(south, north, v)]),
+  );
+  addGrid(mesh, rows, SURFACES.floorboards, { repeat: [8, 3] });
+}
+
+function addCushions({ mesh, siteMap }: Builders): void {
+  const { width, depth, thickness, bevel, surface } = CUSHION;
+  for (const { x, z } of CUSHIONS) {
+    addBox(mesh, [x, FLOOR_Y, z], [width - bevel / 2, thickness / 2, depth - bevel / 2], surface, {
+      topSize: [width, depth],
+      top: null,
+    });
+    addBox(mesh, [x, FLOOR_Y + thickness / 2, z], [width, thickness / 2, depth], surface, {
+      topSize: [width - bevel, depth - bevel],
+    });
+    siteMap.stamp("contactShade", { x, z, width, depth }, 0.3, 0.22);
+  }
+}
+
+function addLanternCeiling(builders: Builders): void {
+  const y = MAIN_HALL.level + MAIN_HALL.pillarHeight + 0.2;
+  for (let row = 0; row < LANTERN_ROWS.count; row++) {
+    const z = HALL_DOOR.z - (row + 1.5) * LANTERN_ROWS.spacing;
+    const lanternCount = LANTERN_ROWS.lanternsPerRow - (row % 2);
+    for (const x of getCellCentres(lanternCount * 0.66, lanternCount))
+      addPaperLantern(builders, [x, y, z], row % 3 === 1 ? 0xffd470 : "lotus");
+  }
+}
+
+export function addHallInterior(builders: Builders): void {
+  addFloor(builders);
+  addCushions(builders);
+  addLanternCeiling(builders);
+  builders.siteMap.stamp("contactShade", ALTAR, 1, 0.25);
+}

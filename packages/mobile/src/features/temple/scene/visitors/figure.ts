@@ -1,0 +1,131 @@
+import { BufferGeometry, Sphere, Vector3 } from "three";
+
+import { SIDES } from "../../data/sitePlan";
+import type { Posture } from "../../lib/visitorTimeline";
+import type { HexColor } from "../color";
+import { addLathe, addTube, type Profile } from "../geometry/curvedSurfaces";
+import { createMeshBuilder, type MeshBuilder } from "../geometry/meshBuilder";
+import { addScaled, lerpVectors } from "../geometry/vector";
+import { createSurface } from "../kit/surfaces";
+import { getLimbs, type Skeleton, SKELETONS } from "./skeletons";
+
+/** `overgarment` is a monk's kasaya or a lay visitor's waistcoat. */
+export type Outfit = { robe: HexColor; overgarment: HexColor; hair: HexColor; hasLantern: boolean };
+
+const SKIN = createSurface("plain", 0xe2b896);
+const SOCK = createSurface("plain", 0xeee8da);
+const LANTERN_PAPER = createSurface("plain", 0xffcf70, { glow: 1 });
+const LANTERN: Profile = [
+  [0.03, 0],
+  [0.1, 0.06],
+  [0.1, 0.14],
+  [0.008, 0.2],
+  [0.004, 0.36],
+];
+/** [position from neck to crown, radius] */
+const HEAD = [
+  [-0.1, 0.045],
+  [0.14, 0.052],
+  [0.34, 0.092],
+  [0.62, 0.104],
+  [0.88, 0.072],
+  [1, 0.004],
+] as const;
+const BOUNDS = new Sphere(new Vector3(0, 0.8, 0), 1.2);
+
+function addLimbs(mesh: MeshBuilder, skeleton: Skeleton, side: number, outfit: Outfit): void {
+  const robe = createSurface("plain", outfit.robe);
+  const { elbow, wrist, fingertip, knee, ankle, toe } = getLimbs(skeleton, side);
+  const chest = lerpVectors(skeleton.hip, skeleton.neck, 0.82);
+  const shoulder = addScaled(chest, [side * 0.15, 0, 0]);
+  const collar = addScaled(lerpVectors(chest, skeleton.neck, 0.6), [side * 0.08, 0, 0]);
+  addTube(
+    mesh,
+    {
+      path: [collar, shoulder, elbow, lerpVectors(elbow, wrist, 0.8), wrist],
+      radii: [0.03, 0.07, 0.085, 0.09, 0.03],
+      sideCount: 6,
+    },
+    robe,
+  );
+  addTube(mesh, { path: [wrist, fingertip], radii: [0.036, 0.014], sideCount: 4 }, SKIN);
+  const thigh = addScaled(skeleton.hip, [side * 0.07, -0.04, 0]);
+  addTube(
+    mesh,
+    {
+      path: [thigh, knee, lerpVectors(knee, ankle, 0.75), ankle],
+      radii: [0.09, 0.1, 0.09, 0.04],
+      sideCount: 5,
+    },
+    robe,
+  );
+  addTube(
+    mesh,
+    {
+      path: [lerpVectors(ankle, toe, -0.3), ankle, toe],
+      radii: [0.01, 0.055, 0.025],
+      sideCount: 4,
+    },
+    SOCK,
+  );
+}
+
+function createPostureGeometry(skeleton: Skeleton, outfit: Outfit): BufferGeometry {
+  const mesh = createMeshBuilder();
+  const { hem, hip, neck, crown } = skeleton;
+  const spine = [0, 0.4, 0.8, 1].map((fraction) => lerpVectors(hip, neck, fraction));
+  addTube(
+    mesh,
+    {
+      path: [hem, ...spine],
+      radii: [0.27, 0.21, 0.185, 0.18, 0.05],
+      sideCount: 10,
+      flattening: 0.76,
+    },
+    createSurface("plain", outfit.overgarment),
+  );
+  addTube(
+    mesh,
+    {
+      path: HEAD.map(([fraction]) => lerpVectors(neck, crown, fraction)),
+      radii: HEAD.map(([, radius]) => radius),
+      sideCount: 10,
+    },
+    SKIN,
+    {
+      getSurface: (rowFraction, normal) =>
+        rowFraction > (normal[2] > 0.4 ? 0.7 : 0.3) ? createSurface("plain", outfit.hair) : SKIN,
+    },
+  );
+  for (const side of SIDES) addLimbs(mesh, skeleton, side, outfit);
+  if (outfit.hasLantern) addLathe(mesh, skeleton.lantern, LANTERN, 6, LANTERN_PAPER);
+  return mesh.createGeometry();
+}
+
+export type Figure = ReturnType<typeof createFigure>;
+
+/** Every posture has the same topology, so any two can be paired for the vertex shader to blend. */
+export function createFigure(outfit: Outfit) {
+  const postures = Object.keys(SKELETONS) as Posture[];
+  const shapes = postures.map((posture) => createPostureGeometry(SKELETONS[posture], outfit));
+  const standing = shapes[postures.indexOf("stand")]!;
+  const transitions = shapes.map((from) =>
+    shapes.map((to) => {
+      const geometry = new BufferGeometry().setIndex(standing.index);
+      geometry.attributes = {
+        ...standing.attributes,
+        position: from.getAttribute("position"),
+        normal: from.getAttribute("normal"),
+        nextPosition: to.getAttribute("position"),
+        nextNormal: to.getAttribute("normal"),
+      };
+      geometry.boundingSphere = BOUNDS;
+      return geometry;
+    }),
+  );
+  return {
+    getTransition: (from: Posture, to: Posture) =>
+      transitions[postures.indexOf(from)]![postures.indexOf(to)]!,
+    dispose: () => transitions.flat().forEach((geometry) => geometry.dispose()),
+  };
+}
