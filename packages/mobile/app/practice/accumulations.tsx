@@ -1,0 +1,1 @@
+export { AccumulationsScreen as default } from "@/features/accumulations/components/AccumulationsScreen";

@@ -1,0 +1,1 @@
+export { MalaScreen as default } from "@/features/mala/components/MalaScreen";

@@ -1,0 +1,1 @@
+export { MoktakScreen as default } from "@/features/moktak/components/MoktakScreen";

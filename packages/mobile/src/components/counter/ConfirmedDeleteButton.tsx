@@ -1,0 +1,31 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ConfirmBox } from "../ui/confirm-box/ConfirmBox";
+import { PillButton } from "../ui/pill-button/PillButton";
+
+type ConfirmedDeleteButtonProps = { title: string; onDelete: () => void; testID: string };
+
+/** Deletes a phrase or an accumulation, after saying that its sessions are kept. */
+export function ConfirmedDeleteButton({ title, onDelete, testID }: ConfirmedDeleteButtonProps) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <PillButton
+        variant="destructive"
+        label={t("common.delete")}
+        onPress={() => setIsConfirming(true)}
+        testID={testID}
+      />
+      <ConfirmBox
+        isOpen={isConfirming}
+        title={title}
+        message={t("common.counter.sessionsKept")}
+        confirmLabel={t("common.delete")}
+        onConfirm={onDelete}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { useFormatters } from "@/i18n/useFormatters";
+import type { RoundCounter } from "@/store/roundCounter";
+import { SPACE } from "@/theme/tokens";
+
+import { Figure } from "../ui/figure/Figure";
+import { PillButton } from "../ui/pill-button/PillButton";
+import { RoundAnnouncement } from "./RoundAnnouncement";
+
+type RoundControlsProps = {
+  counter: RoundCounter;
+  roundLength: number;
+  onReset: () => void;
+  testIDPrefix: string;
+};
+
+/** Undo, the number of completed rounds, and Reset. */
+export function RoundControls({ counter, roundLength, onReset, testIDPrefix }: RoundControlsProps) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const isEmpty = useStore(counter.store, (state) => state.totalCount === 0);
+  const roundCount = useStore(counter.store, (state) => Math.floor(state.totalCount / roundLength));
+  return (
+    <View style={styles.row}>
+      <PillButton
+        variant="washed"
+        glyph="undo-2"
+        label={t("common.undo")}
+        disabled={isEmpty}
+        onPress={counter.undoCount}
+        testID={`${testIDPrefix}-undo`}
+      />
+      <Figure
+        value={formatNumber(roundCount)}
+        caption={t("common.counter.rounds")}
+        testID={`${testIDPrefix}-rounds`}
+      />
+      <PillButton
+        variant="washed"
+        glyph="rotate-ccw"
+        label={t("common.reset")}
+        disabled={isEmpty}
+        onPress={onReset}
+        testID={`${testIDPrefix}-reset`}
+      />
+      <RoundAnnouncement roundCount={roundCount} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACE.sm,
+  },
+});
