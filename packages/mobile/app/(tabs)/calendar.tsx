@@ -1,6 +1,9 @@
 import { CalendarScreen } from "@/features/calendar/components/CalendarScreen";
 import { DaySessions } from "@/features/log/components/DaySessions";
+import { Banner } from "@/features/subscription/components/Banner";
 
 export default function CalendarRoute() {
-  return <CalendarScreen renderPractice={(date) => <DaySessions date={date} />} />;
+  return (
+    <CalendarScreen banner={<Banner />} renderPractice={(date) => <DaySessions date={date} />} />
+  );
 }

@@ -1,12 +1,6 @@
-import { useTranslation } from "react-i18next";
-
-import { Page } from "@/components/ui/page/Page";
+import { MoreScreen } from "@/features/settings/components/MoreScreen";
+import { Banner } from "@/features/subscription/components/Banner";
 
 export default function MoreRoute() {
-  const { t } = useTranslation();
-  return (
-    <Page title={t("common.screens.more")} testID="more-screen">
-      {null}
-    </Page>
-  );
+  return <MoreScreen banner={<Banner />} />;
 }

@@ -1,21 +1,10 @@
 import { getLocalDate, type IsoDate } from "@pinegate/calendar/civilDate";
 import { useSyncExternalStore } from "react";
-import { AppState } from "react-native";
 
 import { getPracticeDate } from "@/lib/practice/practiceSession";
 
+import { subscribeToClock } from "./subscribeToClock";
 import { useSetting } from "./useSetting";
-
-const POLL_INTERVAL_MS = 30_000;
-
-function subscribeToClock(onChange: () => void): () => void {
-  const interval = setInterval(onChange, POLL_INTERVAL_MS);
-  const subscription = AppState.addEventListener("change", onChange);
-  return () => {
-    clearInterval(interval);
-    subscription.remove();
-  };
-}
 
 /** The civil date, which changes at midnight. */
 export function useToday(): IsoDate {

@@ -5,6 +5,7 @@ import { createDeviceAudioDriver } from "./audio/createDeviceAudioDriver";
 import { createDeviceFileStore } from "./file-store/createDeviceFileStore";
 import { createDeviceFiles } from "./files/createDeviceFiles";
 import { createDeviceHaptics } from "./haptics/createDeviceHaptics";
+import { createDeviceNetworkMonitor } from "./network/createDeviceNetworkMonitor";
 import { createDeviceNotifier } from "./notifier/createDeviceNotifier";
 import { createDailyIdProvider } from "./presence/createDailyIdProvider";
 import { createHttpPresenceClient } from "./presence/createHttpPresenceClient";
@@ -24,6 +25,8 @@ export function createDeviceServices(): Services {
     presence: presenceUrl
       ? createHttpPresenceClient(presenceUrl, createDailyIdProvider(storage, randomUUID))
       : null,
+    billing: null,
+    network: createDeviceNetworkMonitor(),
     createId: randomUUID,
   };
 }

@@ -1,7 +1,9 @@
 import type { AudioService } from "./audio/audioService";
+import type { BillingService } from "./billing/billingService";
 import type { FileStore } from "./file-store/fileStore";
 import type { Files } from "./files/files";
 import type { Haptics } from "./haptics/haptics";
+import type { NetworkMonitor } from "./network/networkMonitor";
 import type { Notifier } from "./notifier/notifier";
 import type { PresenceClient } from "./presence/presenceClient";
 import type { KeyValueStorage } from "./storage/keyValueStorage";
@@ -16,5 +18,8 @@ export type Services = {
   fileStore: FileStore;
   /** null when the build has no presence server URL. */
   presence: PresenceClient | null;
+  /** null when the build has no store billing. */
+  billing: BillingService | null;
+  network: NetworkMonitor;
   createId: () => string;
 };
