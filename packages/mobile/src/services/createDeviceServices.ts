@@ -11,6 +11,7 @@ import { createDailyIdProvider } from "./presence/createDailyIdProvider";
 import { createHttpPresenceClient } from "./presence/createHttpPresenceClient";
 import type { Services } from "./services";
 import { createDeviceStorage } from "./storage/createDeviceStorage";
+import { createBundledTextFiles } from "./text-files/createBundledTextFiles";
 
 export function createDeviceServices(): Services {
   const storage = createDeviceStorage();
@@ -22,6 +23,7 @@ export function createDeviceServices(): Services {
     notifier: createDeviceNotifier(),
     files: createDeviceFiles(),
     fileStore: createDeviceFileStore(),
+    textFiles: createBundledTextFiles(),
     presence: presenceUrl
       ? createHttpPresenceClient(presenceUrl, createDailyIdProvider(storage, randomUUID))
       : null,

@@ -7,6 +7,7 @@ import type { NetworkMonitor } from "./network/networkMonitor";
 import type { Notifier } from "./notifier/notifier";
 import type { PresenceClient } from "./presence/presenceClient";
 import type { KeyValueStorage } from "./storage/keyValueStorage";
+import type { TextFiles } from "./text-files/textFiles";
 
 /** Every external dependency of the app. An entry point builds them and passes them to `App`. */
 export type Services = {
@@ -16,6 +17,7 @@ export type Services = {
   notifier: Notifier;
   files: Files;
   fileStore: FileStore;
+  textFiles: TextFiles;
   /** null when the build has no presence server URL. */
   presence: PresenceClient | null;
   /** null when the build has no store billing. */

@@ -3,6 +3,7 @@ import * as v from "valibot";
 
 import { LANGUAGE_CODES } from "@/i18n/languages";
 import { createIntegerSchema } from "@/lib/createIntegerSchema";
+import { DEFAULT_VERSE_SOURCE_ID } from "@/lib/texts/selectDailyExcerpt";
 
 import type { DocumentDefinition } from "./storedDocument";
 
@@ -12,6 +13,17 @@ export const MALA_GOALS = [108, 54, 27, 21, 1080] as const;
 export const MOKTAK_BPM_RANGE = { min: 30, max: 180 };
 export const BOW_PACE_SEC_RANGE = { min: 3, max: 20 };
 export const DAY_END_HOURS = [0, 1, 2, 3, 4] as const;
+export const READER_FONT_SIZE_RANGE = { min: 14, max: 30 };
+export const PALI_SCRIPTS = [
+  "latin",
+  "thai",
+  "lao",
+  "khmer",
+  "myanmar",
+  "sinhala",
+  "devanagari",
+] as const;
+export const CHINESE_READINGS = ["zh", "ko", "ja", "vi"] as const;
 
 // Each field has its own fallback, so a missing or invalid field does not reset the others.
 export const settingsSchema = v.object({
@@ -35,6 +47,14 @@ export const settingsSchema = v.object({
   moktakBpm: v.fallback(createIntegerSchema(MOKTAK_BPM_RANGE), 72),
   showStreak: v.fallback(v.boolean(), true),
   dayEndHour: v.fallback(v.picklist(DAY_END_HOURS), 0),
+  readerFontSize: v.fallback(createIntegerSchema(READER_FONT_SIZE_RANGE), 18),
+  showVerseNumbers: v.fallback(v.boolean(), true),
+  /** null follows the language, then the tradition. */
+  paliScript: v.fallback(v.nullable(v.picklist(PALI_SCRIPTS)), null),
+  /** The pronunciation of Chinese chants. null follows the tradition. */
+  chineseReading: v.fallback(v.nullable(v.picklist(CHINESE_READINGS)), null),
+  /** The id of the text or collection that supplies the verse of the day. */
+  verseSourceId: v.fallback(v.string(), DEFAULT_VERSE_SOURCE_ID),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;

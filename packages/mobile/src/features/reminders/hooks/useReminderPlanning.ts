@@ -18,6 +18,7 @@ export function useReminderPlanning(): void {
   const language = useLanguage();
   const hasOnboarded = useSetting("hasOnboarded");
   const traditionId = useSetting("traditionId");
+  const verseSourceId = useSetting("verseSourceId");
   const { value: reminderSettings, isLoaded } = useDocument(REMINDER_SETTINGS_DOCUMENT);
 
   useEffect(() => {
@@ -30,6 +31,7 @@ export function useReminderPlanning(): void {
     language,
     hasOnboarded,
     traditionId,
+    verseSourceId,
     reminderSettings,
     isLoaded,
   ]);

@@ -1,9 +1,8 @@
 import { useRuntime } from "@/hooks/useRuntime";
 import { defineRuntimeSingleton } from "@/store/appRuntime";
+import { loadVerseOfTheDay } from "@/store/verseOfTheDay";
 
 import { createReminderScheduler } from "../store/createReminderScheduler";
-
-const loadVerseOfTheDay = () => Promise.reject(new Error("No verse loader is configured"));
 
 const getReminderScheduler = defineRuntimeSingleton((runtime) =>
   createReminderScheduler(runtime, loadVerseOfTheDay),
