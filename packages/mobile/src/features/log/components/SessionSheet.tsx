@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PhraseSelect } from "@/components/phrase-options/PhraseSelect";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { ChipGroup } from "@/components/ui/chip/ChipGroup";
 import { Field } from "@/components/ui/field/Field";
@@ -22,7 +23,6 @@ import {
   type SessionForm,
 } from "../lib/sessionForm";
 import { DateStepper } from "./DateStepper";
-import { PhraseField } from "./PhraseField";
 
 type SessionSheetProps = { title: string; original: PracticeSession; onClose: () => void };
 
@@ -94,7 +94,13 @@ export function SessionSheet({ title, original, onClose }: SessionSheetProps) {
         testID="session-note"
       />
       {form.type === "mala" && (
-        <PhraseField phraseId={form.phraseId} onChange={(phraseId) => updateForm({ phraseId })} />
+        <PhraseSelect
+          label={t("mala.phrase")}
+          nullLabel={t("mala.noPhrase")}
+          testID="session-phrase"
+          value={form.phraseId}
+          onChange={(phraseId) => updateForm({ phraseId })}
+        />
       )}
       {hasSaveFailed && (
         <AppText role="alert" color="critical">

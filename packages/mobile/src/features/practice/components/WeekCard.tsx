@@ -48,8 +48,8 @@ export function WeekCard() {
       />
       <ListRow
         glyph="lotus"
-        title={t("practice.accumulations.title")}
-        detail={t("practice.accumulations.detail")}
+        title={t("accumulations.title")}
+        detail={t("practice.accumulationsDetail")}
         onPress={() => router.navigate("/practice/accumulations")}
         testID="practice-accumulations"
       />
