@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useLayout } from "@/hooks/useLayout";
 import type { Phrase } from "@/lib/phrases/listPhrases";
 
 import { AppText } from "../ui/app-text/AppText";
@@ -11,12 +12,13 @@ export type PhraseContent = Partial<Phrase> & { text: string };
 /** A phrase in its own script, with its romanisation and meaning. */
 export function PhraseText({ phrase }: { phrase: PhraseContent }) {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const { text, language, romanisation, meaningKey } = phrase;
   return (
     <View style={styles.column}>
       <AppText
         variant="subheading"
-        fontSize={romanisation ? 21 : undefined}
+        fontSize={romanisation && !isCompact ? 21 : undefined}
         language={language}
         style={styles.text}
       >
@@ -25,7 +27,7 @@ export function PhraseText({ phrase }: { phrase: PhraseContent }) {
       {Boolean(romanisation) && (
         <AppText
           variant="scripture"
-          fontSize={16}
+          fontSize={isCompact ? 14 : 16}
           color="highlightText"
           language="pi-Latn"
           style={styles.text}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { Figure } from "@/components/ui/figure/Figure";
+import { useLayout } from "@/hooks/useLayout";
 import { useFormatters } from "@/i18n/useFormatters";
 
 import type { StrikeCounter } from "../store/strikeCounter";
@@ -10,12 +11,13 @@ import type { StrikeCounter } from "../store/strikeCounter";
 export function RunFigures({ counter }: { counter: StrikeCounter }) {
   const { t } = useTranslation();
   const { formatDigits, formatStopwatch } = useFormatters();
+  const size = useLayout().isCompact ? "regular" : "large";
   const { run } = useStore(counter.store);
   return (
     <View style={styles.row}>
       <View style={styles.cell}>
         <Figure
-          size="large"
+          size={size}
           value={formatDigits(run?.count ?? 0)}
           caption={t("moktak.strikes")}
           testID="moktak-count"
@@ -23,7 +25,7 @@ export function RunFigures({ counter }: { counter: StrikeCounter }) {
       </View>
       <View style={styles.cell}>
         <Figure
-          size="large"
+          size={size}
           value={formatStopwatch(run?.durationSec ?? 0)}
           caption={t("moktak.time")}
           testID="moktak-time"
