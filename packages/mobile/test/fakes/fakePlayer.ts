@@ -48,7 +48,7 @@ export function createFakePlayer(
     volume: 1,
     lockScreen: null,
   };
-  let statusTimer: ReturnType<typeof setInterval> | undefined;
+  let statusTimer: ReturnType<typeof setTimeout> | undefined;
   let updatedAtMs = Date.now();
   let isReleased = false;
 
@@ -77,10 +77,11 @@ export function createFakePlayer(
     advancePosition();
     if (state.isPlaying) emitStatus(playbackState);
     state.isPlaying = false;
-    clearInterval(statusTimer);
+    clearTimeout(statusTimer);
   }
 
   function handleStatusTimer(): void {
+    statusTimer = setTimeout(handleStatusTimer, host.device.statusIntervalMs);
     advancePosition();
     if (state.positionSec >= durationSec) stopPlayback("finished");
     else if (!host.canPlay(state.lockScreen !== null)) stopPlayback("paused");
@@ -94,7 +95,7 @@ export function createFakePlayer(
       advancePosition();
       if (state.isPlaying || !host.canPlay(state.lockScreen !== null)) return;
       state.isPlaying = true;
-      statusTimer = setInterval(handleStatusTimer, host.device.statusIntervalMs);
+      statusTimer = setTimeout(handleStatusTimer, host.device.statusIntervalMs);
       emitStatus("playing");
     },
     pause: () => stopPlayback("paused"),

@@ -34,7 +34,7 @@ export function startRhythm(
   let lastStatusAtMs = 0;
   let positionSec: number | null = null;
 
-  function getPositionSec(): number | null {
+  function updatePosition(): number | null {
     if (isStopped || lastStatus.state !== "playing") return positionSec;
     const extrapolatedSec = Math.min(Date.now() - lastStatusAtMs, MAX_EXTRAPOLATION_MS) / 1000;
     const reportedSec = loopCount * RHYTHM_LOOP_SEC + lastStatus.positionSec;
@@ -46,7 +46,8 @@ export function startRhythm(
     if (status.positionSec < lastStatus.positionSec - RHYTHM_LOOP_SEC / 2) loopCount += 1;
     lastStatus = status;
     lastStatusAtMs = Date.now();
-    onStatus?.({ state: status.state, positionSec: getPositionSec() ?? 0 });
+    const totalSec = updatePosition() ?? 0;
+    onStatus?.({ state: status.state, positionSec: totalSec });
   }
 
   async function startPlayback(): Promise<void> {
@@ -59,10 +60,10 @@ export function startRhythm(
   startPlayback().catch(() => handleStatus({ state: "failed", positionSec: 0 }));
 
   return {
-    getPositionSec,
+    getPositionSec: updatePosition,
     stop() {
       if (isStopped) return;
-      positionSec = getPositionSec();
+      updatePosition();
       isStopped = true;
       player?.release();
       releaseLease();

@@ -7,6 +7,7 @@ import { ButtonRow } from "@/components/ui/pill-button/ButtonRow";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
 import { FormSheet } from "@/components/ui/sheet/FormSheet";
 import { useDocument } from "@/hooks/useDocument";
+import { upsertById } from "@/lib/upsertById";
 import { showSnack } from "@/store/snackStore";
 import {
   MAX_PRESET_NAME_LENGTH,
@@ -14,7 +15,7 @@ import {
   type TimerPreset,
 } from "@/store/timerPresets";
 
-import { parsePresetName, upsertPreset } from "../lib/presets";
+import { parsePresetName } from "../lib/parsePresetName";
 import { parseTimerForm, type TimerForm } from "../lib/timerForm";
 import { BellFields } from "./BellFields";
 import { DurationPicker } from "./DurationPicker";
@@ -32,7 +33,7 @@ export function PresetSheet({ draft, onClose }: { draft: PresetDraft; onClose: (
   const isNameChanged = nameText !== draft.name;
 
   const storePreset = (preset: TimerPreset) =>
-    void update((current) => upsertPreset(current, preset));
+    void update((current) => upsertById(current, preset));
 
   function savePreset(): void {
     if (name === null || config === null) return;

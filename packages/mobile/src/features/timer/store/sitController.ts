@@ -52,7 +52,7 @@ function createSitController(runtime: AppRuntime) {
       fromPositionSec,
       onTick(audioState) {
         store.setState(audioState);
-        if (!isRunning(sit, Date.now()) && sitDocument.getValue()) void logEndedSit();
+        if (!isRunning(sit, Date.now()) && !store.getState().result) void logEndedSit();
       },
       onRelease() {
         isRinging = false;
@@ -66,6 +66,10 @@ function createSitController(runtime: AppRuntime) {
     void sitDocument.update((sit) => sit && transition(sit, nowMs));
   }
 
+  function clearSit({ id }: Sit): Promise<boolean> {
+    return sitDocument.update((sit) => (sit?.id === id ? null : sit));
+  }
+
   // The session has the sit's id, so repeating this after a kill cannot log it twice.
   function logEndedSit(): Promise<void> {
     return enqueue(async () => {
@@ -73,10 +77,10 @@ function createSitController(runtime: AppRuntime) {
       await sitDocument.synchronize();
       const sit = sitDocument.getValue();
       if (!sit || getPhase(sit, Date.now()) !== "ended") return;
-      store.setState({
-        result: await logMeditation(runtime.recorder, buildSitSession(sit, Date.now())),
-      });
-      await sitDocument.update((current) => (current?.id === sit.id ? null : current));
+      const result = await logMeditation(runtime.recorder, buildSitSession(sit, Date.now()));
+      store.setState({ result });
+      // Keeping an unsaved sit lets the next launch log it.
+      if (result.outcome !== "saveFailed") await clearSit(sit);
     });
   }
 
@@ -131,7 +135,11 @@ function createSitController(runtime: AppRuntime) {
       else startBells(sit, null);
     },
     dismissResult(): void {
-      if (!sitDocument.getValue()) stopBells();
+      if (!store.getState().result) return;
+      const unsavedSit = sitDocument.getValue();
+      // The recorder still holds its session, and the storage notice offers the retry.
+      if (unsavedSit) void clearSit(unsavedSit);
+      stopBells();
       store.setState({ result: null });
     },
   };

@@ -11,6 +11,7 @@ export type BellAudioOptions = {
   notifications: BellNotifications;
   /** A bell that is too near to schedule as a notification, so audio must ring it. */
   imminentBell: Bell | null;
+  isRelaunch: boolean;
   onStatus: () => void;
 };
 

@@ -34,7 +34,8 @@ export function startBellScheduler(
   const startedAtMs = Date.now();
   const endMs = getInstantMs(sit, getEndPositionSec(sit.config));
   const bells = listBells(sit.config);
-  const imminentBell = fromPositionSec === null ? null : findImminentBell(bells, fromPositionSec);
+  const isRelaunch = fromPositionSec === null;
+  const imminentBell = isRelaunch ? null : findImminentBell(bells, fromPositionSec);
 
   const notifications = createBellNotifications(runtime, sit, bells);
   if (imminentBell) notifications.claimBell(imminentBell);
@@ -48,6 +49,7 @@ export function startBellScheduler(
     bells,
     notifications,
     imminentBell,
+    isRelaunch,
     onStatus: handleTick,
   });
   // Timers stop on a locked Android phone, where only status events call `handleTick`.

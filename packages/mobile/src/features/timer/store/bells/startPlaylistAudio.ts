@@ -13,6 +13,7 @@ export function startPlaylistAudio({
   bells,
   notifications,
   imminentBell,
+  isRelaunch,
   onStatus,
 }: BellAudioOptions): BellAudio {
   const getClockSec = () => Math.max(0, Date.now() - sit.originMs) / 1000;
@@ -25,8 +26,8 @@ export function startPlaylistAudio({
     startSec: Math.min(getClockSec(), imminentBell?.positionSec ?? Infinity),
     onStatus: handleStatus,
   });
-  // Playback can start late, so it stays muted until a status event shows that it is on time.
-  setMuted(imminentBell === null);
+  // After a relaunch, a notification may be about to ring the next bell.
+  setMuted(isRelaunch);
 
   function setMuted(shouldMute: boolean): void {
     if (shouldMute !== isMuted) player.setMuted(shouldMute);
