@@ -1,5 +1,6 @@
+import { runInSlices } from "@/lib/runInSlices";
+
 import { createWalker } from "../../src/features/temple/lib/navigation/createWalker";
-import { runInSlices } from "../../src/features/temple/lib/runInSlices";
 import { buildWorld } from "../../src/features/temple/scene/buildWorld";
 import {
   createCamera,

@@ -1,10 +1,11 @@
 import { InstancedMesh, Mesh, type ShaderMaterial, Vector3 } from "three";
 import { describe, expect, it } from "vitest";
 
+import { runInSlices } from "@/lib/runInSlices";
+
 import { createBusiestFrame, TEMPLE_BUDGET } from "../../../../test/support/templeLoad";
 import { RESIDENT_ROUTES } from "../data/visitorRoutes";
 import { createWalker } from "../lib/navigation/createWalker";
-import { runInSlices } from "../lib/runInSlices";
 import { buildWorld } from "./buildWorld";
 import type { FrameState } from "./frameState";
 import { LOG } from "./structures/greatBell";

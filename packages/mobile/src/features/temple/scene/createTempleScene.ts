@@ -1,5 +1,6 @@
+import { runInSlices } from "@/lib/runInSlices";
+
 import type { Point } from "../lib/planGeometry";
-import { runInSlices } from "../lib/runInSlices";
 import { buildWorld, type World } from "./buildWorld";
 import { createCamera, pickGround, setCameraAspect, setCameraPose } from "./camera";
 import { createRenderer } from "./createRenderer";
