@@ -10,6 +10,7 @@ import { createDeviceNotifier } from "./notifier/createDeviceNotifier";
 import { createDailyIdProvider } from "./presence/createDailyIdProvider";
 import { createHttpPresenceClient } from "./presence/createHttpPresenceClient";
 import type { Services } from "./services";
+import { createDeviceSharing } from "./sharing/createDeviceSharing";
 import { createDeviceStorage } from "./storage/createDeviceStorage";
 import { createBundledTextFiles } from "./text-files/createBundledTextFiles";
 
@@ -24,6 +25,7 @@ export function createDeviceServices(): Services {
     files: createDeviceFiles(),
     fileStore: createDeviceFileStore(),
     textFiles: createBundledTextFiles(),
+    sharing: createDeviceSharing(),
     presence: presenceUrl
       ? createHttpPresenceClient(presenceUrl, createDailyIdProvider(storage, randomUUID))
       : null,

@@ -6,6 +6,7 @@ import type { Haptics } from "./haptics/haptics";
 import type { NetworkMonitor } from "./network/networkMonitor";
 import type { Notifier } from "./notifier/notifier";
 import type { PresenceClient } from "./presence/presenceClient";
+import type { Sharing } from "./sharing/sharing";
 import type { KeyValueStorage } from "./storage/keyValueStorage";
 import type { TextFiles } from "./text-files/textFiles";
 
@@ -18,6 +19,7 @@ export type Services = {
   files: Files;
   fileStore: FileStore;
   textFiles: TextFiles;
+  sharing: Sharing;
   /** null when the build has no presence server URL. */
   presence: PresenceClient | null;
   /** null when the build has no store billing. */

@@ -23,7 +23,7 @@ export const PALI_SCRIPTS = [
   "sinhala",
   "devanagari",
 ] as const;
-export const CHINESE_READINGS = ["zh", "ko", "ja", "vi"] as const;
+export const CHINESE_READINGS = ["zh", "ko", "ja", "vi", "none"] as const;
 
 // Each field has its own fallback, so a missing or invalid field does not reset the others.
 export const settingsSchema = v.object({
@@ -47,9 +47,9 @@ export const settingsSchema = v.object({
   moktakBpm: v.fallback(createIntegerSchema(MOKTAK_BPM_RANGE), 72),
   showStreak: v.fallback(v.boolean(), true),
   dayEndHour: v.fallback(v.picklist(DAY_END_HOURS), 0),
-  readerFontSize: v.fallback(createIntegerSchema(READER_FONT_SIZE_RANGE), 18),
+  readerFontSize: v.fallback(createIntegerSchema(READER_FONT_SIZE_RANGE), 17),
   showVerseNumbers: v.fallback(v.boolean(), true),
-  /** null follows the language, then the tradition. */
+  /** null follows the language. */
   paliScript: v.fallback(v.nullable(v.picklist(PALI_SCRIPTS)), null),
   /** The pronunciation of Chinese chants. null follows the tradition. */
   chineseReading: v.fallback(v.nullable(v.picklist(CHINESE_READINGS)), null),

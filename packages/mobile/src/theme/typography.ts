@@ -15,6 +15,7 @@ export const TEXT_VARIANTS = {
   tinyBold: { size: 11, weight: "700", leading: 1.35 },
   tiny: { size: 11, weight: "400", leading: 1.35 },
   scripture: { size: 18, weight: "400", leading: 1.7 },
+  scriptureTitle: { size: 28, weight: "400", leading: 1.35 },
 } as const;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
@@ -49,7 +50,9 @@ export function getFontStyle(variant: TextVariant, languageTag: string): FontSty
   const { weight } = TEXT_VARIANTS[variant];
   if (script === "tibetan") return { fontFamily: "NotoSerifTibetan_400Regular" };
   if (script !== "latin") return { fontWeight: weight };
-  return { fontFamily: variant === "scripture" ? "NotoSerif_400Regular" : SANS_FAMILIES[weight] };
+  return {
+    fontFamily: variant.startsWith("scripture") ? "NotoSerif_400Regular" : SANS_FAMILIES[weight],
+  };
 }
 
 export function getLineHeight(variant: TextVariant, languageTag: string, fontSize: number): number {

@@ -1,6 +1,15 @@
-export type ReaderRoute = `/texts/read/${string}`;
+type ReaderRoute = `/texts/read/${string}`;
 
-/** Without `passageNumber`, the Reader opens at the saved reading position. */
-export function getReaderRoute(textId: string, passageNumber?: number): ReaderRoute {
-  return `/texts/read/${textId}${passageNumber === undefined ? "" : `?verse=${passageNumber}`}`;
+/**
+ * Without `passageNumber`, the Reader opens at the saved reading position. It highlights the
+ * matches of `query` in the passage.
+ */
+export function getReaderRoute(
+  textId: string,
+  passageNumber?: number,
+  query?: string,
+): ReaderRoute {
+  if (passageNumber === undefined) return `/texts/read/${textId}`;
+  const parameters = new URLSearchParams({ verse: String(passageNumber), ...(query && { query }) });
+  return `/texts/read/${textId}?${parameters}`;
 }

@@ -1,8 +1,10 @@
 // Each icon is imported by path, because the package's index adds 2.3 MB to the bundle.
+import ALargeSmall from "lucide-react-native/icons/a-large-small";
 import Amphora from "lucide-react-native/icons/amphora";
 import Bell from "lucide-react-native/icons/bell";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import BookOpen from "lucide-react-native/icons/book-open";
+import BookOpenText from "lucide-react-native/icons/book-open-text";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import Bridge from "lucide-react-native/icons/bridge";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
@@ -35,6 +37,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Play from "lucide-react-native/icons/play";
 import Plus from "lucide-react-native/icons/plus";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import ScrollText from "lucide-react-native/icons/scroll-text";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import Share2 from "lucide-react-native/icons/share-2";
@@ -53,10 +56,12 @@ import X from "lucide-react-native/icons/x";
 import { BowGlyph, LotusGlyph, MalaGlyph, MoktakGlyph, TempleGlyph } from "./practiceGlyphs";
 
 export const GLYPHS = {
+  "a-large-small": ALargeSmall,
   amphora: Amphora,
   bell: Bell,
   "bell-ring": BellRing,
   "book-open": BookOpen,
+  "book-open-text": BookOpenText,
   bookmark: Bookmark,
   bow: BowGlyph,
   bridge: Bridge,
@@ -93,6 +98,7 @@ export const GLYPHS = {
   play: Play,
   plus: Plus,
   "rotate-ccw": RotateCcw,
+  "scroll-text": ScrollText,
   search: Search,
   settings: Settings,
   "share-2": Share2,

@@ -13,12 +13,13 @@ import { RoundButton } from "../round-button/RoundButton";
 type SheetProps = {
   isOpen: boolean;
   title: string;
+  titleLanguage?: string;
   onClose: () => void;
   children: ReactNode;
   testID?: string;
 };
 
-export function Sheet({ isOpen, title, onClose, children, testID }: SheetProps) {
+export function Sheet({ isOpen, title, titleLanguage, onClose, children, testID }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -26,7 +27,13 @@ export function Sheet({ isOpen, title, onClose, children, testID }: SheetProps) 
     <Overlay isOpen={isOpen} label={title} onClose={onClose}>
       <View style={styles.sheet} testID={testID}>
         <View style={styles.header}>
-          <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="heading"
+            language={titleLanguage}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <RoundButton glyph="x" label={t("common.close")} onPress={onClose} testID="sheet-close" />

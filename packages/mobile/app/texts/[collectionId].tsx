@@ -1,0 +1,1 @@
+export { ContentsScreen as default } from "@/features/texts/components/ContentsScreen";

@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+import { TextInput, View } from "react-native";
+
+import { getTextStyle } from "@/components/ui/app-text/getTextStyle";
+import { Glyph } from "@/components/ui/glyph/Glyph";
+import { RoundButton } from "@/components/ui/round-button/RoundButton";
+import { useLanguage } from "@/i18n/useLanguage";
+import { createThemedStyles } from "@/theme/createThemedStyles";
+import { CONTROL_SIZE, RADIUS, SPACE } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+
+type SearchInputProps = { value: string; onChange: (value: string) => void; onSubmit: () => void };
+
+export function SearchInput({ value, onChange, onSubmit }: SearchInputProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const language = useLanguage();
+  return (
+    <View>
+      <TextInput
+        aria-label={t("texts.search.label")}
+        placeholder={t("texts.search.label")}
+        placeholderTextColor={colors.muted}
+        selectionColor={colors.brand}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+        style={[getTextStyle("body", language, 17), styles.input]}
+        testID="texts-search"
+      />
+      <View style={[styles.accessory, styles.icon]}>
+        <Glyph name="search" color="muted" />
+      </View>
+      {value ? (
+        <View style={[styles.accessory, styles.clear]}>
+          <RoundButton glyph="x" label={t("texts.search.clear")} onPress={() => onChange("")} />
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  input: {
+    minHeight: CONTROL_SIZE.regular + SPACE.xs,
+    paddingHorizontal: CONTROL_SIZE.regular + SPACE.xs,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: colors.panel,
+    color: colors.text,
+  },
+  accessory: { position: "absolute", top: 0, bottom: 0, justifyContent: "center" },
+  icon: { start: SPACE.lg, pointerEvents: "none" },
+  clear: { end: 2 },
+}));

@@ -1,0 +1,29 @@
+import { useEffect, useState } from "react";
+
+export type Loadable<Value> = { value: Value | undefined; hasFailed: boolean; retry: () => void };
+
+type Outcome<Value> = { load: () => Promise<Value>; value?: Value; hasFailed: boolean };
+
+/** Calls `load` whenever its identity changes, so callers memoise it. */
+export function useLoadedValue<Value>(load: () => Promise<Value>): Loadable<Value> {
+  const [outcome, setOutcome] = useState<Outcome<Value> | null>(null);
+  const isSettled = outcome?.load === load;
+
+  useEffect(() => {
+    if (isSettled) return;
+    let isCurrent = true;
+    load().then(
+      (value) => isCurrent && setOutcome({ load, value, hasFailed: false }),
+      () => isCurrent && setOutcome({ load, hasFailed: true }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [load, isSettled]);
+
+  return {
+    value: isSettled ? outcome.value : undefined,
+    hasFailed: isSettled && outcome.hasFailed,
+    retry: () => setOutcome(null),
+  };
+}
