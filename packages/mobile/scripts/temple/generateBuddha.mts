@@ -11,7 +11,7 @@ import { extractSurface, getFieldNormal } from "./buddha/extractSurface";
 import { HEAD } from "./buddha/head";
 
 const TRIANGLE_COUNT = 7500;
-const CELL_SIZE = 0.003;
+const CELL_SIZE = 0.0035;
 const OCCLUSION_RANGES = [0.006, 0.014, 0.03, 0.06, 0.1];
 const statue = blendFields(0.008, BODY, HEAD);
 
@@ -26,7 +26,7 @@ function getExposure(point: Vector, normal: Vector): number {
 /** The face keeps the most triangles and the back, which nobody sees, the fewest. */
 function getImportance([, y, z]: Vector): number {
   if (z < -0.04) return 0.05;
-  return y > 0.7 && y < 0.89 ? 2 : 1;
+  return y > 0.66 && y < 0.89 ? 2 : 1;
 }
 
 function roundAll(values: number[], digitCount: number): number[] {
@@ -36,7 +36,7 @@ function roundAll(values: number[], digitCount: number): number[] {
 const { points, indices } = extractSurface(
   statue,
   [-0.42, -0.005, -0.2],
-  [0.42, 0.96, 0.36],
+  [0.42, 1, 0.36],
   CELL_SIZE,
 );
 const normals = points.map((point) => getFieldNormal(statue, point, CELL_SIZE));

@@ -11,28 +11,25 @@ import {
 const torso = blendFields(
   0.07,
   createEllipsoid([0, 0.51, -0.005], [0.172, 0.135, 0.108]),
-  createEllipsoid([0, 0.32, -0.005], [0.128, 0.16, 0.096]),
+  createEllipsoid([0, 0.32, -0.005], [0.14, 0.16, 0.1]),
   createEllipsoid([0, 0.1, -0.02], [0.19, 0.12, 0.135]),
 );
-const shoulders = mirrorField(
-  createLimb([0.03, 0.615, -0.025, 0.05], [0.188, 0.575, -0.015, 0.06]),
-);
+const shoulders = mirrorField(createLimb([0.03, 0.6, -0.025, 0.052], [0.182, 0.55, -0.012, 0.062]));
 /** Samdo: the three folds of a Buddha's neck. */
 const neck = blendFields(
   0.004,
-  ...[0.706, 0.684, 0.66].map((y, fold) =>
-    createEllipsoid([0, y, -0.002], [0.06 + fold * 0.003, 0.032, 0.059 + fold * 0.003]),
+  ...[0.685, 0.66, 0.636].map((y, fold) =>
+    createEllipsoid([0, y, -0.002], [0.072 + fold * 0.004, 0.036, 0.068 + fold * 0.004]),
   ),
 );
 
 const rightArm = createLimb(
-  [-0.205, 0.565, -0.015, 0.058],
-  [-0.252, 0.345, 0.005, 0.047],
-  [-0.24, 0.27, 0.1, 0.041],
+  [-0.2, 0.535, -0.012, 0.064],
+  [-0.256, 0.33, 0.015, 0.051],
   [-0.222, 0.19, 0.205, 0.027],
 );
 const leftArm = createLimb(
-  [0.205, 0.565, -0.015, 0.058],
+  [0.194, 0.525, -0.012, 0.058],
   [0.25, 0.32, 0.005, 0.05],
   [0.115, 0.205, 0.165, 0.033],
 );
@@ -92,7 +89,11 @@ const leftHand = blendFields(
   createLimb([0.06, 0.192, 0.165, 0.013], [-0.005, 0.212, 0.165, 0.009]),
 );
 
-const rightFoot = createEllipsoid([0.135, 0.138, 0.205], [0.085, 0.02, 0.036]);
+const rightFoot = blendFields(
+  0.02,
+  createLimb([0.03, 0.11, 0.238, 0.028], [0.09, 0.122, 0.226, 0.025]),
+  createEllipsoid([0.15, 0.12, 0.21], [0.065, 0.02, 0.038]),
+);
 
 const ROBE = { thickness: 0.008, foldHeight: 0.006, foldSpacing: 0.058 };
 

@@ -1,4 +1,7 @@
+import { Vector3 } from "three";
+
 import { smoothstep } from "../../../src/features/temple/lib/interpolation";
+import { STATUE_TO_HEAD } from "../../../src/features/temple/scene/structures/buddhaHead";
 import {
   blendFields,
   carveField,
@@ -26,7 +29,7 @@ const faceWithBrows: Field = (x, y, z) => {
   return face(x, y, z) + (z > 0 ? BROW.depth * hollow : 0);
 };
 
-const eyelids = mirrorField(createEllipsoid([0.039, 0.814, 0.0755], [0.026, 0.013, 0.015]));
+const eyelids = mirrorField(createEllipsoid([0.037, 0.814, 0.074], [0.024, 0.013, 0.015]));
 const nose = blendFields(
   0.008,
   createLimb([0, 0.832, 0.093, 0.007], [0, 0.78, 0.106, 0.0095]),
@@ -43,20 +46,20 @@ const ears = mirrorField(
     blendFields(
       0.012,
       createEllipsoid([0.1, 0.818, 0.004], [0.014, 0.034, 0.018]),
-      createLimb([0.098, 0.79, 0.008, 0.009], [0.097, 0.728, 0.014, 0.0115]),
+      createLimb([0.096, 0.79, 0.008, 0.01], [0.087, 0.73, 0.014, 0.0125]),
     ),
     createLimb(
       [0.109, 0.826, 0.018, 0.008],
       [0.105, 0.79, 0.019, 0.003],
-      [0.104, 0.742, 0.023, 0.004],
+      [0.094, 0.744, 0.025, 0.004],
     ),
   ),
 );
 
-export const HEAD = blendFields(
-  0.007,
-  blendFields(0.009, faceWithBrows, nose),
-  eyelids,
-  lips,
-  ears,
-);
+const head = blendFields(0.007, blendFields(0.009, faceWithBrows, nose), eyelids, lips, ears);
+const headPoint = new Vector3();
+
+export const HEAD: Field = (x, y, z) => {
+  headPoint.set(x, y, z).applyMatrix4(STATUE_TO_HEAD);
+  return head(headPoint.x, headPoint.y, headPoint.z);
+};

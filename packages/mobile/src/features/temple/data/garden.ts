@@ -1,6 +1,6 @@
 // The planting, paths and lantern strings inside the grounds. The forest outside is scattered by seed.
-import { createRectangle, type Point, type Rectangle } from "../lib/planGeometry";
-import { SIDES } from "./sitePlan";
+import { createRectangle, offsetPoint, type Point, type Rectangle } from "../lib/planGeometry";
+import { BRIDGE, JAR_TERRACE, SIDES } from "./sitePlan";
 
 /** `lean` is the crown's offset from the foot of the trunk. */
 export type Tree = Point & { species: "pine" | "maple" | "ginkgo"; height: number; lean: Point };
@@ -19,9 +19,9 @@ function createTree(
 }
 
 const GATE_TREES = [
-  createTree("pine", -4.1, 29.4, 10.5, 2.4, 0.6),
-  createTree("pine", 5.4, 27, 12, -2.2, -1),
-  createTree("pine", -6.2, 23.6, 11, 0.6, -1.6),
+  createTree("pine", -5.9, 24, 13, -0.4, -1.2),
+  createTree("pine", 6.6, 25.8, 12.5, 0.2, -2),
+  createTree("pine", -6.4, 30.2, 11.5, 1, 0.6),
   createTree("pine", 7.5, 34, 11, -1.5, 1),
   createTree("pine", -7.5, 36.5, 12, 1.6, 0.5),
   createTree("pine", 14, 29, 12, -1, -1.5),
@@ -30,14 +30,14 @@ const GATE_TREES = [
 
 const STREAM_TREES = [
   createTree("maple", -5.6, 14.4, 6.4, 0.4, 1.2),
-  createTree("maple", 6.4, 13.6, 5.4, -0.4, 1),
+  createTree("maple", 6.4, 13.2, 5.4, -0.4, 1),
   createTree("pine", -12.5, 14.6, 11, 1, 2.8),
-  createTree("pine", 14.5, 14.6, 10, -1, 2.4),
+  createTree("pine", 14.5, 13.2, 10, -1, 2.4),
   createTree("ginkgo", -20, 13.2, 9),
 ];
 
 const PAVILION_TREES = [
-  createTree("pine", -17, 31, 10.5, 0.4, -2.2),
+  createTree("pine", -18.4, 31.6, 13, -0.6, -1.2),
   createTree("pine", -24.6, 29.6, 13, 1.4, -1),
   createTree("maple", -25, 23.2, 7, 0, -0.6),
   createTree("maple", -14.5, 36, 6),
@@ -48,7 +48,7 @@ const COURTYARD_TREES = [
   createTree("pine", -10.6, -8.6, 10, 2.4, 1),
   createTree("pine", 12.6, -14.4, 12, -1, 1.6),
   createTree("ginkgo", 18.4, -16.5, 12),
-  createTree("maple", 14.2, 3.8, 6, -1.4, 0),
+  createTree("maple", 14.6, 3.4, 7.4, -0.4, 0.4),
   createTree("pine", 19.5, 7, 10, -1.6, -0.6),
   createTree("maple", -20.4, -5.5, 7, 0.6, 0),
   createTree("pine", -20.6, 7.6, 12, 1, 0.4),
@@ -76,9 +76,11 @@ export const WATER_BASIN = { x: -5.4, z: -3.4, radius: 0.85 };
 
 /** Swept earth. The rest of the grounds is moss and grass. */
 export const SWEPT_AREAS: Rectangle[] = [
-  createRectangle(-10.5, 13.5, -6.6, 1.2),
-  createRectangle(-3.4, 9, -8, 7.6),
-  createRectangle(-8, 12.6, 5.2, 7),
+  createRectangle(-9.6, 10.4, -6.2, 0.4),
+  createRectangle(-3.4, 3.4, -8, 9),
+  createRectangle(2, 9.4, -2, 1.6),
+  createRectangle(-7, -4, 5.4, 6.4),
+  createRectangle(11, 13, 4.8, 5.4),
   createRectangle(-2.8, 2.8, 24, 28),
 ];
 
@@ -104,8 +106,33 @@ export const SIDE_PATHS = {
   bank: {
     points: [
       { x: 2.6, z: 24.4 },
-      { x: 7, z: 24.4 },
-      { x: 12, z: 24.8 },
+      { x: 7, z: 23.4 },
+      { x: 11.4, z: 21.6 },
+    ],
+    width: 1,
+  },
+  library: {
+    points: [
+      { x: 5.4, z: -7.7 },
+      { x: 9.6, z: -7.2 },
+      { x: 13.7, z: -6.1 },
+    ],
+    width: 1.3,
+  },
+  bell: {
+    points: [
+      { x: -1.6, z: 0.4 },
+      { x: -6.4, z: 0.9 },
+      { x: -10.8, z: 1.9 },
+    ],
+    width: 1.2,
+  },
+  bench: {
+    points: [
+      { x: 1.6, z: 4.5 },
+      { x: 5.6, z: 2.9 },
+      { x: 8.6, z: 3.1 },
+      { x: 11.4, z: 4.3 },
     ],
     width: 1,
   },
@@ -121,7 +148,23 @@ export const SIDE_PATHS = {
   },
 } satisfies Record<string, Footpath>;
 
-/** Two rows of posts, one each side of the courtyard's paved way, from south to north. */
-export const LANTERN_POST_ROWS: Point[][] = SIDES.map((side) =>
-  [9, 1.5, -6].map((z) => ({ x: side * 3.3, z })),
+/** Potted chrysanthemums line the paved way. */
+export const FLOWER_POTS: Point[] = SIDES.flatMap((side) =>
+  [-7.6, -6, -3.4, 1.7, 3.7, 5.4].map((z) => ({ x: side * 2, z })),
 );
+
+/** Two rows of posts, one each side of the courtyard's paved way, from south to north. */
+export const AVENUE_POST_ROWS: Point[][] = SIDES.map((side) =>
+  [9, 1.7, -6].map((z) => ({ x: side * 3.3, z })),
+);
+
+/** A lantern string hangs between the neighbouring posts of each row. */
+export const LANTERN_POST_ROWS: Point[][] = [
+  ...AVENUE_POST_ROWS,
+  SIDES.map((side) => offsetPoint(BRIDGE, -3.2, side * 4.6)),
+  [
+    offsetPoint(JAR_TERRACE, -3.4, 3.4),
+    offsetPoint(JAR_TERRACE, -3.4, -4.4),
+    offsetPoint(JAR_TERRACE, 3.2, -4.4),
+  ],
+];

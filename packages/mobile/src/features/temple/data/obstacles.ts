@@ -1,5 +1,5 @@
 import { createRectangle, getEdges, type Point, type Rectangle } from "../lib/planGeometry";
-import { BOULDERS, LANTERN_POST_ROWS, TREES, WATER_BASIN } from "./garden";
+import { BOULDERS, FLOWER_POTS, LANTERN_POST_ROWS, TREES, WATER_BASIN } from "./garden";
 import {
   ALTAR,
   BELL_PAVILION,
@@ -121,6 +121,7 @@ export const OBSTACLES: Obstacle[] = [
   ...SIDES.flatMap(getStreamObstacles),
   ...SIDES.map((side) => createCircle({ x: (side * GATE.pillarSpacing) / 2, z: GATE.z }, 0.6)),
   ...STONE_LANTERNS.map((lantern) => createCircle(lantern, 0.5)),
+  ...FLOWER_POTS.map((pot) => createCircle(pot, 0.22)),
   ...TREES.map((tree) => createCircle(tree, 0.4)),
   ...[...BOULDERS, WATER_BASIN].map((stone) => createCircle(stone, stone.radius)),
   ...LANTERN_POST_ROWS.flat().map((post) => createCircle(post, 0.1)),

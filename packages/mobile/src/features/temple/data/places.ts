@@ -35,16 +35,16 @@ function createViewpoint(subject: Point, east: number, south: number, pitch: num
 /** Where travel to each place ends, composed for a portrait phone. */
 export const VIEWPOINTS: Record<ZoneId, Viewpoint> = {
   gate: createViewpoint(GATE, 0, 10.6, 0.12),
-  courtyard: createViewpoint(HALL_DOOR, -1, 22.6, 0.14),
-  "main-hall": createViewpoint(ALTAR, 0, 7.6, 0.1),
-  "bell-pavilion": createViewpoint(BELL_PAVILION, 10.4, -2.6, 0.1),
+  courtyard: createViewpoint(HALL_DOOR, 0, 22.8, 0.12),
+  "main-hall": createViewpoint(ALTAR, 0, 8.4, 0.1),
+  "bell-pavilion": createViewpoint(BELL_PAVILION, 9, -0.6, 0.1),
   "sutra-library": createViewpoint(SUTRA_LIBRARY, -11.4, -2, 0.1),
-  "notice-board": createViewpoint(NOTICE_BOARD, -0.8, 4, 0),
-  bench: createViewpoint(BENCH, 1.8, 3.6, -0.06),
-  "stone-pagoda": createViewpoint(PAGODA, 2.4, 8.4, 0.14),
+  "notice-board": createViewpoint(NOTICE_BOARD, -0.8, 4.7, 0),
+  bench: createViewpoint(BENCH, 2.3, 3.4, -0.04),
+  "stone-pagoda": createViewpoint(PAGODA, -1.7, 8.4, 0.14),
   "forest-pavilion": createViewpoint(FOREST_PAVILION, 9.6, 4.4, 0.08),
-  "stone-bridge": createViewpoint(BRIDGE, 10, 4.8, -0.1),
-  "sauce-jars": createViewpoint(JAR_TERRACE, 4.6, 6.4, -0.1),
+  "stone-bridge": createViewpoint(BRIDGE, 10.8, 1.7, -0.1),
+  "sauce-jars": createViewpoint(JAR_TERRACE, 5.6, 6, -0.1),
 };
 
 export const BENCH_SEAT: Viewpoint = {

@@ -24,7 +24,7 @@ export const HALL_DOOR = { x: 0, z: -14, width: 2.8 };
 export const ALTAR: Rectangle = createRectangle(-3.6, 3.6, -25, -21.2);
 export const INCENSE_TABLE: Rectangle = { x: 0, z: -20.3, width: 1.5, depth: 0.6 };
 export const CUSHIONS: Point[] = [-16, -17.6, -19.2].flatMap((z) =>
-  [-5.2, -3.9, -2.6, -1.3, 1.3, 2.6, 3.9, 5.2].map((x) => ({ x, z })),
+  [-4.8, -3.6, -2.4, -1.2, 1.2, 2.4, 3.6, 4.8].map((x) => ({ x, z })),
 );
 
 export const BELL_PAVILION: Platform = { x: -14.5, z: 2, width: 6.4, depth: 6.4, level: 1.7 };
@@ -39,7 +39,7 @@ export const BRIDGE = { x: 0, z: 19, width: 3.4, depth: 8, rise: 0.7 };
 export const STREAM = { bankHalfWidth: 3.2, waterLevel: -1.7 };
 
 export function getStreamZ(x: number): number {
-  return BRIDGE.z + 1.1 * Math.sin(x * 0.16) * Math.sin(x * 0.09);
+  return BRIDGE.z - 2 * Math.sin(x * 0.16) * Math.abs(Math.sin(x * 0.12));
 }
 
 export const PLATFORMS: Platform[] = [TERRACE, BELL_PAVILION, FOREST_PAVILION, COURTYARD];
@@ -69,5 +69,6 @@ export const STONE_LANTERNS: Point[] = [
   ...SIDES.map((side) => ({ x: side * 3.4, z: 13.2 })),
   ...SIDES.map((side) => ({ x: side * 2.7, z: 29.6 })),
   { x: -15.4, z: 23.9 },
-  { x: -14.6, z: -20.4 },
+  { x: -14.8, z: -19.6 },
+  { x: 12.4, z: 2.7 },
 ];

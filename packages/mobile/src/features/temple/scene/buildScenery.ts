@@ -3,6 +3,7 @@ import { type BufferGeometry, Group, type Material, Mesh, type Object3D } from "
 import { createGeometry, createMeshBuilder } from "./geometry/meshBuilder";
 import { createSpriteBuilder } from "./geometry/spriteBuilder";
 import type { Builders } from "./kit/builders";
+import { addFireflies } from "./landscape/fireflies";
 import { addPaths } from "./landscape/paths";
 import { addRocks } from "./landscape/rocks";
 import { addStreamSurface, addTerrain } from "./landscape/terrain";
@@ -18,10 +19,11 @@ import { addAltar } from "./structures/altar";
 import { addBellPavilion } from "./structures/bellPavilion";
 import { addBench } from "./structures/bench";
 import { addBuddhaHair, createBuddha } from "./structures/buddha";
-import { addCourtyard, addFestivalLanterns } from "./structures/courtyard";
+import { addCourtyard } from "./structures/courtyard";
 import { addForestPavilion } from "./structures/forestPavilion";
 import { addGate } from "./structures/gate";
 import { addHallInterior } from "./structures/hallInterior";
+import { addFestivalLanterns, addLanternStrings } from "./structures/lanternStrings";
 import { addMainHall } from "./structures/mainHall";
 import { addNoticeBoard } from "./structures/noticeBoard";
 import { addOfferings } from "./structures/offerings";
@@ -44,7 +46,17 @@ const BATCHES: Batch[] = [
   [addSutraLibrary, addStonePagoda, addBench],
   [addForestPavilion],
   [addSauceJars],
-  [addCourtyard, addStoneLanterns, addPaths, addRocks, addUndergrowth, addGardenTrees, addForest],
+  [
+    addCourtyard,
+    addLanternStrings,
+    addStoneLanterns,
+    addPaths,
+    addRocks,
+    addUndergrowth,
+    addGardenTrees,
+    addForest,
+    addFireflies,
+  ],
 ];
 
 /** Builds everything that stands still, and adds a copy of it to `shadowCasters`. */
@@ -88,9 +100,11 @@ export function* buildScenery(
     siteMap,
   };
   addFestivalLanterns(festivalBuilders);
+  const festivalGeometry = festivalBuilders.sprites.createGeometry();
+  const festivalCaster = new Mesh(festivalGeometry, spriteShadowMaterial);
   const festival = new Group().add(
     new Mesh(festivalBuilders.mesh.createGeometry(), solidMaterial),
-    new Mesh(festivalBuilders.sprites.createGeometry(), spriteMaterial),
+    new Mesh(festivalGeometry, spriteMaterial),
   );
   yield;
 
@@ -110,10 +124,14 @@ export function* buildScenery(
     ),
     createLayer(glows.createGeometry(), createMaterial(GLOW_PROGRAM, uniforms), RENDER_ORDER.glows),
   );
+  festival.visible = false;
   return {
     object,
     update(frame) {
+      if (festival.visible === frame.isFestival) return;
       festival.visible = frame.isFestival;
+      if (frame.isFestival) shadowCasters.add(festivalCaster);
+      else shadowCasters.remove(festivalCaster);
     },
   };
 }

@@ -14,7 +14,7 @@ export type Sprite = {
   /** The direction that it is lit as facing. */
   normal?: Vector;
   roll?: number;
-  /** 0 to 1: how brightly it shines when the lamps are lit. */
+  /** How brightly it shines when the lamps are lit. */
   glow?: number;
   /** Metres of movement in the breeze. */
   sway?: number;

@@ -33,13 +33,13 @@ export function addPaperLantern({ sprites }: Builders, hook: Vector, style: Lant
 /** A lantern with a halo after dark. */
 export function addGlowingLantern(builders: Builders, hook: Vector, style: LanternStyle): void {
   addPaperLantern(builders, hook, style);
-  const color = mixColors(style === "lotus" ? LOTUS_GLOW : style, 0xffb060, 0.45);
+  const color = mixColors(style === "lotus" ? LOTUS_GLOW : style, 0xff7a20, 0.6);
   builders.glows.addSprite({
     centre: addScaled(hook, UP, -0.28),
-    width: 1.25,
-    height: 1.25,
+    width: 1.5,
+    height: 1.5,
     color,
-    glow: 0.5,
+    glow: 0.3,
   });
 }
 

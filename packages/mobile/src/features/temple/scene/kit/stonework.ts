@@ -1,12 +1,14 @@
 import { type Platform, SIDES, type Stairs } from "../../data/sitePlan";
 import { addBeam, addBox } from "../geometry/boxes";
-import { QUARTER_TURN } from "../geometry/vector";
+import { addFace } from "../geometry/faces";
+import { QUARTER_TURN, type Vector } from "../geometry/vector";
 import type { Builders } from "./builders";
 import { SURFACES } from "./surfaces";
 
 const CAPSTONE = { thickness: 0.18, overhang: 0.08 };
+const RISER = { ...SURFACES.granite, color: 0x9c9688 };
 const STEP_HEIGHT = 0.2;
-const RAIL_WIDTH = 0.36;
+const RAIL_SHARE = 0.08;
 
 /** A granite terrace with a projecting capstone and a paved top. */
 export function addTerrace(
@@ -35,30 +37,44 @@ export function addStairs({ mesh, siteMap }: Builders, stairs: Stairs): void {
   const width = isNorthward ? stairs.width : stairs.depth;
   const run = isNorthward ? stairs.depth : stairs.width;
   const height = stairs.level - stairs.baseLevel;
+  const railWidth = width * RAIL_SHARE;
+  const postWidth = railWidth * 1.25;
   const stepCount = Math.round(height / STEP_HEIGHT);
   mesh.withPlacement(
     { x: stairs.x, y: stairs.baseLevel, z: stairs.z, yaw: isNorthward ? 0 : QUARTER_TURN },
     () => {
       for (let step = 0; step < stepCount; step++) {
-        const setback = (run * step) / stepCount;
+        const treadDepth = run / stepCount;
+        const z = run / 2 - (step + 0.5) * treadDepth;
         addBox(
           mesh,
-          [0, (height * step) / stepCount, -setback / 2],
-          [width, height / stepCount, run - setback],
-          SURFACES.weatheredGranite,
+          [0, (height * step) / stepCount, z],
+          [width - 0.02, height / stepCount, treadDepth],
+          RISER,
           { top: SURFACES.granite },
         );
       }
       for (const side of SIDES) {
         const x = (side * width) / 2;
+        const cheek: Vector[] = [
+          [x, 0, run / 2],
+          [x, 0, -run / 2],
+          [x, height, -run / 2],
+        ];
+        addFace(mesh, side > 0 ? cheek : cheek.reverse(), SURFACES.ashlar);
         addBeam(mesh, [x, height, -run / 2], [x, 0.1, run / 2], {
-          width: RAIL_WIDTH,
-          height: 0.5,
+          width: railWidth,
+          height: railWidth * 1.4,
           side: SURFACES.granite,
           top: SURFACES.granite,
         });
-        addBox(mesh, [x, 0, run / 2], [RAIL_WIDTH + 0.1, 0.62, 0.46], SURFACES.granite);
-        addBox(mesh, [x, 0, -run / 2], [RAIL_WIDTH + 0.1, height + 0.5, 0.46], SURFACES.granite);
+        addBox(mesh, [x, 0, run / 2], [postWidth, railWidth * 1.8, postWidth], SURFACES.granite);
+        addBox(
+          mesh,
+          [x, 0, -run / 2],
+          [postWidth, height + postWidth, postWidth],
+          SURFACES.granite,
+        );
       }
     },
   );

@@ -22,11 +22,11 @@ export const SURFACES = {
   beam: createSurface("beam"),
   bracket: createSurface("bracket"),
   rosette: createSurface("rosette"),
-  coffers: createSurface("rosette", 0xe0e0e0, { tileSize: 0.7 }),
+  coffers: createSurface("coffer", 0xffffff, { tileSize: 0.7 }),
   frieze: createSurface("frieze"),
   carvedPanel: createSurface("carvedPanel"),
   latticeDoor: createSurface("latticeDoor", 0xffffff, { glow: 1 }),
-  mural: createSurface("mural"),
+
   plaster: createSurface("plain", 0xe6dfcc),
   roofTiles: createSurface("roofTiles", 0x747c88, { gloss: 0.2 }),
   tileBed: createSurface("tileCourses", 0x434a54),

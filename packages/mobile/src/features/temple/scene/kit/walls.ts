@@ -1,7 +1,7 @@
 import { addPanel, getRectangleUvs } from "../geometry/faces";
 import type { MeshBuilder } from "../geometry/meshBuilder";
 import type { Vector } from "../geometry/vector";
-import { SURFACES } from "./surfaces";
+import { createSurface, SURFACES } from "./surfaces";
 
 const LEAF_ASPECT = 3.8;
 /** Walls darken towards the eaves. */
@@ -15,8 +15,13 @@ export function addLatticeDoors(mesh: MeshBuilder, x: number, width: number, hei
   });
 }
 
+/** Bays alternate between two paintings, mirrored about the middle of the wall. */
 export function addMuralWall(mesh: MeshBuilder, x: number, width: number, height: number): void {
-  addPanel(mesh, [x, 0, 0], [width, height], SURFACES.mural, { brightness: EAVE_SHADING });
+  const pattern = Math.round(x / width) % 2 === 0 ? "mountainMural" : "lotusMural";
+  addPanel(mesh, [x, 0, 0], [width, height], createSurface(pattern), {
+    uvs: getRectangleUvs(0, 0, x < 0 ? -1 : 1, 1),
+    brightness: EAVE_SHADING,
+  });
 }
 
 /** A row of carved panels, each about twice as wide as it is tall. */

@@ -18,7 +18,7 @@ import { createSurface } from "../kit/surfaces";
 
 /** `spread` is the crown's radius as a share of the tree's height. */
 const SPECIES = {
-  maple: { deepColor: 0xd23a2c, brightColor: 0xff9444, spread: 0.42 },
+  maple: { deepColor: 0xdc4830, brightColor: 0xff9444, spread: 0.42 },
   ginkgo: { deepColor: 0xe8b030, brightColor: 0xffe468, spread: 0.27 },
 };
 const BARK = createSurface("bark", 0x75655a);

@@ -19,7 +19,7 @@ import { getTerrainHeight } from "./terrain";
 
 const STONE_SPACING = 0.72;
 const FLAGGED_WIDTH = 2.1;
-const STONE_BED = createSurface("granite", 0x8a8062, { tileSize: 1.5, isFloor: true });
+const STONE_BED = createSurface("granite", 0x958a6c, { tileSize: 1.5, isFloor: true });
 
 function samplePath({ points }: Footpath): Point[] {
   return points.slice(1).flatMap((end, index) => {
@@ -34,10 +34,11 @@ function samplePath({ points }: Footpath): Point[] {
 
 /** A rounded slab on a slightly larger dark one, which reads as its edge. */
 function addFlagstone(mesh: MeshBuilder, centre: Point, width: number, random: Random): void {
-  const outline = sampleRange(8, (turn) => {
-    const angle = (turn + 1 / 16) * FULL_TURN;
+  const rotation = random();
+  const outline = sampleRange(7, (turn) => {
+    const angle = (turn + rotation) * FULL_TURN;
     const getReach = (component: number) =>
-      Math.sign(component) * Math.abs(component) ** 0.5 * random(0.4, 0.5);
+      Math.sign(component) * Math.abs(component) ** 0.5 * random(0.43, 0.5);
     return { x: getReach(Math.sin(angle)) * width, z: getReach(Math.cos(angle)) * STONE_SPACING };
   }).slice(1);
   const y = getTerrainHeight(centre.x, centre.z);

@@ -17,8 +17,8 @@ import type { Builders } from "../kit/builders";
 import { createSurface } from "../kit/surfaces";
 
 /** A red pine is grey at the foot and turns copper towards the crown. */
-const BARK = { foot: 0x756055, crown: 0xdc8050 };
-const BRANCH = createSurface("bark", 0xb86a44);
+const BARK = { foot: 0x756055, crown: 0xc87c54 };
+const BRANCH = createSurface("bark", 0x96603f);
 const BRANCH_COUNT = 7;
 const TRUNK_SEGMENT_COUNT = 9;
 const GOLDEN_ANGLE = 2.4;
@@ -100,10 +100,10 @@ export function addPine(builders: Builders, tree: Tree, groundY: number, random:
       0.25,
       random(-0.3, 0.3),
     ]);
-    const dip = addScaled(lerpVectors(root, tip, 0.75), UP, -0.22);
+    const dip = addScaled(lerpVectors(root, tip, 0.75), UP, -0.1);
     addTube(
       builders.mesh,
-      { path: [root, elbow, dip, tip], radii: [0.11, 0.08, 0.06, 0.03], sideCount: 3 },
+      { path: [root, elbow, dip, tip], radii: [0.1, 0.07, 0.045, 0.02], sideCount: 3 },
       BRANCH,
     );
     addNeedleCloud(builders, tip, height * random(0.085, 0.11), random);

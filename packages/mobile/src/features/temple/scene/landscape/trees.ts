@@ -9,6 +9,9 @@ import { addPine } from "./pine";
 import { getDistanceOutsideGrounds, getTerrainHeight } from "./terrain";
 
 const FOREST_SCATTER = { attemptCount: 1150, innerRadius: 24, outerRadius: 100, centreZ: 4 };
+const CLEARING_METRES = 6;
+/** The road stays clear this far, where the treetops have dropped below eye level. */
+const VALLEY_VIEW_METRES = 36;
 const BROADLEAF_SHARE = 0.42;
 const BROADLEAF_COLORS = [0x5f8a4e, 0x4f7a50, 0x7d9a4c, 0x46704c, 0x6a9250, 0xd9a23e, 0xcf6a3a];
 
@@ -33,8 +36,9 @@ export function addForest({ sprites }: Builders): void {
     const x = Math.sin(angle) * radius;
     const z = centreZ + Math.cos(angle) * radius;
     const outside = getDistanceOutsideGrounds(x, z);
-    const isOnRoad = z > 0 && Math.abs(x) < 3 + outside * 0.22;
-    if (outside < 4.5 || isOnRoad || Math.abs(z - getStreamZ(x)) < STREAM.bankHalfWidth) continue;
+    const isOnRoad = z > 0 && outside < VALLEY_VIEW_METRES && Math.abs(x) < 3 + outside * 0.22;
+    if (outside < CLEARING_METRES || isOnRoad || Math.abs(z - getStreamZ(x)) < STREAM.bankHalfWidth)
+      continue;
     const isBroadleaf = random() < BROADLEAF_SHARE;
     const height = isBroadleaf ? random(5, 7.5) : random(9, 13);
     sprites.addSprite({

@@ -20,7 +20,7 @@ export type LightingVectors = {
 export type LightingLevels = { lampLevel: number; starLevel: number; mistDensity: number };
 
 /** The moon always stands over the main hall, where the main views can see its phase. */
-export const MOON_DIRECTION: Vector = [0.17, 0.6, -0.78];
+export const MOON_DIRECTION: Vector = [0.1, 0.59, -0.8];
 
 export const LIGHTING_PRESETS: Record<
   DayPhase,
@@ -29,38 +29,38 @@ export const LIGHTING_PRESETS: Record<
   dawn: {
     vectors: {
       sunDirection: [0.62, 0.42, 0.66],
-      sunLight: [0.6, 0.42, 0.26],
-      skyLight: [0.56, 0.58, 0.72],
+      sunLight: [0.64, 0.48, 0.26],
+      skyLight: [0.58, 0.64, 0.8],
       bounceLight: [0.62, 0.54, 0.54],
-      zenithColor: [0.47, 0.58, 0.8],
+      zenithColor: [0.5, 0.66, 0.84],
       horizonColor: [1, 0.82, 0.76],
       glowColor: [1, 0.9, 0.72],
       mistColor: [0.88, 0.8, 0.83],
       ridgeColor: [0.3, 0.38, 0.56],
       cloudColor: [1, 0.86, 0.82],
     },
-    levels: { lampLevel: 0.3, starLevel: 0, mistDensity: 0.012 },
+    levels: { lampLevel: 0.22, starLevel: 0, mistDensity: 0.013 },
   },
   day: {
     vectors: {
       sunDirection: [0.46, 0.66, 0.6],
-      sunLight: [0.56, 0.47, 0.3],
-      skyLight: [0.62, 0.68, 0.78],
+      sunLight: [0.52, 0.43, 0.24],
+      skyLight: [0.66, 0.73, 0.86],
       bounceLight: [0.8, 0.74, 0.64],
-      zenithColor: [0.3, 0.56, 0.84],
+      zenithColor: [0.34, 0.6, 0.84],
       horizonColor: [0.8, 0.9, 0.94],
-      glowColor: [0.98, 0.96, 0.88],
+      glowColor: [0.96, 0.99, 1],
       mistColor: [0.76, 0.86, 0.89],
       ridgeColor: [0.17, 0.37, 0.44],
       cloudColor: [1, 1, 0.98],
     },
-    levels: { lampLevel: 0, starLevel: 0, mistDensity: 0.0065 },
+    levels: { lampLevel: 0, starLevel: 0, mistDensity: 0.0085 },
   },
   dusk: {
     vectors: {
       sunDirection: [-0.62, 0.4, 0.68],
-      sunLight: [0.82, 0.46, 0.14],
-      skyLight: [0.46, 0.43, 0.6],
+      sunLight: [0.66, 0.42, 0.16],
+      skyLight: [0.47, 0.46, 0.62],
       bounceLight: [0.64, 0.48, 0.44],
       zenithColor: [0.27, 0.29, 0.55],
       horizonColor: [1, 0.66, 0.46],
@@ -69,21 +69,21 @@ export const LIGHTING_PRESETS: Record<
       ridgeColor: [0.2, 0.18, 0.38],
       cloudColor: [1, 0.64, 0.52],
     },
-    levels: { lampLevel: 0.6, starLevel: 0, mistDensity: 0.008 },
+    levels: { lampLevel: 0.5, starLevel: 0, mistDensity: 0.01 },
   },
   night: {
     vectors: {
       sunDirection: MOON_DIRECTION,
-      sunLight: [0.12, 0.17, 0.22],
-      skyLight: [0.23, 0.3, 0.48],
+      sunLight: [0.16, 0.21, 0.25],
+      skyLight: [0.25, 0.33, 0.54],
       bounceLight: [0.24, 0.25, 0.36],
       zenithColor: [0.03, 0.05, 0.15],
       horizonColor: [0.15, 0.23, 0.41],
       glowColor: [0.2, 0.3, 0.5],
       mistColor: [0.13, 0.2, 0.35],
-      ridgeColor: [0.02, 0.05, 0.13],
+      ridgeColor: [0, 0.02, 0.08],
       cloudColor: [0.2, 0.27, 0.43],
     },
-    levels: { lampLevel: 1, starLevel: 1, mistDensity: 0.009 },
+    levels: { lampLevel: 1, starLevel: 1, mistDensity: 0.012 },
   },
 };

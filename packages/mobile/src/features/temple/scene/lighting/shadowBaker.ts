@@ -43,12 +43,18 @@ export function createShadowBaker() {
   const shadowMatrix = new Matrix4();
   const bakedDirection = new Vector3();
   let bakedRenderer: WebGLRenderer | undefined;
+  let bakedCasterCount = 0;
 
   return {
     casters,
     uniforms: { shadowMap: new Uniform(depthTexture), shadowMatrix: new Uniform(shadowMatrix) },
     bake(renderer: WebGLRenderer, sunDirection: Vector3): void {
-      if (renderer === bakedRenderer && sunDirection.equals(bakedDirection)) return;
+      const isCurrent =
+        renderer === bakedRenderer &&
+        casters.children.length === bakedCasterCount &&
+        sunDirection.equals(bakedDirection);
+      if (isCurrent) return;
+      bakedCasterCount = casters.children.length;
       bakedRenderer = renderer;
       bakedDirection.copy(sunDirection);
       camera.position.copy(CENTRE).addScaledVector(sunDirection, 1.5 * SHADOW_RADIUS);

@@ -38,12 +38,18 @@ vec3 getAmbientLight(vec3 facing) {
   return mix(bounceLight, skyLight, 0.55 + 0.45 * facing.y) * (0.92 + 0.1 * dot(facing, sunDirection));
 }
 
+// Lamplight replaces the blue of the night as it grows, because their sum would be grey.
+vec3 applyLamplight(vec3 light, float lamplight) {
+  float share = min(lamplight * lampLevel, 1.0);
+  return light * (1.0 - share) + vec3(1.22, 0.82, 0.44) * share;
+}
+
 // Warm and brightest before the altar, with a little of the sky from the doors.
 vec3 getIndoorLight(vec3 point, vec3 facing) {
   vec3 toLight = vec3(${formatFloats(ALTAR.x, MAIN_HALL.level + 2.8, ALTAR.z + 3.6)}) - point;
   float falloff = 1.0 / (1.0 + 0.03 * dot(toLight, toLight));
   float diffuse = 0.55 + 0.45 * dot(facing, normalize(toLight));
-  return vec3(0.2, 0.14, 0.1) + 0.26 * skyLight + vec3(1.0, 0.82, 0.56) * falloff * diffuse;
+  return vec3(0.2, 0.14, 0.1) + 0.3 * skyLight + vec3(1.0, 0.82, 0.56) * falloff * diffuse;
 }
 
 float getSunGlow(vec3 viewDirection) {
@@ -55,7 +61,7 @@ float getSunGlow(vec3 viewDirection) {
 vec4 getMist(vec3 point) {
   vec3 ray = point - cameraPosition;
   float range = length(ray);
-  float thickness = max(range - 14.0, 0.0) * mistDensity * (1.0 + 0.25 * max(-point.y - 1.0, 0.0));
+  float thickness = max(range - 12.0, 0.0) * mistDensity * (1.0 + 0.25 * max(-point.y - 1.0, 0.0));
   return vec4(mix(mistColor, glowColor, 0.6 * getSunGlow(ray / range)), 1.0 - exp(-thickness));
 }
 `;

@@ -1,3 +1,4 @@
+import { STATUE_TO_HEAD } from "../structures/buddhaHead";
 import { FACE_PROJECTION } from "../textures/iconography";
 import { PATTERN_LAYERS } from "../textures/patterns";
 import { formatFloats } from "./common";
@@ -14,7 +15,8 @@ export const GILT_PROGRAM: Program = {
       vFacing = normal;
       vExposure = exposure;
       vToCamera = cameraPosition - (modelMatrix * vec4(position, 1.0)).xyz;
-      vFaceCoord = (position.xy - vec2(0.0, ${formatFloats(FACE_PROJECTION.centreY)})) / ${formatFloats(FACE_PROJECTION.size)} + 0.5;
+      vec4 headPoint = mat4(${formatFloats(...STATUE_TO_HEAD.elements)}) * vec4(position, 1.0);
+      vFaceCoord = (headPoint.xy - vec2(0.0, ${formatFloats(FACE_PROJECTION.centreY)})) / ${formatFloats(FACE_PROJECTION.size)} + 0.5;
       gl_Position = projectionMatrix * modelViewMatrix * vec4(position, 1.0);
     }
   `,

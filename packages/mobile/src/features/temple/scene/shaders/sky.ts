@@ -47,9 +47,12 @@ export const SKY_PROGRAM: Program = {
       vec3 color = mix(horizonColor, zenithColor, smoothstep(0.12, 0.88, direction.y));
       color = mix(color, glowColor, 0.3 * glow + 0.5 * glow * glow * glow * glow);
 
-      vec2 noise = texture(noiseMap, direction.xz / (abs(direction.y) + 0.25) * vec2(0.11, 0.3) + vec2(0.0008 * time, 0.3)).rg;
-      float cloud = smoothstep(0.52, 0.72, 0.78 * noise.r + 0.22 * noise.g) * smoothstep(0.08, 0.35, direction.y);
-      gl_FragColor = vec4(mix(color, cloudColor, 0.75 * cloud), 1.0);
+      // Clouds lie in level bands, as in Korean landscape painting.
+      vec2 bearing = normalize(direction.xz + 1e-5);
+      vec2 noise = texture(noiseMap, 0.26 * bearing + vec2(0.0008 * time + 0.9 * direction.y, 2.1 * direction.y)).rg;
+      float density = 0.85 * noise.r + 0.15 * noise.g - 0.4 * smoothstep(0.5, 0.95, direction.y);
+      float cloud = 0.35 * smoothstep(0.48, 0.6, density) + 0.45 * smoothstep(0.57, 0.66, density);
+      gl_FragColor = vec4(mix(color, cloudColor, cloud), 1.0);
     }
   `,
   settings: { side: BackSide, depthWrite: false },

@@ -31,13 +31,13 @@ export const SPRITE_PROGRAM: Program = {
       vec3 shadowCoord = getShadowCoord(position + sunDirection * 1.2 * length(cornerOffset), normal);
       vec2 edge = abs(shadowCoord.xy - 0.5);
       float sunlit = max(textureLod(shadowMap, shadowCoord, 0.0), step(0.49, max(edge.x, edge.y)));
-      float lamplight = textureLod(siteMap, getSiteCoord(point), 0.0).g * lampLevel * (1.0 - smoothstep(3.0, 9.0, point.y));
-      vec3 outdoorLight = skyLight * (0.9 + 0.14 * facing.y) + LAMP_COLOR * lamplight
+      float lamplight = textureLod(siteMap, getSiteCoord(point), 0.0).g * (1.0 - smoothstep(3.0, 9.0, point.y));
+      vec3 outdoorLight = applyLamplight(skyLight * (0.94 + 0.14 * facing.y), lamplight)
         + sunLight * mix(0.3, 1.0, sunlit) * (0.62 + 0.38 * dot(facing, sunDirection));
 
       float indoor = getIndoorWeight(position);
       vec3 light = mix(outdoorLight, getIndoorLight(point, normal), indoor);
-      light = mix(light, vec3(1.2, 1.1, 0.92), glow * max(0.35 + 0.65 * lampLevel, 0.8 * indoor));
+      light = mix(light, vec3(1.12, 0.98, 0.82), glow * max(0.35 + 0.65 * lampLevel, 0.8 * indoor));
       vec4 mist = getMist(point);
       vLight = tint * light * (1.0 - mist.a);
       vMist = mist.rgb * mist.a;
@@ -81,8 +81,10 @@ export const GLOW_PROGRAM: Program = {
     void main() {
       float level = max(lampLevel * lampLevel, getIndoorWeight(position));
       vec3 toCamera = cameraPosition - position;
-      // Drawn in front of its lamp. An unlit halo collapses to a point and costs no pixels.
-      vec3 centre = position + normalize(toCamera) * 0.5 * abs(cornerOffset.x);
+      // Fireflies wander and pulse. An unlit halo collapses to a point and costs no pixels.
+      vec3 wander = sway * sin(breeze * time * vec3(0.23, 0.31, 0.19) + 7.0 * position.zxy);
+      level *= 1.0 - min(abs(wander.y), 1.0);
+      vec3 centre = position + wander * vec3(1.0, 0.3, 1.0) + normalize(toCamera) * 0.5 * abs(cornerOffset.x);
       vColor = tint * glow * level * smoothstep(0.8, 2.5, length(toCamera));
       vOffset = 2.0 * patternCoord.xy - 1.0;
       gl_Position = projectionMatrix * viewMatrix * vec4(level > 0.0 ? getCorner(centre) : centre, 1.0);

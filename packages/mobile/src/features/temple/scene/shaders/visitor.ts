@@ -20,9 +20,8 @@ export const VISITOR_PROGRAM: Program = {
       vec3 feet = modelMatrix[3].xyz;
       vec3 point = (modelMatrix * vec4(mix(position, nextPosition, postureBlend), 1.0)).xyz;
       vec3 facing = normalize(mat3(modelMatrix) * mix(normal, nextNormal, postureBlend));
-      vec3 outdoorLight = getAmbientLight(facing)
-        + sunLight * getSunlitShare(feet) * smoothstep(-0.2, 0.9, dot(facing, sunDirection))
-        + LAMP_COLOR * lampLevel * (0.12 + textureLod(siteMap, getSiteCoord(point + facing), 0.0).g);
+      vec3 outdoorLight = applyLamplight(getAmbientLight(facing), 0.1 + textureLod(siteMap, getSiteCoord(point + facing), 0.0).g)
+        + sunLight * getSunlitShare(feet) * smoothstep(-0.2, 0.9, dot(facing, sunDirection));
       vec3 indoorLight = getIndoorLight(point, facing) + 0.2 * max(facing.z, 0.0);
       vec4 mist = getMist(point);
       vec3 light = mix(mix(outdoorLight, indoorLight, getIndoorWeight(point)), vec3(1.1), finish.x);

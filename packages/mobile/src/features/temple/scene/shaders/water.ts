@@ -22,9 +22,9 @@ export const WATER_PROGRAM: Program = {
       float swell = texture(noiseMap, vec2(0.05 * vPoint.x - 0.03 * time, 0.2 * vAcross)).r;
       float ripple = texture(noiseMap, vec2(0.045 * vPoint.x - 0.045 * time, 0.33 * vAcross + 0.12 * swell)).g;
       float bank = abs(vAcross);
-      float foam = smoothstep(0.7, 0.76, ripple + 0.24 * smoothstep(0.55, 0.9, bank));
+      float foam = smoothstep(0.76, 0.82, ripple + 0.24 * smoothstep(0.55, 0.9, bank));
       float sunlit = texture(shadowMap, vShadowCoord + vec3(0.004 * (ripple - 0.5), 0.0, 0.0));
-      vec3 light = skyLight + sunLight * sunlit + LAMP_COLOR * texture(siteMap, getSiteCoord(vPoint)).g * lampLevel;
+      vec3 light = applyLamplight(skyLight + sunLight * (0.4 + 0.6 * sunlit), texture(siteMap, getSiteCoord(vPoint)).g);
 
       float grazing = 1.0 - normalize(cameraPosition - vPoint).y;
       vec3 color = mix(DEEP, SHALLOW, smoothstep(0.2, 1.1, bank + swell - 0.5)) * light;

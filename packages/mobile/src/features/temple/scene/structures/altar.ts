@@ -19,7 +19,7 @@ const LOTUS_SEAT = { radius: 1.55, height: 0.62 };
 export const BUDDHA = {
   x: ALTAR.x,
   y: MAIN_HALL.level + ALTAR_HEIGHT + LOTUS_SEAT.height,
-  z: ALTAR.z - 0.15,
+  z: ALTAR.z - 0.3,
   scale: 3.3,
 };
 
@@ -83,20 +83,20 @@ function addBackdrop(mesh: MeshBuilder): void {
   const width = ALTAR.width - 0.8;
   const height = MAIN_HALL.pillarHeight - ALTAR_HEIGHT;
   const seatY = BUDDHA.y - MAIN_HALL.level;
-  addPanel(mesh, [0, ALTAR_HEIGHT, BACK_Z], [width, height], createSurface("assembly", 0xb8a898), {
+  addPanel(mesh, [0, ALTAR_HEIGHT, BACK_Z], [width, height], createSurface("assembly", 0xffffff), {
     uvs: getRectangleUvs(0, 0.05, 3, 2.25),
     brightness: [1, 1, 0.6, 0.6],
   });
   addDisc(
     mesh,
-    [0, seatY + BUDDHA.scale * 0.38, BACK_Z + 0.2],
+    [0, seatY + BUDDHA.scale * 0.38, BACK_Z + 0.4],
     BUDDHA.scale * 0.54,
     36,
     createSurface("halo"),
   );
   addDisc(
     mesh,
-    [0, seatY + BUDDHA.scale * 0.88, BACK_Z + 0.6],
+    [0, seatY + BUDDHA.scale * 0.87, BACK_Z + 0.55],
     BUDDHA.scale * 0.27,
     32,
     createSurface("halo"),

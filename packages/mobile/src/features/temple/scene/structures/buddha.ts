@@ -1,67 +1,78 @@
-import { BufferAttribute, BufferGeometry, Mesh } from "three";
+import { BufferAttribute, BufferGeometry, Mesh, Vector3 } from "three";
 
 import model from "@/assets/temple/buddha.json";
 
-import { smoothstep } from "../../lib/interpolation";
-import { addGrid, addLathe, type Profile, scaleProfile } from "../geometry/curvedSurfaces";
-import { addDisc } from "../geometry/faces";
-import { addScaled, FULL_TURN, ORIGIN, sampleRange } from "../geometry/vector";
+import { lerp, smoothstep } from "../../lib/interpolation";
+import { addGrid } from "../geometry/curvedSurfaces";
+import type { MeshBuilder, Surface } from "../geometry/meshBuilder";
+import { FULL_TURN, type Pair, sampleRange } from "../geometry/vector";
 import type { Builders } from "../kit/builders";
-import { createSurface, SURFACES } from "../kit/surfaces";
+import { createSurface } from "../kit/surfaces";
 import { createMaterial, type Uniforms } from "../shaders/createMaterial";
 import { GILT_PROGRAM } from "../shaders/gilt";
 import { BUDDHA } from "./altar";
+import { HEAD_TO_STATUE } from "./buddhaHead";
 
 // Lengths are in the model's units. scripts/temple/generateBuddha.mts sculpts the gilt body.
 
-const CURLS = createSurface("curls", 0x4a5c8c);
-const SCALP = { y: 0.868, z: -0.002, radiusX: 0.103, radiusY: 0.1, radiusZ: 0.11 };
+type Dome = { y: number; z: number; radius: number; height: number };
+
+const CURLS = createSurface("curls", 0x4c66b0);
+const JEWEL = createSurface("plain", 0xffdc70, { gloss: 1 });
+const SCALP: Dome = { y: 0.866, z: -0.006, radius: 0.106, height: 0.1 };
 /** The hairline's latitude on the scalp in radians, at the brow and behind the ears. */
 const HAIRLINE = { front: 0.2, back: -0.75 };
-const USHNISHA: Profile = [
-  [0.06, 0.94],
-  [0.056, 0.975],
-  [0.04, 1],
-  [0.012, 1.012],
+const USHNISHA: Dome = { y: 0.946, z: -0.008, radius: 0.056, height: 0.056 };
+const JEWELS: Dome[] = [
+  { y: 1.01, z: -0.008, radius: 0.014, height: 0.018 },
+  { y: 0.953, z: 0.05, radius: 0.017, height: 0.014 },
 ];
-const CROWN_JEWEL: Profile = [
-  [0.016, 1.006],
-  [0.018, 1.022],
-  [0.011, 1.036],
-  [0.001, 1.04],
-];
+/** Just short of the pole, where a ring would have no normal. */
+const TOP_LATITUDE = 1.55;
+
+/** Adds a closed sheet around the head's axis. `getPoint` returns head coordinates. */
+function addHeadpiece(
+  mesh: MeshBuilder,
+  surface: Surface,
+  repeat: Pair,
+  getPoint: (angle: number, rise: number) => Vector3,
+): void {
+  const rows = sampleRange(4, (rise) =>
+    sampleRange(repeat[0] + 4, (turn) =>
+      getPoint(turn * FULL_TURN, rise)
+        .applyMatrix4(HEAD_TO_STATUE)
+        .multiplyScalar(BUDDHA.scale)
+        .toArray(),
+    ),
+  );
+  addGrid(mesh, rows, surface, { isClosed: true, repeat });
+}
+
+function getDomePoint(
+  { y, z, radius, height }: Dome,
+  angle: number,
+  startLatitude: number,
+  rise: number,
+): Vector3 {
+  const latitude = lerp(startLatitude, TOP_LATITUDE, rise);
+  const ringRadius = Math.cos(latitude) * radius;
+  return new Vector3(
+    Math.sin(angle) * ringRadius,
+    y + Math.sin(latitude) * height,
+    z + Math.cos(angle) * ringRadius,
+  );
+}
 
 /** Blue-black curls and the ushnisha, with the two jewels that Korean statues have. */
 export function addBuddhaHair({ mesh }: Builders): void {
-  const rows = sampleRange(6, (rise) =>
-    sampleRange(24, (turn) => {
-      const angle = turn * FULL_TURN;
-      const hairline =
-        HAIRLINE.back + (HAIRLINE.front - HAIRLINE.back) * smoothstep(-0.6, 0.75, Math.cos(angle));
-      const latitude = hairline + (1.3 - hairline) * rise;
-      const ring = Math.cos(latitude);
-      return addScaled(
-        ORIGIN,
-        [
-          Math.sin(angle) * ring * SCALP.radiusX,
-          SCALP.y + Math.sin(latitude) * SCALP.radiusY,
-          SCALP.z + Math.cos(angle) * ring * SCALP.radiusZ,
-        ],
-        BUDDHA.scale,
-      );
-    }),
-  );
   mesh.withPlacement(BUDDHA, () => {
-    addGrid(mesh, rows, CURLS, { isClosed: true, repeat: [18, 3] });
-    addLathe(mesh, ORIGIN, scaleProfile(USHNISHA, BUDDHA.scale), 12, CURLS, { repeat: [9, 2] });
-    addLathe(mesh, ORIGIN, scaleProfile(CROWN_JEWEL, BUDDHA.scale), 8, SURFACES.brass);
-    addDisc(
-      mesh,
-      addScaled(ORIGIN, [0, 0.942, 0.082], BUDDHA.scale),
-      0.014 * BUDDHA.scale,
-      10,
-      SURFACES.brass,
-    );
+    addHeadpiece(mesh, CURLS, [18, 3], (angle, rise) => {
+      const hairline = lerp(HAIRLINE.back, HAIRLINE.front, smoothstep(-0.6, 0.75, Math.cos(angle)));
+      return getDomePoint(SCALP, angle, hairline, rise);
+    });
+    addHeadpiece(mesh, CURLS, [9, 2], (angle, rise) => getDomePoint(USHNISHA, angle, 0, rise));
+    for (const jewel of JEWELS)
+      addHeadpiece(mesh, JEWEL, [3, 1], (angle, rise) => getDomePoint(jewel, angle, -0.8, rise));
   });
 }
 

@@ -11,8 +11,8 @@ const BELL = { height: 2.35, hookLength: 0.85 };
 const BELL_PROFILE: Profile = [0.86, 0.88, 0.9, 0.9, 0.88, 0.84, 0.78, 0.7, 0.58].map(
   (radius, ring) => [radius, (BELL.height * ring) / 8],
 );
-const BRONZE = createSurface("bellRelief", 0x8ea387, { gloss: 0.5 });
-const PLAIN_BRONZE = createSurface("plain", 0x5d705c, { gloss: 0.5 });
+const BRONZE = createSurface("bellRelief", 0xb0c09c, { gloss: 0.5 });
+const PLAIN_BRONZE = createSurface("plain", 0x74866a, { gloss: 0.5 });
 
 export const BELL_RADIUS = 0.9;
 /** `gap` separates the resting log from the bell. */

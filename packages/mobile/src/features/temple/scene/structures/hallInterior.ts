@@ -15,7 +15,7 @@ const CUSHION = {
   bevel: 0.1,
   surface: createSurface("plain", 0x9c3f34),
 };
-const LANTERN_ROWS = { count: 7, spacing: 0.8, lanternsPerRow: 19 };
+const LANTERN_ROWS = { count: 9, spacing: 0.7, lanternsPerRow: 19 };
 /** Above the terrace's paving, which runs under the hall. */
 const FLOOR_Y = MAIN_HALL.level + 0.02;
 
@@ -43,8 +43,8 @@ function addCushions({ mesh, siteMap }: Builders): void {
 }
 
 function addLanternCeiling(builders: Builders): void {
-  const y = MAIN_HALL.level + MAIN_HALL.pillarHeight + 0.2;
   for (let row = 0; row < LANTERN_ROWS.count; row++) {
+    const y = MAIN_HALL.level + MAIN_HALL.pillarHeight + 0.1;
     const z = HALL_DOOR.z - (row + 1.5) * LANTERN_ROWS.spacing;
     const lanternCount = LANTERN_ROWS.lanternsPerRow - (row % 2);
     for (const x of getCellCentres(lanternCount * 0.66, lanternCount))

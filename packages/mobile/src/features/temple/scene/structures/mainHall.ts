@@ -1,11 +1,13 @@
 import { NAME_BOARDS } from "../../data/nameBoards";
 import { COURTYARD, HALL_DOOR, HALL_STAIRS, MAIN_HALL, TERRACE } from "../../data/sitePlan";
+import { addLathe, type Profile } from "../geometry/curvedSurfaces";
 import type { MeshBuilder } from "../geometry/meshBuilder";
 import type { Builders } from "../kit/builders";
 import { addNameBoard } from "../kit/nameBoard";
 import { addRoof } from "../kit/roof";
 import type { RoofShape } from "../kit/roofSlope";
 import { addStairs, addTerrace } from "../kit/stonework";
+import { SURFACES } from "../kit/surfaces";
 import {
   addEntablature,
   addPillars,
@@ -36,6 +38,16 @@ const ROOF: RoofShape = {
   rowSpacing: 0.44,
 };
 const WALL_HEIGHT = FRAME.pillarHeight - LINTEL_HEIGHT;
+const WIND_CHIME: Profile = [
+  [0.005, -1.15],
+  [0.07, -1],
+  [0.008, -0.88],
+  [0.008, -0.66],
+  [0.16, -0.66],
+  [0.1, -0.38],
+  [0.008, -0.32],
+  [0.008, 0],
+];
 const TRANSOM_HEIGHT = 0.7;
 /** Keeps the inner faces inside the volume that the shaders light as indoors. */
 const WALL_THICKNESS = 0.1;
@@ -53,6 +65,17 @@ function addWall(mesh: MeshBuilder, { index, bayWidth, bayCentres }: FrameSide):
   }
 }
 
+/** Punggyeong: a small bell with a vane, under each corner of the eaves. */
+function addWindChime(mesh: MeshBuilder, { length }: FrameSide): void {
+  addLathe(
+    mesh,
+    [length / 2 + ROOF.overhang, getFrameHeight(FRAME) + 0.6, ROOF.overhang],
+    WIND_CHIME,
+    5,
+    SURFACES.brass,
+  );
+}
+
 export function addMainHall(builders: Builders): void {
   const { mesh, siteMap } = builders;
   addTerrace(builders, TERRACE, COURTYARD.level);
@@ -61,6 +84,7 @@ export function addMainHall(builders: Builders): void {
     addPillars(mesh, FRAME);
     forEachSide(mesh, FRAME, (side) => {
       addWall(mesh, side);
+      addWindChime(mesh, side);
       mesh.withPlacement({ z: -WALL_THICKNESS, yaw: Math.PI }, () => addWall(mesh, side));
     });
     addEntablature(mesh, FRAME);

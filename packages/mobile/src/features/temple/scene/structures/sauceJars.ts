@@ -12,13 +12,13 @@ const BODY: Profile = [
   [0.24, 0],
   [0.39, 0.3],
   [0.45, 0.58],
-  [0.4, 0.78],
-  [0.27, 0.9],
+  [0.38, 0.76],
+  [0.22, 0.88],
 ];
 const LID: Profile = [
-  [0.35, 0.87],
-  [0.31, 0.98],
-  [0.005, 1.01],
+  [0.34, 0.86],
+  [0.33, 0.96],
+  [0.005, 1.02],
 ];
 /** The tallest jars stand at the back, away from the path. */
 const ROWS = [
@@ -44,7 +44,7 @@ export function addSauceJars({ mesh, siteMap }: Builders): void {
       const height = row.height * random(0.88, 1.08);
       const x = JAR_TERRACE.x + row.offset + random(-0.1, 0.1);
       const z = JAR_TERRACE.z + offset;
-      const glaze = mixColors(0x3f271e, 0x7d4526, random());
+      const glaze = mixColors(0x33221c, 0x6b3d26, random());
       addLathe(
         mesh,
         [x, level, z],
@@ -62,5 +62,5 @@ export function addSauceJars({ mesh, siteMap }: Builders): void {
       siteMap.stamp("contactShade", { x, z }, height * 0.85, 0.6);
     }
   }
-  siteMap.stamp("lamplight", { x: JAR_TERRACE.x + width / 2, z: JAR_TERRACE.z, depth }, 5, 0.35);
+  siteMap.stamp("lamplight", JAR_TERRACE, 4, 0.6);
 }

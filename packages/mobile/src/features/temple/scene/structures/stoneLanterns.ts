@@ -62,10 +62,10 @@ export function addStoneLanterns({ mesh, glows, siteMap }: Builders): void {
       centre: [lantern.x, y + WINDOW.y + WINDOW.height / 2, lantern.z],
       width: 1.9,
       height: 1.9,
-      color: 0xffa64d,
-      glow: 0.65,
+      color: 0xff9030,
+      glow: 0.5,
     });
     siteMap.stamp("contactShade", lantern, 1.2, 0.5);
-    siteMap.stamp("lamplight", lantern, 5, 0.55);
+    siteMap.stamp("lamplight", lantern, 4.6, 0.5);
   }
 }

@@ -6,7 +6,9 @@ import { type Pair, QUARTER_TURN, sampleRange, type Vector } from "../geometry/v
 import type { Builders } from "../kit/builders";
 import { SURFACES } from "../kit/surfaces";
 
-const { granite, weatheredGranite } = SURFACES;
+/** Cooler than the other stone, so that the pagoda stands out from the sand. */
+const granite = { ...SURFACES.granite, color: 0xd8d8d4 };
+const weatheredGranite = { ...SURFACES.granite, color: 0x9c9e9c };
 const BASES = [
   { width: PAGODA.width - 0.4, height: 0.42 },
   { width: 2.2, height: 0.9 },
@@ -111,5 +113,5 @@ export function addStonePagoda({ mesh, siteMap }: Builders): void {
     addLathe(mesh, [0, y, 0], FINIAL, 8, granite);
   });
   siteMap.stamp("contactShade", PAGODA, 1.2, 0.45);
-  siteMap.stamp("lamplight", { x: PAGODA.x, z: PAGODA.z + PAGODA.depth / 2 }, 4, 0.4);
+  siteMap.stamp("lamplight", PAGODA, 2.5, 0.42);
 }

@@ -41,7 +41,7 @@ const ROOF: RoofShape = {
 };
 const WALL_HEIGHT = FRAME.pillarHeight - LINTEL_HEIGHT;
 const SHELF = { count: 5, depth: 0.4, stacksPerShelf: 4 };
-const BOOK_COVERS = [0xe2c078, 0x4a5f94, 0xefe2c0, 0xc99a54];
+const BOOK_COVERS = [0xffdc8c, 0x6480c0, 0xfff4d8, 0xf0bc6c, 0xfff4d8];
 
 /** The open middle bay: shelves of thread-bound sutras, stacked flat. */
 function addShelves(mesh: MeshBuilder, width: number): void {
@@ -51,7 +51,7 @@ function addShelves(mesh: MeshBuilder, width: number): void {
     mesh,
     [0, 0, -SHELF.depth],
     [FRAME.width, FRAME.pillarHeight],
-    createSurface("plain", 0x38231a),
+    createSurface("plain", 0x54342a),
   );
   for (let shelf = 0; shelf < SHELF.count; shelf++) {
     const y = shelf * spacing;

@@ -79,7 +79,21 @@ export function paintBracket(painter: Painter): void {
   paintArc(painter, [0.46, 0.5], [0.86, 0.6], -0.2, 0.14, lightGreen);
 }
 
-/** For rafter ends and ceiling coffers. */
+/** One square of a coffered ceiling: a lotus in a dark roundel. */
+export function paintCoffer(painter: Painter): void {
+  paintFrames(painter, [0, 0], [1, 1], [0.03, 0.03], [darkRed, ironRed, green, darkGreen]);
+  painter.fillEllipse(0.5, 0.5, 0.35, 0.35, 0xa8823c);
+  painter.fillEllipse(0.5, 0.5, 0.33, 0.33, 0x1c2a44);
+  paintFlower(painter, {
+    centre: [0.5, 0.5],
+    radius: 0.24,
+    petalCount: 8,
+    tones: [ochre, ironRed, ochre, darkRed],
+    heart: yellow,
+  });
+}
+
+/** The flower on the end of a rafter. */
 export function paintRosette(painter: Painter): void {
   paintFrames(painter, [0, 0], [1, 1], [0.03, 0.03], [ironRed, lightGreen, darkGreen]);
   paintFlower(painter, {

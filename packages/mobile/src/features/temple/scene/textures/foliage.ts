@@ -185,6 +185,29 @@ export function paintGrass(painter: Painter, random: Random): void {
   }
 }
 
+/** A dome of white blooms over dark leaves, tinted for each pot. */
+export function paintChrysanthemums(painter: Painter, random: Random): void {
+  painter.clearAll(0xb8b898);
+  paintFan(
+    painter,
+    { centre: [0.5, 0.3], radius: 0.44, bladeCount: 16, heading: 0, spread: 4.4, bladeWidth: 0.12 },
+    0x4a7a4a,
+  );
+  painter.fillEllipse(0.5, 0.26, 0.3, 0.2, 0x3c6640);
+  for (let bloom = 0; bloom < 70; bloom++) {
+    const centre = getPolarPoint(
+      [0.5, 0.36],
+      random(-1.65, 1.65),
+      0.5 * Math.sqrt(1 - bloom / 70),
+      1.2,
+    );
+    const tone = mixColors(0xd8b890, 0xffffff, Math.min(centre[1] + random(0, 0.4), 1));
+    painter.fillEllipse(centre[0], centre[1] - 0.008, 0.052, 0.062, 0xb08c60);
+    painter.fillEllipse(centre[0], centre[1], 0.047, 0.054, tone);
+    painter.fillEllipse(centre[0], centre[1], 0.012, 0.014, 0xd09040);
+  }
+}
+
 /** Gujeolcho, the white and pink wild chrysanthemum of Korean hillsides. */
 export function paintWildflowers(painter: Painter, random: Random): void {
   painter.clearAll(0xa9b890);

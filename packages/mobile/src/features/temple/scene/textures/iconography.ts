@@ -17,7 +17,7 @@ export function paintBuddhaFace(painter: Painter): void {
     const getX = (offset: number) => 0.5 + side * offset;
     paintArc(painter, [getX(0.045), 0.635], [getX(0.3), 0.635], 0.046, 0.014, 0x3b4a48);
     paintArc(painter, [getX(0.075), 0.56], [getX(0.26), 0.572], 0.026, 0.006, 0xc4a688);
-    paintArc(painter, [getX(0.068), 0.535], [getX(0.275), 0.552], -0.017, 0.021, 0x2a2428);
+    paintArc(painter, [getX(0.068), 0.535], [getX(0.25), 0.545], -0.015, 0.02, 0x2a2428);
     paintArc(painter, [getX(-0.012), 0.281], [getX(0.098), 0.29], 0.004, 0.024, 0xd8706a);
   }
   paintArc(painter, [0.425, 0.277], [0.575, 0.277], -0.021, 0.03, 0xe07c72);

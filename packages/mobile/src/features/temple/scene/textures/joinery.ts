@@ -2,29 +2,17 @@ import nameBoardGlyphs from "@/assets/temple/nameBoardGlyphs.json";
 
 import type { Random } from "../../lib/createRandom";
 import { getGrey, PIGMENTS } from "../color";
-import { type Pair, sampleRange } from "../geometry/vector";
 import { paintFlower, paintFrames } from "./motifs";
 import { type Painter, PATTERN_SIZE } from "./painter";
 
-const {
-  green,
-  darkGreen,
-  lightGreen,
-  ironRed,
-  darkRed,
-  vermilion,
-  peach,
-  yellow,
-  ochre,
-  white,
-  ink,
-} = PIGMENTS;
+const { green, darkGreen, lightGreen, ironRed, darkRed, vermilion, peach, yellow, white, ink } =
+  PIGMENTS;
 const PAPER = 0xf0e4c6;
-const DOOR_ASPECT = 3.6;
+const DOOR_ASPECT = 0.28;
 
 /** One door leaf: a diagonal lattice over paper, above a painted panel. */
 export function paintLatticeDoor(painter: Painter): void {
-  const rise = 1 / DOOR_ASPECT;
+  const rise = DOOR_ASPECT;
   painter.clearAll(PAPER);
   for (let y = 0; y < 0.96; y += rise / 4) {
     painter.fillPolygon(
@@ -58,27 +46,6 @@ export function paintLatticeDoor(painter: Painter): void {
     heart: yellow,
     aspect: DOOR_ASPECT,
   });
-}
-
-/** One bay of wall: ochre plaster around a painting of mountains. */
-export function paintMural(painter: Painter, random: Random): void {
-  painter.fillAll(ochre);
-  paintFrames(painter, [0.14, 0.36], [0.72, 0.54], [0.012, 0.009], [ink, white, green, 0xeadfc0]);
-  painter.fillEllipse(0.68, 0.79, 0.05, 0.036, vermilion);
-  [0xa9bfb0, 0x6f9c8c, 0x3d6f62].forEach((tone, layer) => {
-    for (const x of [0.33, 0.67, random(0.42, 0.58)]) {
-      const height = random(0.7, 1) * (0.42 - layer * 0.13);
-      painter.fillPolygon(
-        sampleRange(10, (fraction): Pair => [
-          x + (fraction - 0.5) * 0.3,
-          0.388 + height * Math.sin(fraction * Math.PI),
-        ]),
-        tone,
-      );
-    }
-  });
-  painter.fillRectangle(0, 0.24, 1, 0.05, ironRed);
-  painter.fillRectangle(0, -0.03, 1, 0.09, ironRed);
 }
 
 export function paintPlanks(painter: Painter, random: Random): void {

@@ -1,9 +1,17 @@
 import { DataArrayTexture } from "three";
 
 import { createRandom, type Random } from "../../lib/createRandom";
-import { paintBeam, paintBracket, paintCarvedPanel, paintFrieze, paintRosette } from "./dancheong";
+import {
+  paintBeam,
+  paintBracket,
+  paintCarvedPanel,
+  paintCoffer,
+  paintFrieze,
+  paintRosette,
+} from "./dancheong";
 import { enableTiling } from "./enableTiling";
 import {
+  paintChrysanthemums,
   paintDistantPine,
   paintGrass,
   paintLeafMound,
@@ -22,7 +30,6 @@ import {
 import {
   paintGlyphs,
   paintLatticeDoor,
-  paintMural,
   paintNotice,
   paintPlanks,
   paintRoofTiles,
@@ -31,6 +38,7 @@ import {
 } from "./joinery";
 import { paintLotusLantern, paintRoundLantern } from "./lanterns";
 import { paintAshlar, paintBark, paintGranite, paintGroundGrain, paintRubble } from "./masonry";
+import { paintLotusMural, paintMountainMural } from "./murals";
 import { createPainter, type Painter, PATTERN_SIZE } from "./painter";
 
 const PATTERNS = {
@@ -39,10 +47,12 @@ const PATTERNS = {
   beam: paintBeam,
   bracket: paintBracket,
   rosette: paintRosette,
+  coffer: paintCoffer,
   frieze: paintFrieze,
   carvedPanel: paintCarvedPanel,
   latticeDoor: paintLatticeDoor,
-  mural: paintMural,
+  mountainMural: paintMountainMural,
+  lotusMural: paintLotusMural,
   planks: paintPlanks,
   roofTiles: paintRoofTiles,
   tileCourses: paintTileCourses,
@@ -59,6 +69,7 @@ const PATTERNS = {
   leafMound: paintLeafMound,
   distantPine: paintDistantPine,
   grass: paintGrass,
+  chrysanthemums: paintChrysanthemums,
   wildflowers: paintWildflowers,
   lotusLantern: paintLotusLantern,
   roundLantern: paintRoundLantern,

@@ -30,7 +30,7 @@ const LAY_OUTFITS: Outfit[] = [
 ];
 const FOOTPRINT_SIZE = 1.5;
 /** Feet clear the paving outdoors and the cushions indoors. */
-const FOOT_LIFT = { outdoors: 0.04, indoors: 0.07 };
+const FOOT_LIFT = { outdoors: 0.055, indoors: 0.07 };
 /** Spreads the live visitors evenly round their loops, however many there are. */
 const GOLDEN_RATIO = 0.618;
 
