@@ -1,7 +1,6 @@
 import { type IsoDate, parseIsoDate } from "@pinegate/calendar/civilDate";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
 
 import { useLayout } from "@/hooks/useLayout";
 import { useFormatters } from "@/i18n/useFormatters";
@@ -9,6 +8,7 @@ import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTROL_SIZE, RADIUS, SPACE } from "@/theme/tokens";
 
 import { AppText } from "../ui/app-text/AppText";
+import { CellButton } from "./CellButton";
 
 export type DayCellContent = {
   /** Drawn below the day number. */
@@ -38,9 +38,8 @@ export function DayCell({ date, content, isToday, isSelected, onPress, testID }:
     ...content.descriptions,
   ];
   return (
-    <Pressable
-      role="button"
-      aria-label={labelParts.join(", ")}
+    <CellButton
+      label={labelParts.join(", ")}
       onPress={() => onPress(date)}
       testID={testID}
       style={({ pressed }) => [
@@ -55,24 +54,25 @@ export function DayCell({ date, content, isToday, isSelected, onPress, testID }:
         variant={isCompact ? "tinyBold" : "label"}
         color={isToday ? "brand" : "text"}
         align="center"
+        style={styles.dayNumber}
       >
         {formatDigits(parseIsoDate(date).day)}
       </AppText>
       {content.marks}
-    </Pressable>
+    </CellButton>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   cell: {
     flexGrow: 1,
-    gap: 2,
     minHeight: CONTROL_SIZE.regular,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.field,
     borderWidth: 2,
     borderColor: "transparent",
   },
+  dayNumber: { marginBottom: 2 },
   brandWash: { backgroundColor: colors.brandWash },
   highlightWash: { backgroundColor: colors.highlightWash },
   selected: { borderColor: colors.highlight },

@@ -18,11 +18,12 @@ function parseRequest(request: Notifications.NotificationRequest): ScheduledNoti
   return result.success ? result.output : null;
 }
 
-// Android reports the status "denied" before the first request, so `canAskAgain` decides.
 function toPermissionStatus(
   response: Notifications.NotificationPermissionsStatus,
 ): PermissionStatus {
-  if (response.granted) return "granted";
+  // On Android, `granted` is only the runtime permission; `status` also covers the app's switch.
+  if (response.granted) return response.status === "granted" ? "granted" : "denied";
+  // Android reports the status "denied" before the first request, so `canAskAgain` decides.
   return response.canAskAgain ? "undetermined" : "denied";
 }
 

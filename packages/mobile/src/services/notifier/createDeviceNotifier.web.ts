@@ -3,6 +3,8 @@ import type { ScheduledNotification } from "./scheduledNotification";
 
 /** A long timeout overflows after 24 days and stalls while the device sleeps. */
 const MAX_TIMEOUT_MS = 30_000;
+/** After a long sleep, a reminder about "tomorrow" would name the wrong day. */
+const MAX_LATENESS_MS = 3_600_000;
 
 async function getPermission(): Promise<PermissionStatus> {
   // Safari on iOS has no Notification API outside an installed web app.
@@ -47,8 +49,10 @@ export function createDeviceNotifier(): Notifier {
 
   function deliverDueNotifications(): void {
     for (const notification of pendingById.values()) {
-      if (notification.fireAtMs > Date.now()) continue;
+      const latenessMs = Date.now() - notification.fireAtMs;
+      if (latenessMs < 0) continue;
       pendingById.delete(notification.id);
+      if (latenessMs > MAX_LATENESS_MS) continue;
       if (shouldPresent(notification)) void showNotification(notification);
     }
     restartTimeout();

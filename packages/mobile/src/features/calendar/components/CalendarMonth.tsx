@@ -17,7 +17,7 @@ import { AppText } from "@/components/ui/app-text/AppText";
 import { getFirstDate, getLastDate, type IsoMonth } from "@/lib/isoMonth";
 
 import { KIND_STYLES } from "../data/kindStyles";
-import { listObservanceDays } from "../lib/observanceDays";
+import { listKinds, listObservanceDays } from "../lib/observanceDays";
 import { CellMarks } from "./CellMarks";
 import { MonthFooter } from "./MonthFooter";
 import { MonthSheet } from "./MonthSheet";
@@ -45,10 +45,10 @@ export function CalendarMonth({ traditionId, onPressToday, ...cardProps }: Calen
 
   function getDayContent(date: IsoDate): DayCellContent {
     const observances = days.find((day) => day.date === date)?.observances ?? [];
-    const kind = observances[0]?.kind;
+    const kinds = listKinds(observances);
     const practice = getPracticeContent(date);
     return {
-      tint: kind && KIND_STYLES[kind].wash,
+      tint: kinds[0] && KIND_STYLES[kinds[0]].wash,
       descriptions: [
         ...(isSupported ? [describeLunarDate(traditionId, date, t).date] : []),
         ...observances.map(({ nameKey }) => t(nameKey)),
@@ -58,7 +58,7 @@ export function CalendarMonth({ traditionId, onPressToday, ...cardProps }: Calen
         <CellMarks
           lunarText={isSupported ? formatNativeDate(traditionId, date).cell : null}
           language={nativeLanguage}
-          kind={kind}
+          kinds={kinds}
           practiceMarks={practice.marks}
         />
       ),

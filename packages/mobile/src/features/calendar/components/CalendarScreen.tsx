@@ -4,7 +4,6 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Columns } from "@/components/ui/columns/Columns";
 import { Page } from "@/components/ui/page/Page";
 import { useLayout } from "@/hooks/useLayout";
 import { useSetting } from "@/hooks/useSetting";
@@ -17,6 +16,7 @@ import { CalendarActions } from "./CalendarActions";
 import { CalendarMonth } from "./CalendarMonth";
 import { DayDetail, type RenderPractice } from "./DayDetail";
 import { PreviewNotice } from "./PreviewNotice";
+import { SplitView } from "./SplitView";
 import { StreakBadge } from "./StreakBadge";
 import { TraditionButton } from "./TraditionButton";
 
@@ -71,6 +71,7 @@ export function CalendarScreen({ banner, renderPractice }: CalendarScreenProps) 
     <Page
       title={t("common.screens.calendar")}
       width="wide"
+      isScrollable={!isWide}
       actions={
         <>
           <StreakBadge />
@@ -83,9 +84,10 @@ export function CalendarScreen({ banner, renderPractice }: CalendarScreenProps) 
       testID="calendar-screen"
     >
       {isWide ? (
-        <Columns
-          primary={monthColumn}
-          secondary={
+        <SplitView
+          list={monthColumn}
+          detailKey={selectedDate}
+          detail={
             <DayDetail
               traditionId={traditionId}
               date={selectedDate}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text/AppText";
+import { getScript } from "@/i18n/scripts";
 import { getFontScale } from "@/theme/fontScale";
 import { TEXT_VARIANTS } from "@/theme/typography";
 
@@ -11,16 +12,19 @@ import { ObservanceMark } from "./ObservanceMark";
 type CellMarksProps = {
   lunarText: string | null;
   language: string;
-  kind: ObservanceKind | undefined;
+  kinds: ObservanceKind[];
   practiceMarks: ReactNode;
 };
 
 /** The narrowest window whose cells fit the longest lunar word at the default text size. */
 const FULL_SIZE_WINDOW_WIDTH = 360;
+/** Tibetan digits are small for their font size and use little of the line's height. */
+const TIBETAN_DIGIT_SIZE = 15;
 
-export function CellMarks({ lunarText, language, kind, practiceMarks }: CellMarksProps) {
+export function CellMarks({ lunarText, language, kinds, practiceMarks }: CellMarksProps) {
   const { width } = useWindowDimensions();
   const fitRatio = Math.min(1, width / getFontScale() / FULL_SIZE_WINDOW_WIDTH);
+  const isTibetan = getScript(language) === "tibetan";
   return (
     <>
       {lunarText !== null && (
@@ -29,13 +33,16 @@ export function CellMarks({ lunarText, language, kind, practiceMarks }: CellMark
           color="muted"
           align="center"
           language={language}
-          fontSize={TEXT_VARIANTS.tiny.size * fitRatio}
+          fontSize={(isTibetan ? TIBETAN_DIGIT_SIZE : TEXT_VARIANTS.tiny.size) * fitRatio}
+          style={isTibetan && styles.tibetanDigits}
         >
           {lunarText}
         </AppText>
       )}
       <View style={styles.marks}>
-        {kind && <ObservanceMark kind={kind} />}
+        {kinds.map((kind) => (
+          <ObservanceMark key={kind} kind={kind} />
+        ))}
         <View style={styles.practiceMarks}>{practiceMarks}</View>
       </View>
     </>
@@ -43,6 +50,7 @@ export function CellMarks({ lunarText, language, kind, practiceMarks }: CellMark
 }
 
 const styles = StyleSheet.create({
+  tibetanDigits: { marginVertical: -10 },
   marks: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -51,6 +59,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 1,
     minHeight: 12,
+    marginTop: 2,
   },
   practiceMarks: { maxWidth: "100%" },
 });

@@ -14,9 +14,9 @@ import { AppText } from "@/components/ui/app-text/AppText";
 import { Panel } from "@/components/ui/panel/Panel";
 import { StatusPill } from "@/components/ui/status-pill/StatusPill";
 import { useFormatters } from "@/i18n/useFormatters";
-import { SPACE } from "@/theme/tokens";
+import { RADIUS, SPACE } from "@/theme/tokens";
 
-import { Moon } from "./Moon";
+import { NightSky } from "./NightSky";
 import { RetreatNote } from "./RetreatNote";
 
 type LunarDateCardProps = { traditionId: TraditionId; date: IsoDate };
@@ -28,8 +28,8 @@ export function LunarDateCard({ traditionId, date }: LunarDateCardProps) {
   const retreat = findRetreat(traditionId, date);
   return (
     <Panel testID="day-dates">
-      <View style={styles.moon}>
-        <Moon phase={getMoonPhase(date)} />
+      <View style={styles.sky}>
+        <NightSky moonPhase={getMoonPhase(date)} />
       </View>
       <View style={styles.dates}>
         <AppText role="heading" aria-level={2} variant="heading" align="center">
@@ -58,7 +58,13 @@ export function LunarDateCard({ traditionId, date }: LunarDateCardProps) {
 }
 
 const styles = StyleSheet.create({
-  moon: { alignItems: "center", paddingTop: SPACE.xs },
+  sky: {
+    overflow: "hidden",
+    margin: -SPACE.lg,
+    marginBottom: SPACE.xs,
+    borderTopStartRadius: RADIUS.card,
+    borderTopEndRadius: RADIUS.card,
+  },
   dates: { gap: SPACE.xs },
   pills: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: SPACE.sm },
 });

@@ -7,7 +7,7 @@ import { PillButton } from "@/components/ui/pill-button/PillButton";
 import { getFirstDate, getLastDate, type IsoMonth } from "@/lib/isoMonth";
 import { SPACE } from "@/theme/tokens";
 
-import { listRetreats, type ObservanceDay } from "../lib/observanceDays";
+import { listKinds, listRetreats, type ObservanceDay } from "../lib/observanceDays";
 import { ObservanceMark } from "./ObservanceMark";
 import { OutOfRangeNote } from "./OutOfRangeNote";
 import { RetreatNote } from "./RetreatNote";
@@ -22,12 +22,12 @@ type MonthFooterProps = {
 export function MonthFooter({ traditionId, month, days, onPressToday }: MonthFooterProps) {
   const { t } = useTranslation();
   const firstDate = getFirstDate(month);
-  const kinds = new Set(days.flatMap(({ observances }) => observances.map(({ kind }) => kind)));
+  const kinds = listKinds(days.flatMap(({ observances }) => observances));
   return (
     <>
       <View style={styles.row}>
         <View aria-hidden style={styles.legend}>
-          {[...kinds].map((kind) => (
+          {kinds.map((kind) => (
             <View key={kind} style={styles.legendEntry}>
               <ObservanceMark kind={kind} />
               <AppText variant="caption" color="muted" style={styles.legendLabel}>
@@ -40,6 +40,7 @@ export function MonthFooter({ traditionId, month, days, onPressToday }: MonthFoo
           variant="bare"
           label={t("common.today")}
           onPress={onPressToday}
+          style={styles.todayButton}
           testID="calendar-today"
         />
       </View>
@@ -59,10 +60,10 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
     paddingStart: SPACE.sm,
   },
   legend: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.md, maxWidth: "100%" },
   legendEntry: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, maxWidth: "100%" },
   legendLabel: { flexShrink: 1 },
+  todayButton: { marginStart: "auto", paddingHorizontal: SPACE.md },
 });

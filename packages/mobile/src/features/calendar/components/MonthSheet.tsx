@@ -8,6 +8,7 @@ import { AppText } from "@/components/ui/app-text/AppText";
 import { Chip } from "@/components/ui/chip/Chip";
 import { RoundButton } from "@/components/ui/round-button/RoundButton";
 import { Sheet } from "@/components/ui/sheet/Sheet";
+import { useLayout } from "@/hooks/useLayout";
 import { useFormatters } from "@/i18n/useFormatters";
 import { addMonths, getFirstDate, type IsoMonth } from "@/lib/isoMonth";
 import { SPACE } from "@/theme/tokens";
@@ -21,6 +22,7 @@ type MonthSheetProps = {
 export function MonthSheet({ month, onChange, onClose }: MonthSheetProps) {
   const { t } = useTranslation();
   const { formatDate, formatDigits } = useFormatters();
+  const { isCompact } = useLayout();
   const [year, setYear] = useState(parseIsoDate(getFirstDate(month)).year);
   const options = Array.from({ length: 12 }, (_, index) => addMonths(`${year}-01`, index));
 
@@ -52,7 +54,7 @@ export function MonthSheet({ month, onChange, onClose }: MonthSheetProps) {
       </View>
       <View role="radiogroup" aria-label={formatDigits(year)} style={styles.months}>
         {options.map((option) => (
-          <View key={option} style={styles.month}>
+          <View key={option} style={isCompact ? styles.fullWidth : styles.halfWidth}>
             <Chip
               label={formatDate(getFirstDate(option), "monthYear")}
               isSelected={option === month}
@@ -68,5 +70,6 @@ export function MonthSheet({ month, onChange, onClose }: MonthSheetProps) {
 const styles = StyleSheet.create({
   yearRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   months: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
-  month: { flexGrow: 1, minWidth: "40%", maxWidth: "100%" },
+  halfWidth: { flexGrow: 1, flexBasis: "40%" },
+  fullWidth: { width: "100%" },
 });

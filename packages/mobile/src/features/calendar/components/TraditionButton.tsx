@@ -1,10 +1,12 @@
 import { getTradition, type TraditionId } from "@pinegate/calendar";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { TraditionPicker } from "@/components/tradition-picker/TraditionPicker";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
 import { Sheet } from "@/components/ui/sheet/Sheet";
+import { SPACE } from "@/theme/tokens";
 
 type TraditionButtonProps = { value: TraditionId; onChange: (traditionId: TraditionId) => void };
 
@@ -26,6 +28,7 @@ export function TraditionButton({ value, onChange }: TraditionButtonProps) {
         label={traditionName}
         accessibilityLabel={t("calendar.traditionLabel", { tradition: traditionName })}
         onPress={() => setIsSheetOpen(true)}
+        style={styles.button}
         testID="calendar-tradition"
       />
       <Sheet
@@ -39,3 +42,7 @@ export function TraditionButton({ value, onChange }: TraditionButtonProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexDirection: "row-reverse", gap: SPACE.xs, paddingHorizontal: SPACE.lg },
+});

@@ -2,6 +2,7 @@ import {
   clampToSupportedRange,
   findRetreat,
   type Observance,
+  type ObservanceKind,
   observancesBetween,
   type Retreat,
   SUPPORTED_RANGE,
@@ -16,6 +17,12 @@ export type ObservanceDay = { date: IsoDate; observances: Observance[] };
 const UPCOMING_DAY_COUNT = 4;
 /** Every tradition has a festival within this many days of any date. */
 const FESTIVAL_SEARCH_DAYS = 366;
+
+const KINDS_BY_RANK: ObservanceKind[] = ["festival", "uposatha", "fast"];
+
+export function listKinds(observances: Observance[]): ObservanceKind[] {
+  return KINDS_BY_RANK.filter((kind) => observances.some((item) => item.kind === kind));
+}
 
 export function groupByDate(observances: Observance[]): ObservanceDay[] {
   return [...groupBy(observances, ({ date }) => date)].map(([date, group]) => ({
