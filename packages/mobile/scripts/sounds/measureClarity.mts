@@ -27,20 +27,14 @@ function countWordErrors(expected: string[], actual: string[]): number {
 }
 
 for (const { fileName, durationSec, cues } of SCHEDULES) {
-  const samples = readAudio(join(GUIDED_DIRECTORY, fileName));
-  let wordCount = 0;
-  let errorCount = 0;
-  for (const [index, { text, startSec }] of cues.entries()) {
-    const endSec = cues[index + 1]?.startSec ?? durationSec - BOWL.durationSec;
-    const expected = splitWords(text);
-    const actual = splitWords(
-      transcribeSpeech(samples.slice(toSampleCount(startSec), toSampleCount(endSec))),
-    );
-    const cueErrorCount = countWordErrors(expected, actual);
-    if (cueErrorCount > 0) console.log(`  expected: ${text}\n  actual:   ${actual.join(" ")}`);
-    wordCount += expected.length;
-    errorCount += cueErrorCount;
-  }
-  const errorPercent = ((100 * errorCount) / wordCount).toFixed(1);
-  console.log(`${fileName}: ${errorCount} errors in ${wordCount} words (${errorPercent}%)\n`);
+  const speech = readAudio(join(GUIDED_DIRECTORY, fileName)).slice(
+    toSampleCount(cues[0]!.startSec),
+    toSampleCount(durationSec - BOWL.durationSec),
+  );
+  const transcript = transcribeSpeech(speech);
+  const expected = cues.flatMap((cue) => splitWords(cue.text));
+  const errorCount = countWordErrors(expected, splitWords(transcript));
+  const errorPercent = ((100 * errorCount) / expected.length).toFixed(1);
+  console.log(`${fileName}: ${errorCount} errors in ${expected.length} words (${errorPercent}%)`);
+  console.log(transcript);
 }

@@ -2,7 +2,7 @@ import { join } from "node:path";
 
 import { WOODEN_FISH } from "../instruments/instruments";
 import { renderStrike } from "../instruments/renderStrike";
-import { writeAac } from "../programs/ffmpeg";
+import { applyFilterGraph, writeAac } from "../programs/ffmpeg";
 import { applyReverb, type Room } from "../signal/applyReverb";
 import { normaliseLoudness } from "../signal/loudness";
 import { createRandom } from "../signal/noise";
@@ -14,6 +14,7 @@ import { speakLine } from "./speakLine";
 
 const HALL: Room = { decaySec: 1.8, levelDb: -6 };
 const LOUDNESS_LUFS = -20;
+const VOICE_FILTERS = "highpass=f=70,highshelf=f=3000:g=-4";
 const WOODEN_FISH_LEVEL_DB = -7;
 const ROLL_TIMES_SEC = [0.1, 0.75, 1.25, 1.63, 1.92, 2.14, 2.31, 2.44, 2.55, 2.64, 2.72];
 const ROLL_STEP_DB = -1.4;
@@ -46,7 +47,8 @@ export function generateChant(outputDirectory: string): void {
   // A whole number of frames leaves the encoder nothing to pad.
   const durationSec = Math.ceil((beatCount * BEAT_SEC) / AAC_FRAME_SEC) * AAC_FRAME_SEC;
 
-  const voices = normaliseLoudness(mixClips(renderVoices(lines), durationSec), LOUDNESS_LUFS);
+  const rawVoices = mixClips(renderVoices(lines), durationSec);
+  const voices = normaliseLoudness(applyFilterGraph(rawVoices, VOICE_FILTERS), LOUDNESS_LUFS);
   const dryMix = mixClips(
     [{ samples: voices, startSec: 0 }, ...renderWoodenFish(beatCount)],
     durationSec,

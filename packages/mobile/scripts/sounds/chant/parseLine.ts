@@ -25,8 +25,10 @@ function toPhoneName(letter: string): string {
 function parseSyllable(text: string): Syllable {
   const [, initial, glide, vowel, final, mark = ""] = SYLLABLE_PATTERN.exec(text) ?? [];
   if (!vowel) throw new Error(`text "${text}" is not a romanised Korean syllable`);
+  // The voice has no h-y diphone, and Korean weakens that h between voiced sounds.
+  const onset = initial === "h" && glide === "y" ? [glide] : [initial, glide];
   return {
-    onset: [initial, glide].filter((letter) => letter !== undefined).map(toPhoneName),
+    onset: onset.filter((letter) => letter !== undefined).map(toPhoneName),
     vowel: toPhoneName(vowel),
     coda: final ? [toPhoneName(final)] : [],
     semitones: SEMITONES_BY_MARK[mark] ?? 0,

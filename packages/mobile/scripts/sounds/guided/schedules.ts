@@ -19,24 +19,24 @@ function createSchedule<Id extends keyof Captions>(
 
 export const SCHEDULES = [
   createSchedule({ id: "breathing", fileName: "breathing.m4a", durationSec: 300 }, [
-    ["posture", 10],
-    ["eyes", 20],
+    ["posture", 12],
+    ["eyes", 22],
     ["deepBreath", 31],
     ["naturalPace", 45],
     ["anchor", 63],
     ["rest", 79],
     ["follow", 98],
     ["wandering", 128],
-    ["return", 138],
+    ["return", 140],
     ["count", 163],
     ["pause", 203],
     ["beginAgain", 231],
-    ["widen", 259],
-    ["close", 275],
+    ["widen", 256],
+    ["close", 273],
   ]),
   createSchedule({ id: "lovingKindness", fileName: "loving_kindness.m4a", durationSec: 420 }, [
-    ["posture", 10],
-    ["heart", 21],
+    ["posture", 12],
+    ["heart", 23],
     ["remember", 39],
     ["self", 62],
     ["selfSafe", 72],
@@ -59,7 +59,7 @@ export const SCHEDULES = [
     ["close", 394],
   ]),
   createSchedule({ id: "bodyScan", fileName: "body_scan.m4a", durationSec: 600 }, [
-    ["posture", 10],
+    ["posture", 12],
     ["ground", 26],
     ["intention", 44],
     ["choice", 60],
@@ -80,6 +80,6 @@ export const SCHEDULES = [
     ["wholeBody", 463],
     ["rest", 497],
     ["move", 556],
-    ["close", 574],
+    ["close", 572],
   ]),
 ];

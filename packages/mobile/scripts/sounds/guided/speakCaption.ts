@@ -8,13 +8,21 @@ const SPEED = 0.9;
 /** Resampling lowers the pitch and formants by one semitone, and slows the speech as much again. */
 const RESAMPLING_RATIO = 2 ** (-1 / 12);
 const SENTENCE_PAUSE_SEC = 1.3;
-const ROOM: Room = { decaySec: 0.4, levelDb: -17 };
+const ROOM: Room = { decaySec: 0.28, levelDb: -19 };
 const LOUDNESS_LUFS = -20;
+/** Random phase in the bins above 4.4 kHz turns the vocoder's buzz into breath noise. */
+const BREATH_FILTER = [
+  "afftfilt=win_size=256",
+  "real='if(gt(b/nb,0.4),1.6*hypot(re,im)*cos(2*PI*random(0)),re)'",
+  "imag='if(gt(b/nb,0.4),1.6*hypot(re,im)*sin(2*PI*random(0)),im)'",
+].join(":");
 const VOICE_FILTERS = [
   `asetrate=${Math.round(SAMPLE_RATE_HZ * RESAMPLING_RATIO)}`,
+  `aresample=${SAMPLE_RATE_HZ}`,
   "highpass=f=80",
   "equalizer=f=220:t=o:w=1.2:g=1.5",
   "highshelf=f=5500:g=-3",
+  BREATH_FILTER,
 ].join(",");
 
 function speakSentence(sentence: string): Float32Array {

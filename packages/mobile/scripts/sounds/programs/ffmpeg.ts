@@ -25,7 +25,7 @@ export function writeWav(path: string, samples: Float32Array, outputRateHz = SAM
 }
 
 export function writeAac(path: string, samples: Float32Array): void {
-  writeAudio(path, samples, ["-c:a", "aac", "-b:a", "48k", "-movflags", "+faststart"]);
+  writeAudio(path, samples, ["-c:a", "aac", "-b:a", "64k", "-movflags", "+faststart"]);
 }
 
 export function readAudio(path: string): Float32Array {
