@@ -12,8 +12,6 @@ import type { AppRuntime } from "./appRuntime";
 
 type VerseRequest = { language: string; sourceId: string; date: IsoDate };
 
-export type DailyExcerpt = Awaited<ReturnType<typeof loadDailyExcerpt>>;
-
 /** Loads the catalogue and the one text that contains the verse. */
 export async function loadDailyExcerpt(
   files: TextFiles,

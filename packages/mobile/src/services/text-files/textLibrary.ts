@@ -4,11 +4,11 @@ import type { TextFiles } from "./textFiles";
 
 const FALLBACK_LANGUAGE = "en";
 
-export function getCataloguePath(language: string): string {
+function getCataloguePath(language: string): string {
   return `${language}/catalogue.json`;
 }
 
-export function getTextPath({ language, collectionId, id }: CatalogueEntry): string {
+function getTextPath({ language, collectionId, id }: CatalogueEntry): string {
   return `${language}/${collectionId}/${id}.json`;
 }
 

@@ -19,16 +19,22 @@ export function TextsScreen() {
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query.trim());
 
+  // SearchResults reports a failure to load.
+  const preloadIndex = () => loadSearchIndex().catch(() => []);
+
   async function openReference(): Promise<void> {
-    // SearchResults reports a failure to load.
-    const index = await loadSearchIndex().catch(() => []);
-    const record = findByReference(index, query);
+    const record = findByReference(await preloadIndex(), query);
     if (record) router.navigate(getReaderRoute(record.entry.id, record.passage?.number));
   }
 
   return (
     <Page title={t("common.screens.texts")} testID="texts-screen">
-      <SearchInput value={query} onChange={setQuery} onSubmit={() => void openReference()} />
+      <SearchInput
+        value={query}
+        onChange={setQuery}
+        onFocus={() => void preloadIndex()}
+        onSubmit={() => void openReference()}
+      />
       {deferredQuery ? (
         <SearchResults query={deferredQuery} />
       ) : (

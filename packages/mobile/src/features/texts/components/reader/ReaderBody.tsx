@@ -17,7 +17,7 @@ import { PassageSheet } from "./PassageSheet";
 import { TitleBlock } from "./TitleBlock";
 
 // The page's width in ems. Prose has about 65 characters a line, and verse stays under its title.
-const PROSE_WIDTH_EM = 36;
+const PROSE_WIDTH_EM = 34;
 const VERSE_WIDTH_EM = 29;
 
 type ReaderBodyProps = {

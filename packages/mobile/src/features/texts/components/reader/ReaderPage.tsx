@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Announcement } from "@/components/ui/announcement/Announcement";
 import { Page } from "@/components/ui/page/Page";
 import { useLayout } from "@/hooks/useLayout";
 import type { CatalogueEntry } from "@/lib/texts/textItem";
@@ -69,6 +70,7 @@ export function ReaderPage({ catalogue, entry, passageNumber, query }: ReaderPag
           )}
         </View>
       </View>
+      <Announcement text={entry.title} />
     </Page>
   );
 }

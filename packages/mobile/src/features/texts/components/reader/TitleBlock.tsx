@@ -34,7 +34,7 @@ export function TitleBlock({
         <ScriptureText
           text={entry.originalTitle}
           language="und-Latn"
-          fontSize={15}
+          fontSize={isCompact ? 13 : 15}
           color="highlightText"
           align="center"
         />

@@ -4,18 +4,25 @@ import { TextInput, View } from "react-native";
 import { getTextStyle } from "@/components/ui/app-text/getTextStyle";
 import { Glyph } from "@/components/ui/glyph/Glyph";
 import { RoundButton } from "@/components/ui/round-button/RoundButton";
+import { useLayout } from "@/hooks/useLayout";
 import { useLanguage } from "@/i18n/useLanguage";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTROL_SIZE, RADIUS, SPACE } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
-type SearchInputProps = { value: string; onChange: (value: string) => void; onSubmit: () => void };
+type SearchInputProps = {
+  value: string;
+  onChange: (value: string) => void;
+  onFocus: () => void;
+  onSubmit: () => void;
+};
 
-export function SearchInput({ value, onChange, onSubmit }: SearchInputProps) {
+export function SearchInput({ value, onChange, onFocus, onSubmit }: SearchInputProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const language = useLanguage();
+  const { isCompact } = useLayout();
   return (
     <View>
       <TextInput
@@ -28,8 +35,9 @@ export function SearchInput({ value, onChange, onSubmit }: SearchInputProps) {
         enterKeyHint="search"
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         onSubmitEditing={onSubmit}
-        style={[getTextStyle("body", language, 17), styles.input]}
+        style={[getTextStyle("body", language, isCompact ? 13 : 17), styles.input]}
         testID="texts-search"
       />
       <View style={[styles.accessory, styles.icon]}>
@@ -47,7 +55,7 @@ export function SearchInput({ value, onChange, onSubmit }: SearchInputProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   input: {
     minHeight: CONTROL_SIZE.regular + SPACE.xs,
-    paddingHorizontal: CONTROL_SIZE.regular + SPACE.xs,
+    paddingHorizontal: CONTROL_SIZE.regular,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.sheet,
     borderWidth: 1,

@@ -3,7 +3,7 @@ import { findByReference } from "./findByReference";
 import { parseTerms } from "./foldText";
 import { findWordStart } from "./matches";
 
-export type SearchHit = { record: SearchRecord; field: SearchField; rank: number };
+type SearchHit = { record: SearchRecord; field: SearchField; rank: number };
 
 const RANKS = { reference: 0, title: 1, phrase: 2, wordStarts: 3, substrings: 4 };
 
