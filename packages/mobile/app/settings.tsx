@@ -1,3 +1,4 @@
+import { ResetDataGroup } from "@/features/backup/components/ResetDataGroup";
 import { ChantingSettings } from "@/features/chanting/components/ChantingSettings";
 import { LogSettings } from "@/features/log/components/LogSettings";
 import { SettingsScreen } from "@/features/settings/components/SettingsScreen";
@@ -9,6 +10,7 @@ export default function SettingsRoute() {
       <ChantingSettings />
       <VisitorSettings />
       <LogSettings />
+      <ResetDataGroup />
     </SettingsScreen>
   );
 }

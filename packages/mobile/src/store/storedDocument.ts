@@ -27,6 +27,8 @@ export type StoredDocument<Value> = {
    * Resolves to false if the update is not stored yet; it then stays pending for a retry.
    */
   update: (updater: Updater<Value>) => Promise<boolean>;
+  /** Removes every generation, corrupt ones included, and pending updates. Rejects on failure. */
+  clear: () => Promise<void>;
 };
 
 export function createStoredDocument<Value>(
@@ -91,5 +93,17 @@ export function createStoredDocument<Value>(
     return synchronize();
   }
 
-  return { store, getValue: () => store.getState().value, synchronize, update };
+  function clear(): Promise<void> {
+    return enqueue(async () => {
+      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(`${keyPrefix}/`));
+      for (const key of keys) {
+        await storage.removeItem(key);
+        health.clearFailure(key);
+      }
+      pendingUpdaters.length = 0;
+      publishValue(defaultValue);
+    });
+  }
+
+  return { store, getValue: () => store.getState().value, synchronize, update, clear };
 }

@@ -93,13 +93,15 @@ export function createPracticeLog(storage: KeyValueStorage, health: StorageHealt
       const locationsByMonth = await repository.listLocationsByMonth();
       const monthlySessions: PracticeSession[][] = [];
       let skippedShardCount = 0;
+      let hasUnreadableShard = false;
       for (const locations of locationsByMonth.values()) {
-        const { shards } = await repository.readShards(locations);
-        skippedShardCount += locations.length - shards.length;
-        monthlySessions.push(mergeShards(shards));
+        const stored = await repository.readShards(locations);
+        skippedShardCount += locations.length - stored.shards.length;
+        hasUnreadableShard ||= stored.hasUnreadableShard;
+        monthlySessions.push(mergeShards(stored.shards));
         onProgress?.(monthlySessions.length / locationsByMonth.size);
       }
-      return { sessions: monthlySessions.flat(), skippedShardCount };
+      return { sessions: monthlySessions.flat(), skippedShardCount, hasUnreadableShard };
     });
   }
 

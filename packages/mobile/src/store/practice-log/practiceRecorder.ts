@@ -100,6 +100,20 @@ export function createPracticeRecorder(
     }
   }
 
+  /** Drops every draft and every write that awaits a retry. Rejects if storage fails. */
+  function discardAllDrafts(): Promise<void> {
+    return enqueue(async () => {
+      const storedKeys = (await storage.getAllKeys()).filter((key) =>
+        key.startsWith(DRAFT_KEY_PREFIX),
+      );
+      for (const key of new Set([...storedKeys, ...pendingWrites.keys()])) {
+        await storage.removeItem(key);
+        pendingWrites.delete(key);
+        health.clearFailure(key);
+      }
+    });
+  }
+
   return {
     saveDraft: (session: PracticeSession) =>
       scheduleWrite(session.id, { action: "draft", session }),
@@ -110,5 +124,6 @@ export function createPracticeRecorder(
     deleteSession: (session: PracticeSession) =>
       scheduleWrite(session.id, { action: "delete", session }),
     recoverDrafts,
+    discardAllDrafts,
   };
 }

@@ -1,0 +1,13 @@
+import { useStore } from "zustand";
+
+import { useRuntime } from "@/hooks/useRuntime";
+
+import { type BackupState, getBackupController } from "../store/backupController";
+
+export function useBackupController() {
+  return getBackupController(useRuntime());
+}
+
+export function useBackupState<Name extends keyof BackupState>(name: Name): BackupState[Name] {
+  return useStore(useBackupController().store, (state) => state[name]);
+}
