@@ -45,15 +45,15 @@ const PAVILION_TREES = [
 ];
 
 const COURTYARD_TREES = [
-  createTree("pine", -10.6, -8.6, 10, 2.4, 1),
-  createTree("pine", 12.6, -14.4, 12, -1, 1.6),
+  createTree("pine", -10.6, -8.6, 10, 1.6, 2),
+  createTree("pine", 13.4, -14.4, 12, 0.6, 1.6),
   createTree("ginkgo", 18.4, -16.5, 12),
   createTree("maple", 14.6, 3.4, 7.4, -0.4, 0.4),
   createTree("pine", 19.5, 7, 10, -1.6, -0.6),
   createTree("maple", -20.4, -5.5, 7, 0.6, 0),
   createTree("pine", -20.6, 7.6, 12, 1, 0.4),
   createTree("maple", -18.4, -24.4, 6.5, 0, 0.8),
-  createTree("pine", -12.6, -25.4, 12, -1.4, 1),
+  createTree("pine", -13.4, -25.4, 12, -1.6, 1),
   createTree("pine", 16, -24.5, 13, -1.6, 0),
 ];
 
@@ -64,7 +64,7 @@ export const BOULDERS: Boulder[] = [
   { x: 4.2, z: 29, radius: 0.8 },
   { x: -4.6, z: 25.4, radius: 0.9 },
   { x: 10.5, z: 31.5, radius: 1.3 },
-  { x: -15.4, z: 30.6, radius: 0.7 },
+  { x: -15.2, z: 29.7, radius: 0.55 },
   { x: -9.5, z: 13, radius: 1.1 },
   { x: -8.4, z: -8.8, radius: 0.8 },
   { x: 15.8, z: 3, radius: 0.7 },

@@ -68,7 +68,7 @@ export const STONE_LANTERNS: Point[] = [
   ...SIDES.map((side) => ({ x: side * 3.7, z: -8.2 })),
   ...SIDES.map((side) => ({ x: side * 3.4, z: 13.2 })),
   ...SIDES.map((side) => ({ x: side * 2.7, z: 29.6 })),
-  { x: -15.4, z: 23.9 },
+  { x: -15.9, z: 24.3 },
   { x: -14.8, z: -19.6 },
-  { x: 12.4, z: 2.7 },
+  { x: 12.3, z: 1.5 },
 ];

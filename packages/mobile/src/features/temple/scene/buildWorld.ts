@@ -5,6 +5,7 @@ import type { FrameState } from "./frameState";
 import { blendLighting, createLightingUniforms } from "./lighting/lightingUniforms";
 import { createShadowBaker } from "./lighting/shadowBaker";
 import { createBell } from "./parts/bell";
+import { createFallingLeaves } from "./parts/fallingLeaves";
 import { createIncense } from "./parts/incense";
 import { createSky } from "./parts/sky";
 import { createMaterial } from "./shaders/createMaterial";
@@ -17,7 +18,7 @@ import { buildVisitors } from "./visitors/buildVisitors";
 export type World = {
   scene: Scene;
   update(frame: FrameState): void;
-  /** Does nothing unless the sun has moved or the renderer is new. */
+  /** Does nothing unless the sun, the shadow casters or the renderer have changed. */
   bakeShadows(renderer: WebGLRenderer): void;
   /** The world stays usable: the next render uploads it again. */
   releaseGpuResources(): void;
@@ -60,6 +61,7 @@ export function* buildWorld(): Generator<void, World> {
     scenery,
     visitors,
     createSky(uniforms),
+    createFallingLeaves(uniforms),
     createBell(solidMaterial),
     createIncense(solidMaterial, uniforms),
   ];

@@ -5,7 +5,7 @@ import { intersectGround } from "../lib/navigation/intersectGround";
 import type { Point } from "../lib/planGeometry";
 
 const HORIZONTAL_FOV_DEGREES = 47;
-const VERTICAL_FOV_DEGREES = { minimum: 58, maximum: 84 };
+const VERTICAL_FOV_DEGREES = { minimum: 65, maximum: 84 };
 const NEAR_METRES = 0.2;
 const FAR_METRES = 600;
 

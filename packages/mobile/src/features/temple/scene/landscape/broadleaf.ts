@@ -17,7 +17,7 @@ import type { Builders } from "../kit/builders";
 import { createSurface } from "../kit/surfaces";
 
 /** `spread` is the crown's radius as a share of the tree's height. */
-const SPECIES = {
+export const BROADLEAF_SPECIES = {
   maple: { deepColor: 0xdc4830, brightColor: 0xff9444, spread: 0.42 },
   ginkgo: { deepColor: 0xe8b030, brightColor: 0xffe468, spread: 0.27 },
 };
@@ -33,7 +33,7 @@ export function addBroadleaf(
 ): void {
   const { height, lean } = tree;
   const { deepColor, brightColor, spread } =
-    tree.species === "ginkgo" ? SPECIES.ginkgo : SPECIES.maple;
+    tree.species === "ginkgo" ? BROADLEAF_SPECIES.ginkgo : BROADLEAF_SPECIES.maple;
   const foot: Vector = [tree.x, groundY - 0.1, tree.z];
   const fork: Vector = [tree.x + lean.x * 0.25, groundY + height * 0.28, tree.z + lean.z * 0.25];
   const girth = height * 0.024;

@@ -59,9 +59,9 @@ export const LIGHTING_PRESETS: Record<
   dusk: {
     vectors: {
       sunDirection: [-0.62, 0.4, 0.68],
-      sunLight: [0.66, 0.42, 0.16],
-      skyLight: [0.47, 0.46, 0.62],
-      bounceLight: [0.64, 0.48, 0.44],
+      sunLight: [0.56, 0.36, 0.1],
+      skyLight: [0.58, 0.55, 0.7],
+      bounceLight: [0.74, 0.56, 0.5],
       zenithColor: [0.27, 0.29, 0.55],
       horizonColor: [1, 0.66, 0.46],
       glowColor: [1, 0.78, 0.44],
@@ -69,7 +69,7 @@ export const LIGHTING_PRESETS: Record<
       ridgeColor: [0.2, 0.18, 0.38],
       cloudColor: [1, 0.64, 0.52],
     },
-    levels: { lampLevel: 0.5, starLevel: 0, mistDensity: 0.01 },
+    levels: { lampLevel: 0.65, starLevel: 0, mistDensity: 0.01 },
   },
   night: {
     vectors: {

@@ -11,7 +11,7 @@ import { RENDER_ORDER, type ScenePart } from "../scenePart";
 import { createMaterial, type Program, type Uniforms } from "../shaders/createMaterial";
 import { MOON_PROGRAM, RIDGE_PROGRAM, SKY_PROGRAM, STAR_PROGRAM } from "../shaders/sky";
 
-const STAR_COUNT = 420;
+const STAR_COUNT = 340;
 /** Sizes in the sky are in radians. The moon's includes its halo. */
 const MOON: Sprite = { centre: MOON_DIRECTION, width: 0.34, height: 0.34, color: 0xd2b070 };
 

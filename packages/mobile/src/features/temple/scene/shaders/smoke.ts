@@ -20,7 +20,7 @@ export const SMOKE_PROGRAM: Program = {
     void main() {
       float wisps = texture(noiseMap, vec2(0.12 * vRibbon.x, 0.3 * vRibbon.y - 0.035 * time)).r;
       float density = (1.0 - vRibbon.x * vRibbon.x) * (1.0 - vRibbon.y) * mix(1.0, smoothstep(0.25, 0.7, wisps), min(3.0 * vRibbon.y, 1.0));
-      gl_FragColor = vec4(0.93, 0.92, 0.95, 0.85 * density);
+      gl_FragColor = vec4(0.9, 0.93, 1.0, 0.95 * density);
     }
   `,
   settings: { transparent: true, depthWrite: false },

@@ -72,6 +72,32 @@ export const SPRITE_SHADOW_PROGRAM: Program = {
   `,
 };
 
+export const FALLING_LEAF_PROGRAM: Program = {
+  declarations: "varying vec3 vColor; varying vec2 vUv;",
+  vertex: /* glsl */ `
+    ${SPRITE_ATTRIBUTES}
+    const float FALL_METRES = 4.0;
+    const float FALL_SECONDS = 11.0;
+
+    void main() {
+      float phase = 13.0 * position.x + 7.0 * position.z;
+      float height = fract(phase - time / FALL_SECONDS);
+      vec3 centre = position + vec3(0.3 * sin(1.1 * time + phase), FALL_METRES * height, 0.3 * cos(0.7 * time + phase));
+      vec3 tumble = vec3(1.0, 0.6 + 0.4 * sin(2.6 * time + phase), 1.0) * (1.0 - smoothstep(0.9, 1.0, height));
+      vColor = tint * (skyLight + 0.6 * sunLight);
+      vUv = patternCoord.xy;
+      gl_Position = projectionMatrix * viewMatrix * vec4(centre + tumble * (getCorner(centre) - centre), 1.0);
+    }
+  `,
+  fragment: /* glsl */ `
+    void main() {
+      // Two overlapping circles leave a leaf shape.
+      if (max(length(vUv), length(1.0 - vUv)) > 1.0) discard;
+      gl_FragColor = vec4(vColor, 1.0);
+    }
+  `,
+};
+
 /** The halo around a flame or a lantern. */
 export const GLOW_PROGRAM: Program = {
   declarations: "varying vec3 vColor; varying vec2 vOffset;",

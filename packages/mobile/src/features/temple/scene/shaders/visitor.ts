@@ -20,12 +20,12 @@ export const VISITOR_PROGRAM: Program = {
       vec3 feet = modelMatrix[3].xyz;
       vec3 point = (modelMatrix * vec4(mix(position, nextPosition, postureBlend), 1.0)).xyz;
       vec3 facing = normalize(mat3(modelMatrix) * mix(normal, nextNormal, postureBlend));
-      vec3 outdoorLight = applyLamplight(getAmbientLight(facing), 0.1 + textureLod(siteMap, getSiteCoord(point + facing), 0.0).g)
+      vec3 outdoorLight = applyLamplight(getAmbientLight(facing), 0.3 + textureLod(siteMap, getSiteCoord(point + facing), 0.0).g)
         + sunLight * getSunlitShare(feet) * smoothstep(-0.2, 0.9, dot(facing, sunDirection));
       vec3 indoorLight = getIndoorLight(point, facing) + 0.2 * max(facing.z, 0.0);
       vec4 mist = getMist(point);
       vec3 light = mix(mix(outdoorLight, indoorLight, getIndoorWeight(point)), vec3(1.1), finish.x);
-      vColor = vec4(mix(tint * light, mist.rgb, mist.a), smoothstep(0.9, 1.8, distance(feet.xz, cameraPosition.xz)));
+      vColor = vec4(mix(tint * light, mist.rgb, mist.a), smoothstep(0.8, 1.4, distance(feet.xz, cameraPosition.xz)));
       gl_Position = projectionMatrix * viewMatrix * vec4(vColor.a > 0.0 ? point : feet, 1.0);
     }
   `,

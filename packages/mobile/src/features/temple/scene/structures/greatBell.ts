@@ -16,7 +16,7 @@ const PLAIN_BRONZE = createSurface("plain", 0x74866a, { gloss: 0.5 });
 
 export const BELL_RADIUS = 0.9;
 /** `gap` separates the resting log from the bell. */
-export const LOG = { length: 1.15, radius: 0.15, ropeLength: 2.4, ropeSpacing: 0.7, gap: 0.26 };
+export const LOG = { length: 1.15, radius: 0.17, ropeLength: 2.4, ropeSpacing: 0.7, gap: 0.26 };
 
 export function addGreatBell(mesh: MeshBuilder): void {
   const crownY = -BELL.hookLength;
@@ -64,7 +64,7 @@ export function addStrikingLog(mesh: MeshBuilder): void {
   addTube(
     mesh,
     { path, radii: [0.001, radius, radius, 0.001], sideCount: 10 },
-    createSurface("planks", 0xd0a068),
+    createSurface("planks", 0xf4d4a0),
   );
   for (const side of SIDES) {
     const band = [-0.04, 0.04].map((offset): Vector => [

@@ -23,10 +23,16 @@ import { createMaterial, type Uniforms } from "../shaders/createMaterial";
 import { FOOTPRINT_PROGRAM, VISITOR_PROGRAM } from "../shaders/visitor";
 import { createFigure, type Figure, type Outfit } from "./figure";
 
-const MONK: Outfit = { robe: 0xa6a9ae, overgarment: 0x8f5a3a, hair: 0xbda590, hasLantern: false };
+const MONK: Outfit = {
+  robe: 0xa6a9ae,
+  overgarment: 0x8f5a3a,
+  leftSleeve: 0x8f5a3a,
+  hair: 0xb4a496,
+  hasLantern: false,
+};
 const LAY_OUTFITS: Outfit[] = [
-  { robe: 0xe2dccb, overgarment: 0x7f8894, hair: 0x2c2624, hasLantern: true },
-  { robe: 0xb9bcc0, overgarment: 0x5f8478, hair: 0x5c5650, hasLantern: true },
+  { robe: 0xe2dccb, overgarment: 0x909aa8, leftSleeve: 0xe2dccb, hair: 0x2c2624, hasLantern: true },
+  { robe: 0xb9bcc0, overgarment: 0x74988c, leftSleeve: 0xb9bcc0, hair: 0x5c5650, hasLantern: true },
 ];
 const FOOTPRINT_SIZE = 1.5;
 /** Feet clear the paving outdoors and the cushions indoors. */

@@ -2,25 +2,38 @@ import { BufferGeometry, Sphere, Vector3 } from "three";
 
 import { SIDES } from "../../data/sitePlan";
 import type { Posture } from "../../lib/visitorTimeline";
-import type { HexColor } from "../color";
+import { dimColor, type HexColor } from "../color";
 import { addLathe, addTube, type Profile } from "../geometry/curvedSurfaces";
 import { createMeshBuilder, type MeshBuilder } from "../geometry/meshBuilder";
-import { addScaled, lerpVectors } from "../geometry/vector";
-import { createSurface } from "../kit/surfaces";
+import { addScaled, lerpVectors, type Vector } from "../geometry/vector";
+import { createSurface, SURFACES } from "../kit/surfaces";
 import { getLimbs, type Skeleton, SKELETONS } from "./skeletons";
 
-/** `overgarment` is a monk's kasaya or a lay visitor's waistcoat. */
-export type Outfit = { robe: HexColor; overgarment: HexColor; hair: HexColor; hasLantern: boolean };
+/** `overgarment` is a lay visitor's long waistcoat, or a monk's kasaya, which covers the left arm. */
+export type Outfit = {
+  robe: HexColor;
+  overgarment: HexColor;
+  leftSleeve: HexColor;
+  hair: HexColor;
+  hasLantern: boolean;
+};
 
 const SKIN = createSurface("plain", 0xe2b896);
-const SOCK = createSurface("plain", 0xeee8da);
-const LANTERN_PAPER = createSurface("plain", 0xffcf70, { glow: 1 });
+const WHITE_COTTON = createSurface("plain", 0xeee8da);
 const LANTERN: Profile = [
   [0.03, 0],
-  [0.1, 0.06],
-  [0.1, 0.14],
-  [0.008, 0.2],
-  [0.004, 0.36],
+  [0.08, 0.045],
+  [0.085, 0.11],
+  [0.035, 0.165],
+  [0.002, 0.18],
+];
+/** One colour for each ring, brightest where the flame is. */
+const LANTERN_PAPER = [0xd8602c, 0xffd070, 0xfff0b0, 0xf09038, 0x803820].map((color) =>
+  createSurface("plain", color, { glow: 1 }),
+);
+const LANTERN_CORD: Profile = [
+  [0.004, 0.17],
+  [0.004, 0.3],
 ];
 /** [position from neck to crown, radius] */
 const HEAD = [
@@ -39,14 +52,16 @@ function addLimbs(mesh: MeshBuilder, skeleton: Skeleton, side: number, outfit: O
   const chest = lerpVectors(skeleton.hip, skeleton.neck, 0.82);
   const shoulder = addScaled(chest, [side * 0.15, 0, 0]);
   const collar = addScaled(lerpVectors(chest, skeleton.neck, 0.6), [side * 0.08, 0, 0]);
+  const cuff = addScaled(lerpVectors(elbow, wrist, 0.8), [0, -0.035, 0]);
+  const sleeve = side > 0 ? createSurface("plain", outfit.leftSleeve) : robe;
   addTube(
     mesh,
     {
-      path: [collar, shoulder, elbow, lerpVectors(elbow, wrist, 0.8), wrist],
-      radii: [0.03, 0.07, 0.085, 0.09, 0.03],
+      path: [collar, shoulder, elbow, cuff, wrist],
+      radii: [0.03, 0.066, 0.092, 0.115, 0.03],
       sideCount: 6,
     },
-    robe,
+    sleeve,
   );
   addTube(mesh, { path: [wrist, fingertip], radii: [0.036, 0.014], sideCount: 4 }, SKIN);
   const thigh = addScaled(skeleton.hip, [side * 0.07, -0.04, 0]);
@@ -66,23 +81,37 @@ function addLimbs(mesh: MeshBuilder, skeleton: Skeleton, side: number, outfit: O
       radii: [0.01, 0.055, 0.025],
       sideCount: 4,
     },
-    SOCK,
+    WHITE_COTTON,
   );
+}
+
+function addHandLantern(mesh: MeshBuilder, base: Vector): void {
+  addLathe(mesh, base, LANTERN, 7, LANTERN_PAPER[0]!, {
+    getSurface: (rowFraction) => LANTERN_PAPER[rowFraction * (LANTERN.length - 1)]!,
+  });
+  addLathe(mesh, base, LANTERN_CORD, 3, SURFACES.cord);
 }
 
 function createPostureGeometry(skeleton: Skeleton, outfit: Outfit): BufferGeometry {
   const mesh = createMeshBuilder();
   const { hem, hip, neck, crown } = skeleton;
-  const spine = [0, 0.4, 0.8, 1].map((fraction) => lerpVectors(hip, neck, fraction));
+  const spine = [0, 0.4, 0.8, 0.96, 1.04].map((fraction) => lerpVectors(hip, neck, fraction));
   addTube(
     mesh,
     {
       path: [hem, ...spine],
-      radii: [0.27, 0.21, 0.185, 0.18, 0.05],
+      radii: [0.29, 0.21, 0.185, 0.18, 0.09, 0.05],
       sideCount: 10,
       flattening: 0.76,
     },
-    createSurface("plain", outfit.overgarment),
+    WHITE_COTTON,
+    {
+      // Darker towards the hem, with a white collar.
+      getSurface: (rowFraction) =>
+        rowFraction === 1
+          ? WHITE_COTTON
+          : createSurface("plain", dimColor(outfit.overgarment, 0.76 + 0.3 * rowFraction)),
+    },
   );
   addTube(
     mesh,
@@ -98,7 +127,7 @@ function createPostureGeometry(skeleton: Skeleton, outfit: Outfit): BufferGeomet
     },
   );
   for (const side of SIDES) addLimbs(mesh, skeleton, side, outfit);
-  if (outfit.hasLantern) addLathe(mesh, skeleton.lantern, LANTERN, 6, LANTERN_PAPER);
+  if (outfit.hasLantern) addHandLantern(mesh, skeleton.lantern);
   return mesh.createGeometry();
 }
 

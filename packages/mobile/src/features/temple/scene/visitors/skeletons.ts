@@ -15,7 +15,7 @@ export type Skeleton = Limbs &
 const RESTING_LANTERN: Vector = [0.5, 0, 0.25];
 
 const STAND: Skeleton = {
-  hem: [0, 0.3, 0],
+  hem: [0, 0.22, 0],
   hip: [0, 0.88, 0],
   neck: [0, 1.41, 0],
   crown: [0, 1.67, 0.02],
@@ -25,7 +25,7 @@ const STAND: Skeleton = {
   knee: [0.09, 0.46, 0.01],
   ankle: [0.09, 0.08, 0],
   toe: [0.1, 0.03, 0.17],
-  lantern: [0.12, 0.62, 0.3],
+  lantern: [0, 0.68, 0.26],
   stride: 0,
 };
 
@@ -102,7 +102,7 @@ export function getLimbs(skeleton: Skeleton, side: number): Limbs {
     elbow: getJoint(skeleton.elbow, -0.1),
     wrist: getJoint(skeleton.wrist, 0),
     fingertip: getJoint(skeleton.fingertip, 0),
-    knee: getJoint(skeleton.knee, 0.35),
+    knee: getJoint(skeleton.knee, 0.2),
     ankle: getJoint(skeleton.ankle, 1),
     toe: getJoint(skeleton.toe, 1),
   };
