@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { RoundAnnouncement } from "@/components/counter/RoundAnnouncement";
-import { UndoButton } from "@/components/counter/UndoButton";
 import { KeepAwake } from "@/components/keep-awake/KeepAwake";
 import { Chip } from "@/components/ui/chip/Chip";
 import { Figure } from "@/components/ui/figure/Figure";
@@ -13,6 +12,7 @@ import { SPACE } from "@/theme/tokens";
 
 import { useBowCounter } from "../hooks/useBowCounter";
 import { BowGoalPicker } from "./BowGoalPicker";
+import { UndoButton } from "./UndoButton";
 
 const HALL_PACE_SEC = 6;
 
@@ -40,7 +40,7 @@ export function HallBowControls({ onBow }: { onBow?: () => void }) {
             testID="bow-count"
           />
         </View>
-        <UndoButton counter={counter} testID="bow-undo" />
+        <UndoButton counter={counter} />
         <Chip
           role="checkbox"
           label={t("common.counter.auto")}

@@ -51,13 +51,13 @@ export function MalaScreen() {
           testID="mala-phrase"
         />
       </RowGroup>
-      <MalaGoalPicker />
       <RoundControls
         counter={counter}
         roundLength={roundLength}
         onReset={resetCount}
         testIDPrefix="mala"
       />
+      <MalaGoalPicker />
       {isSheetOpen && <PhraseSheet phrase={phrase} onClose={() => setIsSheetOpen(false)} />}
     </CounterPage>
   );

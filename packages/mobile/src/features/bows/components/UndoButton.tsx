@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
+import { RoundButton } from "@/components/ui/round-button/RoundButton";
 import type { RoundCounter } from "@/store/roundCounter";
 
-import { RoundButton } from "../ui/round-button/RoundButton";
-
-export function UndoButton({ counter, testID }: { counter: RoundCounter; testID: string }) {
+export function UndoButton({ counter }: { counter: RoundCounter }) {
   const { t } = useTranslation();
   const canUndo = useStore(counter.store, (state) => state.totalCount > 0);
   return (
@@ -15,7 +14,7 @@ export function UndoButton({ counter, testID }: { counter: RoundCounter; testID:
       label={t("common.undo")}
       disabled={!canUndo}
       onPress={counter.undoCount}
-      testID={testID}
+      testID="bow-undo"
     />
   );
 }
