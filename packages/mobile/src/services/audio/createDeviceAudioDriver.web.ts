@@ -5,6 +5,7 @@ import { mixRhythm, RHYTHM_LOOP_SEC } from "./mixRhythm";
 import { getTrackOffsetsSec, type Track } from "./playlist";
 import { STREAM_FILES } from "./soundFiles";
 import { SOUND_DURATIONS_SEC, type SoundId } from "./sounds";
+import { getRunningContext } from "./web/audioContext";
 import { createMediaPlayer } from "./web/createMediaPlayer";
 import { createTimelinePlayer, type Clip } from "./web/createTimelinePlayer";
 import { loadSoundBuffer } from "./web/loadSoundBuffer";
@@ -55,7 +56,9 @@ export function createDeviceAudioDriver(): AudioDriver {
     // Browsers do not expose the system volume.
     getMediaVolume: () => null,
     createSoundPlayer(soundId, onStatus) {
+      // Both are too slow to leave until the first tap.
       void loadSoundBuffer(soundId);
+      void getRunningContext();
       const loadClips = async () => [await loadClip(soundId)];
       return createTimelinePlayer(
         { loadClips, durationSec: SOUND_DURATIONS_SEC[soundId] },

@@ -18,7 +18,7 @@ export function SitOptions() {
     if (keepOtherAudio && missingPermission) return t("timer.keepOtherAudioBlocked");
     const hint = t("timer.keepOtherAudioHint");
     const exceedsLimit = listBells({ ...config, endBell: false }).length > MAX_NOTIFIED_BELLS;
-    return exceedsLimit
+    return keepOtherAudio && exceedsLimit
       ? `${hint}\n${t("timer.keepOtherAudioLimit", { total: MAX_NOTIFIED_BELLS })}`
       : hint;
   }
