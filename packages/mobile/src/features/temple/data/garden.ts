@@ -1,10 +1,10 @@
 // The planting, paths and lantern strings inside the grounds. The forest outside is scattered by seed.
 import { createRectangle, offsetPoint, type Point, type Rectangle } from "../lib/planGeometry";
-import { BRIDGE, JAR_TERRACE, SIDES } from "./sitePlan";
+import { BRIDGE, JAR_TERRACE, SIDES, SUTRA_LIBRARY } from "./sitePlan";
 
 /** `lean` is the crown's offset from the foot of the trunk. */
 export type Tree = Point & { species: "pine" | "maple" | "ginkgo"; height: number; lean: Point };
-export type Boulder = Point & { radius: number };
+type Boulder = Point & { radius: number };
 export type Footpath = { points: Point[]; width: number };
 
 function createTree(
@@ -148,10 +148,11 @@ export const SIDE_PATHS = {
   },
 } satisfies Record<string, Footpath>;
 
-/** Potted chrysanthemums line the paved way. */
-export const FLOWER_POTS: Point[] = SIDES.flatMap((side) =>
-  [-7.6, -6, -3.4, 1.7, 3.7, 5.4].map((z) => ({ x: side * 2, z })),
-);
+/** Potted chrysanthemums line the paved way and flank the library's step. */
+export const FLOWER_POTS: Point[] = [
+  ...SIDES.flatMap((side) => [-7.6, -6, -3.4, 1.7, 3.7, 5.4].map((z) => ({ x: side * 2, z }))),
+  ...[-1.6, -2.5, 1.6, 3.4, 2.5, -3.4].map((south) => offsetPoint(SUTRA_LIBRARY, -3.5, south)),
+];
 
 /** Two rows of posts, one each side of the courtyard's paved way, from south to north. */
 export const AVENUE_POST_ROWS: Point[][] = SIDES.map((side) =>

@@ -95,11 +95,16 @@ export const COURTYARD_WALLS = getOutline(
   COURTYARD_STAIRS,
 );
 
+const HALL_WALLS = getOutline(MAIN_HALL, { side: "south", width: HALL_DOOR.width });
+
+/** Structures that hide the ground behind them from a tap. */
+export const OCCLUDERS = [...HALL_WALLS, ALTAR, BELL_PAVILION, SUTRA_LIBRARY, PAGODA, NOTICE_BOARD];
+
 const BARRIERS = [
   ...COURTYARD_WALLS,
   ...getOutline(FOREST, { side: "north", width: COURTYARD_STAIRS.width }, COURTYARD_STAIRS),
   ...getOutline(TERRACE, { side: "south", width: HALL_STAIRS.width }),
-  ...getOutline(MAIN_HALL, { side: "south", width: HALL_DOOR.width }),
+  ...HALL_WALLS,
   ...getOutline(FOREST_PAVILION, { side: "east", width: PAVILION_STAIRS.depth }),
   ...STAIRS.flatMap(getStairSides),
 ];

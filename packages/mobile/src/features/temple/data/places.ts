@@ -41,7 +41,7 @@ export const VIEWPOINTS: Record<ZoneId, Viewpoint> = {
   "sutra-library": createViewpoint(SUTRA_LIBRARY, -11.4, -2, 0.1),
   "notice-board": createViewpoint(NOTICE_BOARD, -0.8, 4.7, 0),
   bench: createViewpoint(BENCH, 2.3, 3.4, -0.04),
-  "stone-pagoda": createViewpoint(PAGODA, -1.7, 8.4, 0.14),
+  "stone-pagoda": createViewpoint(PAGODA, -1.5, 7.6, 0.14),
   "forest-pavilion": createViewpoint(FOREST_PAVILION, 9.6, 4.4, 0.08),
   "stone-bridge": createViewpoint(BRIDGE, 10.8, 1.7, -0.1),
   "sauce-jars": createViewpoint(JAR_TERRACE, 5.6, 6, -0.1),

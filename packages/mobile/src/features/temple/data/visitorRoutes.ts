@@ -12,7 +12,7 @@ import {
 } from "./sitePlan";
 
 /** A point on a route. With `facing` the visitor stays there for the activity. */
-export type Waypoint = Point & {
+type Waypoint = Point & {
   stay?: { activity: "greet" | "prostrate" | "meditate"; facing: Point };
 };
 
@@ -72,7 +72,7 @@ const COURTYARD_STOPS = [
   createGreeting({ x: 2.6, z: -1.6 }, PAGODA),
   createGreeting({ x: -2.2, z: -5 }, ALTAR),
   createGreeting({ x: -9.4, z: 0.4 }, BELL_PAVILION),
-  createGreeting({ x: 12.6, z: -5.6 }, SUTRA_LIBRARY),
+  createGreeting({ x: 12.6, z: -5.3 }, SUTRA_LIBRARY),
   createGreeting({ x: 5, z: 2.4 }, PAGODA),
   createGreeting({ x: -2.4, z: -0.6 }, ALTAR),
   createGreeting({ x: 2.4, z: -4 }, ALTAR),

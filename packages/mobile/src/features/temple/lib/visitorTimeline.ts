@@ -15,10 +15,10 @@ export type Posture =
 type Keyframe = Point & { seconds: number; yaw: number; posture: Posture };
 
 /** One loop of a route. The last keyframe equals the first, apart from its time. */
-export type VisitorTimeline = Keyframe[];
+type VisitorTimeline = Keyframe[];
 
 /** `blend` runs from 0 at `from` to 1 at `to`. */
-export type VisitorPose = Point & { yaw: number; from: Posture; to: Posture; blend: number };
+type VisitorPose = Point & { yaw: number; from: Posture; to: Posture; blend: number };
 
 type Movement = readonly [posture: Posture, seconds: number];
 

@@ -108,7 +108,7 @@ export function addFacetedLathe(
 }
 
 /** `flattening` scales the section at right angles to the x axis. */
-export type Tube = {
+type Tube = {
   path: readonly Vector[];
   radii: readonly number[];
   sideCount: number;

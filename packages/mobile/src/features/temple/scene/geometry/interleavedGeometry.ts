@@ -9,7 +9,7 @@ import {
 } from "three";
 
 /** Attribute names and their component counts, in order. `position` comes first. */
-export type VertexLayout = Record<string, number>;
+type VertexLayout = Record<string, number>;
 
 function getBoundingSphere(values: number[], stride: number): Sphere {
   const minimum = [Infinity, Infinity, Infinity];

@@ -18,7 +18,7 @@ export type Surface = {
 };
 
 /** Local +z is a part's front. A yaw of a quarter turn makes it face east. */
-export type Placement = { x?: number; y?: number; z?: number; yaw?: number };
+type Placement = { x?: number; y?: number; z?: number; yaw?: number };
 
 export type MeshBuilder = ReturnType<typeof createMeshBuilder>;
 

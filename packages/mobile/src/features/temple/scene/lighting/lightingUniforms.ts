@@ -3,7 +3,7 @@ import { Uniform, Vector3 } from "three";
 import { DAY_PHASES, getPhaseWeight } from "../../lib/dayPhase";
 import { LIGHTING_PRESETS, type LightingLevels, type LightingVectors } from "./presets";
 
-export type LightingUniforms = Record<keyof LightingVectors, Uniform<Vector3>> &
+type LightingUniforms = Record<keyof LightingVectors, Uniform<Vector3>> &
   Record<keyof LightingLevels, Uniform<number>>;
 
 const VECTOR_NAMES = Object.keys(LIGHTING_PRESETS.day.vectors) as (keyof LightingVectors)[];

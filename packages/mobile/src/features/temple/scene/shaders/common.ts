@@ -35,7 +35,7 @@ float getIndoorWeight(vec3 point) {
 }
 
 vec3 getAmbientLight(vec3 facing) {
-  return mix(bounceLight, skyLight, 0.55 + 0.45 * facing.y) * (0.92 + 0.1 * dot(facing, sunDirection));
+  return mix(bounceLight, skyLight, 0.55 + 0.45 * facing.y) * (0.97 + 0.04 * dot(facing, sunDirection));
 }
 
 // Lamplight replaces the blue of the night as it grows, because their sum would be grey.

@@ -7,6 +7,7 @@ import type { MeshBuilder } from "../geometry/meshBuilder";
 import { getCellCentres, QUARTER_TURN } from "../geometry/vector";
 import type { Builders } from "../kit/builders";
 import { addNameBoard } from "../kit/nameBoard";
+import { addEaveLanterns } from "../kit/paperLanterns";
 import { addRoof } from "../kit/roof";
 import type { RoofShape } from "../kit/roofSlope";
 import { addTerrace } from "../kit/stonework";
@@ -40,6 +41,8 @@ const ROOF: RoofShape = {
   rowSpacing: 0.36,
 };
 const WALL_HEIGHT = FRAME.pillarHeight - LINTEL_HEIGHT;
+/** From the lintel out to the rafters, clear of the doors. */
+const LANTERN_OFFSET = { up: 0.75, forward: 1.1 };
 const SHELF = { count: 5, depth: 0.4, stacksPerShelf: 4 };
 const BOOK_COVERS = [0xffdc8c, 0x6480c0, 0xfff4d8, 0xf0bc6c, 0xfff4d8];
 
@@ -90,6 +93,9 @@ export function addSutraLibrary(builders: Builders): void {
       }
     });
     addEntablature(mesh, FRAME);
+    mesh.withPlacement({ y: LANTERN_OFFSET.up, z: LANTERN_OFFSET.forward }, () =>
+      addEaveLanterns(builders, FRAME),
+    );
     addRoof(mesh, ROOF, getFrameHeight(FRAME));
     addNameBoard(
       mesh,

@@ -107,3 +107,32 @@ export function paintArc(
     );
   });
 }
+
+type Fan = {
+  centre: Pair;
+  radius: number;
+  bladeCount: number;
+  heading: number;
+  spread: number;
+  bladeWidth: number;
+  aspect?: number;
+};
+
+/** Pointed blades from one point: a tuft of needles, or a maple leaf. */
+export function paintFan(
+  painter: Painter,
+  { centre, radius, bladeCount, heading, spread, bladeWidth, aspect }: Fan,
+  color: HexColor,
+): void {
+  for (let blade = 0; blade < bladeCount; blade++) {
+    const angle = heading + (blade / (bladeCount - 1) - 0.5) * spread;
+    painter.fillPolygon(
+      [
+        getPolarPoint(centre, angle - 1.4, bladeWidth, aspect),
+        getPolarPoint(centre, angle, radius, aspect),
+        getPolarPoint(centre, angle + 1.4, bladeWidth, aspect),
+      ],
+      color,
+    );
+  }
+}

@@ -10,15 +10,8 @@ import {
   paintRosette,
 } from "./dancheong";
 import { enableTiling } from "./enableTiling";
-import {
-  paintChrysanthemums,
-  paintDistantPine,
-  paintGrass,
-  paintLeafMound,
-  paintLeaves,
-  paintPineBough,
-  paintWildflowers,
-} from "./foliage";
+import { paintDistantPine, paintLeafMound, paintLeaves, paintPineBough } from "./foliage";
+import { paintChrysanthemums, paintGrass, paintWildflowers } from "./groundPlants";
 import {
   paintAssembly,
   paintBellRelief,
