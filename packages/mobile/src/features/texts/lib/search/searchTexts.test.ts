@@ -21,12 +21,18 @@ test("metta finds the sutta, the chant and the Pali lines", () => {
   );
 });
 
-test.each(["mettā", "METTA", "METTĀ", "metta\u0304", "  metta ", "ｍｅｔｔａ", "“metta”"])(
-  "%j finds the same as metta",
-  (query) => {
-    expect(listLocations(query)).toEqual(listLocations("metta"));
-  },
-);
+test.each([
+  "mettā",
+  "METTA",
+  "METTĀ",
+  "metta\u0304",
+  "  metta ",
+  "ｍｅｔｔａ",
+  "“metta”",
+  "Metta.",
+])("%j finds the same as metta", (query) => {
+  expect(listLocations(query)).toEqual(listLocations("metta"));
+});
 
 test.each([
   ["dhp 183", "dhp-14:183"],
