@@ -17,6 +17,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: "unit",
+          setupFiles: ["packages/mobile/test/support/loadEnglishCatalogue.ts"],
           include: ["packages/**/*.test.ts"],
           exclude: ["**/node_modules/**", BUILD_TESTS],
         },

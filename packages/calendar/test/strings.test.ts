@@ -1,7 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import lunar from "../../mobile/src/i18n/locales/en/lunar.json";
-import observances from "../../mobile/src/i18n/locales/en/observances.json";
+import { lunar, observances } from "../../mobile/src/i18n/locales/en/messages.json";
 import { describeLunarDate, TRADITION_IDS } from "../src";
 import { findObservance, listAllObservances } from "./helpers";
 

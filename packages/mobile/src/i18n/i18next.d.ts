@@ -1,5 +1,5 @@
 import "i18next";
-import type { ENGLISH_MESSAGES } from "./locales/en";
+import type ENGLISH_MESSAGES from "./locales/en/messages.json";
 
 declare module "i18next" {
   interface CustomTypeOptions {

@@ -4,8 +4,9 @@ import { type ReactNode, useEffect, useState } from "react";
 import { DirectionRoot } from "@/components/ui/direction-root/DirectionRoot";
 import { useSetting } from "@/hooks/useSetting";
 import { createFormatters } from "@/i18n/createFormatters";
-import { activateLanguage, i18n } from "@/i18n/i18n";
+import { i18n } from "@/i18n/i18n";
 import type { LanguageCode } from "@/i18n/languages";
+import { loadCatalogue } from "@/i18n/loadCatalogue";
 import { matchLanguage } from "@/i18n/matchLanguage";
 import { FormattersContext } from "@/i18n/useFormatters";
 import { LanguageContext } from "@/i18n/useLanguage";
@@ -17,7 +18,15 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
   const [language, setLanguage] = useState<LanguageCode | null>(null);
 
   useEffect(() => {
-    void activateLanguage(requestedLanguage).then(() => setLanguage(i18n.language as LanguageCode));
+    let isCurrent = true;
+    void loadCatalogue(requestedLanguage).then(() => {
+      if (!isCurrent) return;
+      void i18n.changeLanguage(requestedLanguage);
+      setLanguage(requestedLanguage);
+    });
+    return () => {
+      isCurrent = false;
+    };
   }, [requestedLanguage]);
 
   if (!language) return null;

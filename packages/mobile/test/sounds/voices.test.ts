@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { GUIDED_MEDITATIONS } from "@/features/guided/data/guidedMeditations";
-import captions from "@/i18n/locales/en/captions.json";
+import { captions } from "@/i18n/locales/en/messages.json";
 
 import { BOWL } from "../../scripts/sounds/instruments/instruments";
 import { readM4aDurationSec } from "./soundFiles";

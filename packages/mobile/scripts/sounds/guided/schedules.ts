@@ -1,4 +1,6 @@
-import captions from "../../../src/i18n/locales/en/captions.json";
+import messages from "../../../src/i18n/locales/en/messages.json";
+
+const { captions } = messages;
 
 type Captions = typeof captions;
 

@@ -28,6 +28,12 @@ export function createDeviceNotifier(): Notifier {
   let shouldPresent: ForegroundFilter = () => true;
   let timeout: ReturnType<typeof setTimeout> | undefined;
 
+  function emitTap(route: string): void {
+    for (const onTap of tapListeners) onTap(route);
+  }
+
+  navigator.serviceWorker?.addEventListener("message", ({ data: route }) => emitTap(route));
+
   async function showNotification(notification: ScheduledNotification): Promise<void> {
     // The tag merges the copies that several open tabs would show.
     const options = { body: notification.body, tag: notification.id, icon: "/icon-192.png" };
@@ -38,12 +44,15 @@ export function createDeviceNotifier(): Notifier {
       banner.addEventListener("click", () => {
         window.focus();
         banner.close();
-        for (const onTap of tapListeners) onTap(notification.route);
+        emitTap(notification.route);
       });
     } catch {
       // Mobile browsers reject the constructor and require the service worker.
       const registration = await navigator.serviceWorker.ready;
-      await registration.showNotification(notification.title, options);
+      await registration.showNotification(notification.title, {
+        ...options,
+        data: notification.route,
+      });
     }
   }
 
