@@ -20,7 +20,7 @@ type RoundButtonProps = {
   onPress: () => void;
   variant?: keyof typeof GLYPH_COLORS;
   size?: keyof typeof CONTROL_SIZE;
-  /** When set, the button is a switch and fills while on. */
+  /** When set, the button is a switch. It fills while on, unless it floats over a picture. */
   isOn?: boolean;
   disabled?: boolean;
   testID?: string;
@@ -38,6 +38,7 @@ export function RoundButton({
 }: RoundButtonProps) {
   const styles = useStyles();
   const diameter = CONTROL_SIZE[size];
+  const shownVariant = isOn && variant !== "floating" ? "solid" : variant;
   return (
     <Pressable
       role={isOn === undefined ? "button" : "switch"}
@@ -49,13 +50,12 @@ export function RoundButton({
       style={({ pressed }) => [
         styles.button,
         { width: diameter, height: diameter },
-        styles[variant],
-        isOn && styles.solid,
+        styles[shownVariant],
         disabled && styles.disabled,
         pressed && styles.pressed,
       ]}
     >
-      <Glyph name={glyph} size={diameter / 2} color={GLYPH_COLORS[isOn ? "solid" : variant]} />
+      <Glyph name={glyph} size={diameter / 2} color={GLYPH_COLORS[shownVariant]} />
     </Pressable>
   );
 }

@@ -29,6 +29,7 @@ export function ActionCard({
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   card: {
     flexShrink: 1,
+    width: 280,
     maxWidth: "100%",
     maxHeight: "100%",
     borderRadius: RADIUS.sheet,

@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ui/list-row/ListRow";
 import { useSetting } from "@/hooks/useSetting";
 import { useToday } from "@/hooks/useToday";
 import { useFormatters } from "@/i18n/useFormatters";
+import { formatObservanceNames } from "@/lib/formatObservanceNames";
 
 import { findNextObservanceDate, getObservancesOn } from "../lib/observanceLookup";
 
@@ -19,8 +20,9 @@ export function NoticeBoard() {
   const nextDate = findNextObservanceDate(traditionId, today);
 
   function formatNames(date: IsoDate): string {
-    const names = getObservancesOn(traditionId, date).map(({ nameKey }) => t(nameKey));
-    return names.join(" · ") || t("temple.noObservance");
+    return (
+      formatObservanceNames(getObservancesOn(traditionId, date), t) || t("temple.noObservance")
+    );
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   GestureDetector,
@@ -29,18 +28,18 @@ export function SceneGestures({
   minJoystickZoneHeight,
   onTap,
 }: SceneGesturesProps) {
-  const { look, setAxes } = useVisit();
+  const { look } = useVisit();
   const leftEdge = useIsRightToLeft() ? styles.atEnd : styles.atStart;
   const joystick = useJoystickGesture(joystickActivation);
   const lookGesture = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     minDistance: DRAG_THRESHOLD,
     simultaneousWith: joystick.gesture,
     onUpdate: ({ changeX, changeY }) =>
       look(-changeX * LOOK_RADIANS_PER_POINT, -changeY * LOOK_RADIANS_PER_POINT),
   });
   const tapConfig: TapGestureConfig = {
-    runOnJS: true,
+    disableReanimated: true,
     maxDistance: DRAG_THRESHOLD,
     onActivate: ({ absoluteX, absoluteY }) => onTap(absoluteX, absoluteY),
   };
@@ -48,7 +47,6 @@ export function SceneGestures({
   const walkOrTap = useCompetingGestures(joystick.gesture, useTapGesture(tapConfig));
 
   useKeyboardWalking();
-  useEffect(() => () => setAxes(0, 0), [setAxes]);
 
   return (
     <>

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
 import { useLayout } from "@/hooks/useLayout";
+import type { ZoneId } from "@/lib/zones";
 import { SPACE } from "@/theme/tokens";
 
 import { useIsRightToLeft } from "../hooks/useIsRightToLeft";
@@ -14,6 +15,13 @@ import { PlaceButtons, type PlaceHandlers } from "./PlaceButtons";
 import { WalkingHint } from "./WalkingHint";
 
 const MIN_WIDTH_FOR_ONE_ROW = 740;
+const ZONES_WITH_ACTIONS: ZoneId[] = [
+  "main-hall",
+  "bell-pavilion",
+  "sutra-library",
+  "notice-board",
+  "bench",
+];
 
 type TempleDockProps = PlaceHandlers & {
   canWalk: boolean;
@@ -33,6 +41,7 @@ export function TempleDock({
   const currentZone = useVisitState("zone");
   const zone = useVisitState("destination") === null ? currentZone : null;
   const { isCompact } = useLayout();
+  const hasRoomForJoystick = !isCompact || !ZONES_WITH_ACTIONS.includes(currentZone);
   const isOneRow = useWindowDimensions().width >= MIN_WIDTH_FOR_ONE_ROW;
   const leftToRight = useIsRightToLeft() ? styles.reversedRow : styles.row;
   const joystickStyle = useAnimatedStyle(() => ({ opacity: 1 - joystickActivation.get() }));
@@ -45,8 +54,10 @@ export function TempleDock({
       <View
         style={[styles.joystickRow, leftToRight, isOneRow ? styles.flexible : styles.fullWidth]}
       >
-        {canWalk && !isCompact && <Joystick style={joystickStyle} testID="temple-joystick" />}
-        {canWalk && <WalkingHint />}
+        {canWalk && hasRoomForJoystick && (
+          <Joystick style={joystickStyle} testID="temple-joystick" />
+        )}
+        {canWalk && !isCompact && <WalkingHint />}
         <View style={[styles.buttons, leftToRight]}>
           {zone && <PlaceButtons zone={zone} {...handlers} />}
         </View>

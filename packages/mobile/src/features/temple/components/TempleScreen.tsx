@@ -36,12 +36,12 @@ export function TempleScreen({
   onHallDistanceChange,
 }: TempleScreenProps) {
   const styles = useStyles();
-  const { store } = useVisit();
+  const { store, startBow } = useVisit();
   const [layout, setLayout] = useState<LayoutRectangle>();
   const [dockHeight, setDockHeight] = useState(0);
   const joystickActivation = useSharedValue(0);
   const { scene, status, setContext } = useScene();
-  const { fadeOpacity, walkTo, travelTo, setSeated, startBow } = useCameraMoves(scene !== null);
+  const { fadeOpacity, walkTo, travelTo, setSeated } = useCameraMoves(scene !== null);
   const { logSwing, strikeBell } = useGreatBell();
   const visibleScene = isVisible ? scene : null;
 

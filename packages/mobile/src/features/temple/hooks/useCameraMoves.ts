@@ -28,8 +28,5 @@ export function useCameraMoves(hasScene: boolean) {
     travelTo: (zone: ZoneId) => startMove((isInstant) => visit.travelTo(zone, isInstant)),
     setSeated: (isSeated: boolean) =>
       startMove((isInstant) => visit.setSeated(isSeated, isInstant)),
-    startBow(): void {
-      if (hasScene && !visit.frame.isMotionReduced) visit.startBow();
-    },
   };
 }

@@ -1,3 +1,4 @@
+import { useCallback, useEffect, useRef } from "react";
 import { usePanGesture } from "react-native-gesture-handler";
 import { type SharedValue, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
@@ -11,40 +12,47 @@ export const DRAG_THRESHOLD = 8;
 /** The joystick centres on the point that was touched. `activation` is 1 during a drag, else 0. */
 export function useJoystickGesture(activation: SharedValue<number>) {
   const { setAxes } = useVisit();
-  const origin = useSharedValue({ x: 0, y: 0 });
-  const deflection = useSharedValue({ right: 0, forward: 0 });
+  const originRef = useRef({ x: 0, y: 0 });
+  const stick = useSharedValue({ x: 0, y: 0, right: 0, forward: 0 });
 
   function applyTouch({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): void {
-    const { x, y } = origin.get();
+    const { x, y } = originRef.current;
     const { right, forward } = getJoystickDeflection(absoluteX - x, absoluteY - y, JOYSTICK_RADIUS);
+    stick.set({ x, y, right, forward });
     activation.set(1);
-    deflection.set({ right, forward });
     setAxes(right, forward);
   }
 
+  const releaseStick = useCallback(() => {
+    activation.set(0);
+    setAxes(0, 0);
+  }, [activation, setAxes]);
+
   const gesture = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     minDistance: DRAG_THRESHOLD,
-    onBegin: ({ absoluteX, absoluteY }) => origin.set({ x: absoluteX, y: absoluteY }),
+    onBegin: ({ absoluteX, absoluteY }) => {
+      originRef.current = { x: absoluteX, y: absoluteY };
+    },
     onActivate: applyTouch,
     onUpdate: applyTouch,
-    onFinalize: () => {
-      activation.set(0);
-      setAxes(0, 0);
-    },
+    onFinalize: releaseStick,
   });
+
+  // The temple can be hidden in the middle of a drag.
+  useEffect(() => releaseStick, [releaseStick]);
 
   const ringStyle = useAnimatedStyle(() => ({
     opacity: activation.get(),
     transform: [
-      { translateX: origin.get().x - JOYSTICK_RADIUS },
-      { translateY: origin.get().y - JOYSTICK_RADIUS },
+      { translateX: stick.get().x - JOYSTICK_RADIUS },
+      { translateY: stick.get().y - JOYSTICK_RADIUS },
     ],
   }));
   const knobStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: deflection.get().right * JOYSTICK_RADIUS },
-      { translateY: -deflection.get().forward * JOYSTICK_RADIUS },
+      { translateX: stick.get().right * JOYSTICK_RADIUS },
+      { translateY: -stick.get().forward * JOYSTICK_RADIUS },
     ],
   }));
 

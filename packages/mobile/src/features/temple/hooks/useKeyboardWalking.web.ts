@@ -47,6 +47,9 @@ export function useKeyboardWalking(): void {
     window.addEventListener("keydown", handleKey, { signal });
     window.addEventListener("keyup", handleKey, { signal });
     window.addEventListener("blur", releaseKeys, { signal });
-    return () => listeners.abort();
+    return () => {
+      listeners.abort();
+      releaseKeys();
+    };
   }, [setAxes]);
 }

@@ -29,7 +29,10 @@ export function useScene() {
   useEffect(() => {
     if (!context) return;
     let isCurrent = true;
-    const scenePromise = loadScene(context, frame).catch(() => null);
+    const scenePromise = loadScene(context, frame).catch((error: unknown) => {
+      console.warn("The temple scene failed to load", error);
+      return null;
+    });
     void scenePromise.then((scene) => isCurrent && setResult({ context, scene }));
     return () => {
       isCurrent = false;

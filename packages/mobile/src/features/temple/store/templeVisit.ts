@@ -37,6 +37,7 @@ export function createTempleVisit() {
   }));
   let destination: ZoneId | null = null;
   let turnAxis = 0;
+  let isDrawingSmoothly = false;
 
   function getHallDistance(zone: ZoneId): number {
     if (zone === "main-hall") return 0;
@@ -66,7 +67,13 @@ export function createTempleVisit() {
     store,
     frame: frame as Readonly<FrameState>,
     look: walker.look,
-    startBow: walker.startBow,
+    setDrawingSmoothly(isSmooth: boolean): void {
+      isDrawingSmoothly = isSmooth;
+    },
+    /** Skipped on a slow device, where the camera's dip would delay the next tap. */
+    startBow(): void {
+      if (isDrawingSmoothly && !frame.isMotionReduced) walker.startBow();
+    },
     updateFrame(changes: Partial<FrameState>): void {
       Object.assign(frame, changes);
     },

@@ -8,7 +8,9 @@ const MIN_STILL_PIXEL_RATIO = 1.5;
 
 /** A level has under twice the pixels of the next, so a fast frame cannot become a slow one. */
 const FAST_FRAME_MS = SLOW_FRAME_MS / 2;
-const SLOW_FRAMES_TO_LOWER = 5;
+const SLOW_TIME_TO_LOWER_MS = 400;
+/** Limits one frame's contribution, so a single stall does not lower the resolution. */
+const MAX_COUNTED_COST_MS = SLOW_TIME_TO_LOWER_MS / 2;
 const FAST_FRAMES_TO_RAISE = 600;
 
 export type AdaptiveResolution = ReturnType<typeof createAdaptiveResolution>;
@@ -17,20 +19,21 @@ export function createAdaptiveResolution(devicePixelRatio: number) {
   const fullRatio = Math.min(devicePixelRatio, MAX_PIXEL_RATIO);
   const ratios = [fullRatio, ...REDUCED_PIXEL_RATIOS.filter((ratio) => ratio < fullRatio)];
   let level = 0;
-  let slowFrameCount = 0;
+  let slowTimeMs = 0;
   let fastFrameCount = 0;
 
   function setLevel(nextLevel: number): void {
     if (nextLevel in ratios) level = nextLevel;
-    slowFrameCount = 0;
+    slowTimeMs = 0;
     fastFrameCount = 0;
   }
 
   return {
     recordMovingFrame(costMs: number): void {
-      slowFrameCount = Math.max(slowFrameCount + (costMs > SLOW_FRAME_MS ? 1 : -1), 0);
+      const changeMs = costMs > SLOW_FRAME_MS ? Math.min(costMs, MAX_COUNTED_COST_MS) : -costMs;
+      slowTimeMs = Math.max(slowTimeMs + changeMs, 0);
       fastFrameCount = costMs < FAST_FRAME_MS ? fastFrameCount + 1 : 0;
-      if (slowFrameCount === SLOW_FRAMES_TO_LOWER) setLevel(level + 1);
+      if (slowTimeMs >= SLOW_TIME_TO_LOWER_MS) setLevel(level + 1);
       if (fastFrameCount === FAST_FRAMES_TO_RAISE) setLevel(level - 1);
     },
     getPixelRatio(isStill: boolean): number {

@@ -1,0 +1,44 @@
+import { expect, test, vi } from "vitest";
+
+import { ZONE_IDS } from "@/lib/zones";
+
+import { VIEWPOINTS } from "../data/places";
+import { createTempleVisit } from "./templeVisit";
+
+test("looking around notifies no subscriber", () => {
+  const visit = createTempleVisit();
+  const listener = vi.fn();
+  visit.store.subscribe(listener);
+  visit.setAxes(0, 0, 1);
+  for (let count = 0; count < 600; count += 1) visit.step(1 / 60, 0);
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test.each(ZONE_IDS)("interrupted travel to %s still arrives", (zone) => {
+  const visit = createTempleVisit();
+  visit.travelTo(zone, false);
+  visit.step(0.1, 0);
+  visit.finishRoute();
+  expect(visit.store.getState()).toMatchObject({ zone, destination: null });
+});
+
+test("the joystick cancels travel", () => {
+  const visit = createTempleVisit();
+  visit.travelTo("main-hall", false);
+  expect(visit.store.getState().destination).toBe("main-hall");
+  visit.setAxes(1, 0);
+  visit.step(0.1, 0);
+  expect(visit.store.getState().destination).toBeNull();
+});
+
+test("an instant walk from the bench stands the user up at the target", () => {
+  const visit = createTempleVisit();
+  visit.travelTo("bench", true);
+  visit.setSeated(true, true);
+  visit.walkTo(VIEWPOINTS["main-hall"], true);
+  expect(visit.store.getState()).toMatchObject({
+    zone: "main-hall",
+    hallDistanceMetres: 0,
+    isSeated: false,
+  });
+});
