@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text/AppText";
@@ -6,9 +7,9 @@ import type { GlyphName } from "@/components/ui/glyph/glyphRegistry";
 import { useLayout } from "@/hooks/useLayout";
 import { SPACE } from "@/theme/tokens";
 
-type CardHeaderProps = { glyph: GlyphName; title: string; detail: string };
+type CardHeaderProps = { glyph: GlyphName; title: string; detail: string; action?: ReactNode };
 
-export function CardHeader({ glyph, title, detail }: CardHeaderProps) {
+export function CardHeader({ glyph, title, detail, action }: CardHeaderProps) {
   const { isCompact } = useLayout();
   return (
     <View style={styles.row}>
@@ -21,6 +22,7 @@ export function CardHeader({ glyph, title, detail }: CardHeaderProps) {
           {detail}
         </AppText>
       </View>
+      {action}
     </View>
   );
 }

@@ -27,7 +27,6 @@ export function PreviewContent({ preview }: { preview: ImportPreview }) {
         choices={preview.choices}
         onChange={(choices) => previewFile(file, choices)}
       />
-      <PreviewSummary preview={preview} />
       {preview.preferences && hasOnboarded && (
         <RowGroup>
           <ToggleRow
@@ -38,6 +37,7 @@ export function PreviewContent({ preview }: { preview: ImportPreview }) {
           />
         </RowGroup>
       )}
+      <PreviewSummary preview={preview} />
       {skippedEntries.length > 0 && (
         <SkippedList entries={skippedEntries} unit={format === "backup" ? "record" : "line"} />
       )}

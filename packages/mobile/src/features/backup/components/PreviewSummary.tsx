@@ -1,12 +1,14 @@
 import { useTranslation } from "react-i18next";
 
 import { Panel } from "@/components/ui/panel/Panel";
+import { RoundButton } from "@/components/ui/round-button/RoundButton";
 import { usePracticeTotals } from "@/hooks/usePracticeTotals";
 import { useSetting } from "@/hooks/useSetting";
 import { usePracticeDate } from "@/hooks/useToday";
 import { useFormatters } from "@/i18n/useFormatters";
 import { computeStreaks } from "@/lib/practice/streak";
 
+import { useBackupController, useIsBackupBusy } from "../hooks/useBackup";
 import { getTitleKey, type ImportPreview } from "../lib/importPreview";
 import { CardHeader } from "./CardHeader";
 import { RecordCounts } from "./RecordCounts";
@@ -15,6 +17,8 @@ import { SummaryRow } from "./SummaryRow";
 export function PreviewSummary({ preview }: { preview: ImportPreview }) {
   const { t } = useTranslation();
   const { formatDate, formatDuration, formatNumber } = useFormatters();
+  const { clearPreviewAndError } = useBackupController();
+  const isBusy = useIsBackupBusy();
   const totalsByDate = usePracticeTotals();
   const today = usePracticeDate();
   const showStreak = useSetting("showStreak");
@@ -25,7 +29,20 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }) {
 
   return (
     <Panel testID="import-preview">
-      <CardHeader glyph="upload" title={t(getTitleKey(preview))} detail={preview.file.name} />
+      <CardHeader
+        glyph="upload"
+        title={t(getTitleKey(preview))}
+        detail={preview.file.name}
+        action={
+          <RoundButton
+            glyph="x"
+            label={t("common.cancel")}
+            disabled={isBusy}
+            onPress={clearPreviewAndError}
+            testID="import-cancel"
+          />
+        }
+      />
       <RecordCounts records={preview.newRecords} />
       {firstDate && lastDate && (
         <>

@@ -11,3 +11,7 @@ export function useBackupController() {
 export function useBackupState<Name extends keyof BackupState>(name: Name): BackupState[Name] {
   return useStore(useBackupController().store, (state) => state[name]);
 }
+
+export function useIsBackupBusy(): boolean {
+  return useStore(useBackupController().store, ({ progress }) => progress !== null);
+}

@@ -1,5 +1,5 @@
 import { buildMeditationSession } from "./buildMeditationSession";
-import { parseDurationSec } from "./cellValues";
+import { normalizeCell, parseDurationSec } from "./cellValues";
 import type { CsvFormat } from "./csvFormat";
 import { buildNote } from "./rowReader";
 import { getMinuteKey, parseTimestamp, toEpochMs } from "./timestamp";
@@ -15,7 +15,7 @@ export const INSIGHT_TIMER_FORMAT: CsvFormat = {
     const start = row.readRequired("Started At", (text) => parseTimestamp(text, dateOrder));
     const durationSec = row.readRequired("Duration", (text) => parseDurationSec(text, "H:M:S"));
     const activity = row.getText("Activity");
-    const otherActivity = activity.toLowerCase() === "meditation" ? "" : activity;
+    const otherActivity = /^meditation\.?$/.test(normalizeCell(activity)) ? "" : activity;
     const fields = {
       id: `it-${getMinuteKey(start)}-${durationSec}`,
       startMs: toEpochMs(start, "local"),
