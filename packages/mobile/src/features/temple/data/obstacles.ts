@@ -1,6 +1,7 @@
 import { createRectangle, getEdges, type Point, type Rectangle } from "../lib/planGeometry";
 import { BOULDERS, FLOWER_POTS, LANTERN_POST_ROWS, TREES, WATER_BASIN } from "./garden";
 import {
+  ABBOT_CUSHION,
   ALTAR,
   BELL_PAVILION,
   BENCH,
@@ -110,6 +111,7 @@ const BARRIERS = [
 ];
 
 const SOLIDS = [
+  ABBOT_CUSHION,
   ALTAR,
   INCENSE_TABLE,
   BELL_PAVILION,

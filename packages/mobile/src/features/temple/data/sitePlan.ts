@@ -23,6 +23,8 @@ export const MAIN_HALL = {
 export const HALL_DOOR = { x: 0, z: -14, width: 2.8 };
 export const ALTAR: Rectangle = createRectangle(-3.6, 3.6, -25, -21.2);
 export const INCENSE_TABLE: Rectangle = { x: 0, z: -20.3, width: 1.5, depth: 0.6 };
+/** The seat before the Buddha is reserved, so it is also an obstacle. */
+export const ABBOT_CUSHION: Rectangle = { x: 0, z: -19.2, width: 0.72, depth: 0.95 };
 export const CUSHIONS: Point[] = [-16, -17.6, -19.2].flatMap((z) =>
   [-4.8, -3.6, -2.4, -1.2, 1.2, 2.4, 3.6, 4.8].map((x) => ({ x, z })),
 );

@@ -28,7 +28,7 @@ export const LIGHTING_PRESETS: Record<
 > = {
   dawn: {
     vectors: {
-      sunDirection: [0.8, 0.46, 0.38],
+      sunDirection: [0.5, 0.44, 0.75],
       sunLight: [0.64, 0.48, 0.26],
       skyLight: [0.58, 0.64, 0.8],
       bounceLight: [0.62, 0.54, 0.54],

@@ -9,7 +9,7 @@ import { createMaterial, type Uniforms } from "../shaders/createMaterial";
 import { SMOKE_PROGRAM } from "../shaders/smoke";
 import { BURNER_MOUTH } from "../structures/offerings";
 
-const STICK = { radius: 0.008, height: 0.26, emberHeight: 0.025 };
+const STICK = { radius: 0.006, height: 0.26, emberHeight: 0.025 };
 /** The shader shapes the ribbon, so its size only sets the bounds for culling. */
 const RIBBON = { size: 3, segmentCount: 40 };
 

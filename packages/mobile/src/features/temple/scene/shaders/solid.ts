@@ -25,6 +25,7 @@ export const SOLID_PROGRAM: Program = {
       lamplight *= 1.0 - smoothstep(3.2, 4.6, point.y) * max(smoothstep(0.0, 0.3, facing.y), smoothstep(7.0, 12.0, point.y));
       vAmbient = color * mix(applyLamplight(getAmbientLight(facing), lamplight), getIndoorLight(point, facing), indoor);
       vSun = color * sunLight * smoothstep(0.0, 0.85, dot(facing, sunDirection)) * (1.0 - indoor);
+      vSun *= 1.0 - lamplight * lampLevel;
 
       vec3 mirrored = reflect(normalize(point - cameraPosition), facing);
       float highlight = pow(max(dot(mirrored, sunDirection), 0.0), 6.0);

@@ -18,7 +18,7 @@ const SPRITE_ATTRIBUTES = `${BILLBOARD_GLSL} attribute vec3 tint, patternCoord; 
 
 /** Foliage and paper lanterns. */
 export const SPRITE_PROGRAM: Program = {
-  declarations: "varying vec3 vPatternCoord, vLight, vMist;",
+  declarations: "varying vec3 vPatternCoord, vLight, vMist; varying float vFlame;",
   vertex: /* glsl */ `
     ${SPRITE_ATTRIBUTES}
 
@@ -41,6 +41,7 @@ export const SPRITE_PROGRAM: Program = {
       vec4 mist = getMist(point);
       vLight = tint * light * (1.0 - mist.a);
       vMist = mist.rgb * mist.a;
+      vFlame = 0.3 * glow * lampLevel;
       vPatternCoord = patternCoord;
       gl_Position = projectionMatrix * viewMatrix * vec4(point, 1.0);
     }
@@ -49,7 +50,9 @@ export const SPRITE_PROGRAM: Program = {
     void main() {
       vec4 pattern = texture(patterns, vPatternCoord);
       if (pattern.a < 0.45) discard;
-      gl_FragColor = vec4(pattern.rgb * vLight + vMist, 1.0);
+      // A lantern's flame shows through the palest part of its paper.
+      vec3 flame = LAMP_COLOR * vFlame * max(4.0 * pattern.g - 3.0, 0.0);
+      gl_FragColor = vec4(pattern.rgb * vLight + flame + vMist, 1.0);
     }
   `,
 };

@@ -1,4 +1,4 @@
-import { ALTAR, CUSHIONS, HALL_DOOR, MAIN_HALL } from "../../data/sitePlan";
+import { ABBOT_CUSHION, ALTAR, CUSHIONS, HALL_DOOR, MAIN_HALL } from "../../data/sitePlan";
 import { lerp } from "../../lib/interpolation";
 import { expandRectangle, getEdges } from "../../lib/planGeometry";
 import { addBox } from "../geometry/boxes";
@@ -8,13 +8,7 @@ import type { Builders } from "../kit/builders";
 import { addPaperLantern } from "../kit/paperLanterns";
 import { createSurface, SURFACES } from "../kit/surfaces";
 
-const CUSHION = {
-  width: 0.72,
-  depth: 0.95,
-  thickness: 0.09,
-  bevel: 0.1,
-  surface: createSurface("plain", 0x9c3f34),
-};
+const CUSHION = { thickness: 0.09, bevel: 0.1, color: 0x9c3f34, abbotColor: 0xc8963c };
 const LANTERN_ROWS = { count: 9, spacing: 0.7, lanternsPerRow: 19 };
 /** Above the terrace's paving, which runs under the hall. */
 const FLOOR_Y = MAIN_HALL.level + 0.02;
@@ -29,8 +23,11 @@ function addFloor({ mesh }: Builders): void {
 }
 
 function addCushions({ mesh, siteMap }: Builders): void {
-  const { width, depth, thickness, bevel, surface } = CUSHION;
-  for (const { x, z } of CUSHIONS) {
+  const { width, depth } = ABBOT_CUSHION;
+  const { thickness, bevel, color, abbotColor } = CUSHION;
+  for (const cushion of [...CUSHIONS, ABBOT_CUSHION]) {
+    const { x, z } = cushion;
+    const surface = createSurface("plain", cushion === ABBOT_CUSHION ? abbotColor : color);
     addBox(mesh, [x, FLOOR_Y, z], [width - bevel / 2, thickness / 2, depth - bevel / 2], surface, {
       topSize: [width, depth],
       top: null,

@@ -16,7 +16,11 @@ const BURNER: Profile = [
   [0.14, 0.15],
   [0.15, 0.28],
   [0.22, BURNER_HEIGHT],
-  [0.01, BURNER_HEIGHT],
+  [0.13, BURNER_HEIGHT],
+];
+const ASH: Profile = [
+  [0.13, BURNER_HEIGHT],
+  [0.001, BURNER_HEIGHT],
 ];
 const CANDLESTICK: Profile = [
   [0.12, 0],
@@ -96,6 +100,7 @@ function addIncenseTable(builders: Builders): void {
         { top: null },
       );
     addLathe(mesh, [0, TABLE_HEIGHT, 0], BURNER, 12, SURFACES.brass);
+    addLathe(mesh, [0, TABLE_HEIGHT, 0], ASH, 12, createSurface("plain", 0x6c6860));
   });
   siteMap.stamp("contactShade", INCENSE_TABLE, 0.5, 0.25);
 }
