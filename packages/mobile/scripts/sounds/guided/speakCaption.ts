@@ -22,6 +22,7 @@ const VOICE_FILTERS = [
   "highpass=f=80",
   "equalizer=f=220:t=o:w=1.2:g=1.5",
   "highshelf=f=5500:g=-3",
+  "acompressor=threshold=-26dB:ratio=2.5:attack=2:release=100",
   BREATH_FILTER,
 ].join(",");
 
