@@ -1,0 +1,80 @@
+import { readFileSync } from "node:fs";
+
+import { describe, expect, test } from "vitest";
+
+import { LANGUAGE_CODES } from "./languages";
+import { getScript } from "./scripts";
+
+const PLACEHOLDER_PATTERN = /\{\{.*?\}\}/g;
+const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
+const PROPER_NAME_PATTERN =
+  /Pinegate|Insight Timer|Meditation Assistant|SuttaCentral|Mahāsaṅgīti|\.ics/g;
+const CYRILLIC_LANGUAGES = ["mn", "ru", "uk"];
+
+function flattenMessages(messages, prefix = "") {
+  return Object.entries(messages).flatMap(([name, value]) =>
+    typeof value === "string"
+      ? [[prefix + name, value]]
+      : flattenMessages(value, `${prefix}${name}.`),
+  );
+}
+
+function readCatalogue(language) {
+  const json = readFileSync(
+    new URL(`./locales/${language}/messages.json`, import.meta.url),
+    "utf8",
+  );
+  return new Map(flattenMessages(JSON.parse(json)));
+}
+
+const ENGLISH = readCatalogue("en");
+
+/** A message that uses `count` needs one key for each of the language's plural categories. */
+function listExpectedKeys(language) {
+  const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
+  const keys = [...ENGLISH].flatMap(([key, text]) =>
+    text.includes("{{count")
+      ? pluralCategories.map((category) => `${key.replace(PLURAL_SUFFIX_PATTERN, "")}_${category}`)
+      : key,
+  );
+  return [...new Set(keys)].sort();
+}
+
+function getEnglishText(key) {
+  return ENGLISH.get(key.replace(PLURAL_SUFFIX_PATTERN, "_other")) ?? "";
+}
+
+function listPlaceholders(text) {
+  return (text.match(PLACEHOLDER_PATTERN) ?? []).sort().join();
+}
+
+function isEnglish(language, key, text) {
+  const prose = text.replace(PLACEHOLDER_PATTERN, "").replace(PROPER_NAME_PATTERN, "");
+  if (getScript(language) !== "latin" || CYRILLIC_LANGUAGES.includes(language))
+    return /[a-z]{3}/.test(prose);
+  // Names such as "Magha Puja" are the same in many languages, but have no lower-case word.
+  return text === getEnglishText(key) && /\p{L} [a-z]{2}/u.test(prose);
+}
+
+describe.each(LANGUAGE_CODES)("the %s catalogue", (language) => {
+  const entries = [...readCatalogue(language)];
+
+  test("has every key and plural form", () => {
+    const keys = entries.filter(([, text]) => text.trim()).map(([key]) => key);
+    expect(keys.sort()).toEqual(listExpectedKeys(language));
+  });
+
+  test("has the English placeholders", () => {
+    expect(
+      entries.filter(
+        ([key, text]) => listPlaceholders(text) !== listPlaceholders(getEnglishText(key)),
+      ),
+    ).toEqual([]);
+  });
+});
+
+test.each(LANGUAGE_CODES.slice(1))("the %s catalogue has no English left", (language) => {
+  expect(
+    [...readCatalogue(language)].filter(([key, text]) => isEnglish(language, key, text)),
+  ).toEqual([]);
+});
