@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import TEMPLE_MESSAGES from "@/i18n/locales/en/temple.json";
+import MESSAGES from "@/i18n/locales/en/messages.json";
 import type { ZoneId } from "@/lib/zones";
 
 import { expect } from "./appTest";
@@ -27,7 +27,7 @@ export async function travelTo(page: Page, zone: ZoneId): Promise<void> {
   await page.getByTestId("temple-places").click();
   await page.getByTestId(`place-${zone}`).click();
   await expect(page.getByRole("dialog")).toBeHidden();
-  await expect(page.getByTestId("temple-location")).toHaveText(TEMPLE_MESSAGES.zones[zone]);
+  await expect(page.getByTestId("temple-location")).toHaveText(MESSAGES.temple.zones[zone]);
 }
 
 /** Holds the joystick fully forward with a real touch, until `releaseTouches`. */
