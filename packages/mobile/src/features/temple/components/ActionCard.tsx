@@ -38,6 +38,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   wideCard: { width: 420 },
   scroller: { flexGrow: 0 },
-  content: { gap: SPACE.sm, padding: SPACE.md },
-  wideContent: { paddingHorizontal: SPACE.lg },
+  content: { gap: SPACE.sm, padding: SPACE.sm },
+  wideContent: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 }));

@@ -14,7 +14,7 @@ import { NoticeBoard } from "./NoticeBoard";
 import { PlaceButtons, type PlaceHandlers } from "./PlaceButtons";
 import { WalkingHint } from "./WalkingHint";
 
-const MIN_WIDTH_FOR_ONE_ROW = 740;
+const MIN_WIDTH_FOR_ONE_ROW = 600;
 const ZONES_WITH_ACTIONS: ZoneId[] = [
   "main-hall",
   "bell-pavilion",
@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
   buttons: { flexGrow: 1, flexShrink: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   row: { flexDirection: "row" },
   reversedRow: { flexDirection: "row-reverse" },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, minWidth: 280 },
   fullWidth: { width: "100%" },
 });
