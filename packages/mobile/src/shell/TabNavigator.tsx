@@ -1,10 +1,15 @@
 import { Redirect } from "expo-router";
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import { enableScreens } from "react-native-screens";
 import { useStore } from "zustand";
 
 import { BottomNav } from "@/components/ui/bottom-nav/BottomNav";
 import { useRuntime } from "@/hooks/useRuntime";
+
+// In a browser, inactive tabs would otherwise stay painted and reachable by keyboard.
+enableScreens();
 
 const TABS = [
   { routeName: "index", screen: "temple", glyph: "temple" },
@@ -38,7 +43,12 @@ export function TabNavigator() {
   );
   if (needsOnboarding) return <Redirect href="/onboarding" />;
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabNavigatorBar {...props} />}>
+    <Tabs
+      // Detaching a view on Android destroys the temple's GL context.
+      detachInactiveScreens={Platform.OS !== "android"}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabNavigatorBar {...props} />}
+    >
       {TABS.map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />
       ))}
