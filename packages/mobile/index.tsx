@@ -2,7 +2,8 @@ import { registerRootComponent } from "expo";
 
 import { createDeviceServices } from "@/services/createDeviceServices";
 import { App } from "@/shell/App";
+import { createAppRuntime } from "@/store/appRuntime";
 
-const services = createDeviceServices();
+const runtime = createAppRuntime(createDeviceServices());
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => <App runtime={runtime} />);

@@ -3,21 +3,22 @@ import { registerRootComponent } from "expo";
 
 import { createDeviceServices } from "@/services/createDeviceServices";
 import { App } from "@/shell/App";
+import { createAppRuntime } from "@/store/appRuntime";
 
 import { createScriptedPresenceClient } from "./createScriptedPresenceClient";
 import { createSimulatedBilling } from "./createSimulatedBilling";
 import { promptForOutcome, SimulatedStoreDialog } from "./SimulatedStoreDialog";
 
 const deviceServices = createDeviceServices();
-const services = {
+const runtime = createAppRuntime({
   ...deviceServices,
   billing: createSimulatedBilling(deviceServices.network, promptForOutcome),
   presence: deviceServices.presence ?? createScriptedPresenceClient(),
-};
+});
 
 registerRootComponent(() => (
   <>
-    <App services={services} />
+    <App runtime={runtime} />
     <SimulatedStoreDialog />
   </>
 ));

@@ -10,7 +10,7 @@ import type { Sharing } from "./sharing/sharing";
 import type { KeyValueStorage } from "./storage/keyValueStorage";
 import type { TextFiles } from "./text-files/textFiles";
 
-/** Every external dependency of the app. An entry point builds them and passes them to `App`. */
+/** Every external dependency of the app. An entry point passes them to `createAppRuntime`. */
 export type Services = {
   storage: KeyValueStorage;
   audio: AudioService;

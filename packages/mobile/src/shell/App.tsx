@@ -5,8 +5,7 @@ import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { RuntimeContext } from "@/hooks/useRuntime";
-import type { Services } from "@/services/services";
-import { createAppRuntime } from "@/store/appRuntime";
+import type { AppRuntime } from "@/store/appRuntime";
 import { FONT_FILES } from "@/theme/fontFiles";
 
 import { ColorSchemeProvider } from "./ColorSchemeProvider";
@@ -16,8 +15,11 @@ const routeContext = require.context("../../app");
 
 void preventAutoHideAsync();
 
-export function App({ services }: { services: Services }) {
-  const [runtime] = useState(() => createAppRuntime(services));
+/**
+ * `runtime` must outlive this component. Android remounts it with each new activity, while the
+ * process and a running sit's audio continue.
+ */
+export function App({ runtime }: { runtime: AppRuntime }) {
   const [hasReadSettings, setHasReadSettings] = useState(false);
   const [hasLoadedFonts, fontError] = useFonts(FONT_FILES);
 
