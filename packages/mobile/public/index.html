@@ -26,6 +26,10 @@
         background: url("/splash.png") center / 180px no-repeat;
         flex: 1;
       }
+      /* Browsers otherwise wrap Korean between any two syllables. */
+      :lang(ko) {
+        word-break: keep-all;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #101714;

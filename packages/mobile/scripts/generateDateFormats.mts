@@ -2,11 +2,12 @@
 // calendar and numbering inconsistently, so the app formats dates from this table instead.
 import { writeFileSync } from "node:fs";
 
-import { LANGUAGE_CODES } from "../src/i18n/languages";
+import { LANGUAGE_CODES, type LanguageCode } from "../src/i18n/languages";
+import { DATE_FORMAT_OVERRIDES, type DateStyle } from "./dateFormatOverrides";
 
 type Options = Intl.DateTimeFormatOptions;
 
-const DATE_STYLES: Record<string, Options> = {
+const DATE_STYLES: Record<DateStyle, Options> = {
   full: { weekday: "long", day: "numeric", month: "long", year: "numeric" },
   long: { day: "numeric", month: "long", year: "numeric" },
   dayMonth: { day: "numeric", month: "long" },
@@ -16,7 +17,8 @@ const PLACEHOLDER_TYPES = ["weekday", "day", "year", "hour", "minute", "dayPerio
 const MONTH_SAMPLES = Array.from({ length: 12 }, (_, index) => Date.UTC(2023, index, 15));
 const WEEKDAY_SAMPLES = Array.from({ length: 7 }, (_, index) => Date.UTC(2023, 0, 1 + index));
 
-function buildFormats(language: string) {
+function buildFormats(language: LanguageCode) {
+  const override = DATE_FORMAT_OVERRIDES[language] ?? {};
   const locale = language === "en" ? "en-GB" : language;
 
   function formatParts(epochMs: number, options: Options) {
@@ -40,25 +42,37 @@ function buildFormats(language: string) {
       .join("");
   }
 
+  function buildDateStyle(style: DateStyle) {
+    const options = DATE_STYLES[style];
+    const pattern = override.patterns?.[style] ?? buildPattern(options);
+    const months =
+      override.months ?? MONTH_SAMPLES.map((sample) => getPart(sample, options, "month")).join("|");
+    const startsTitle = style === "monthYear" && pattern.startsWith("{month}");
+    return {
+      pattern,
+      months: startsTitle ? months.replace(/(^|\|)./g, (initial) => initial.toUpperCase()) : months,
+    };
+  }
+
+  function listWeekdays(weekday: Options["weekday"]): string {
+    return WEEKDAY_SAMPLES.map((sample) => getPart(sample, { weekday }, "weekday")).join("|");
+  }
+
   const clock12: Options = { hour: "numeric", minute: "2-digit", hourCycle: "h12" };
-  const dateStyles = Object.entries(DATE_STYLES).map(([name, options]) => [
-    name,
-    {
-      pattern: buildPattern(options),
-      months: MONTH_SAMPLES.map((sample) => getPart(sample, options, "month")).join("|"),
-    },
-  ]);
-  const weekdays = (["long", "short", "narrow"] as const).map((weekday) => [
-    weekday,
-    WEEKDAY_SAMPLES.map((sample) => getPart(sample, { weekday }, "weekday")).join("|"),
-  ]);
+  const styles = Object.keys(DATE_STYLES) as DateStyle[];
   return {
-    digits: new Intl.NumberFormat(locale, { useGrouping: false, minimumIntegerDigits: 10 }).format(
-      123456789,
-    ),
-    dates: Object.fromEntries(dateStyles),
-    weekdays: Object.fromEntries(weekdays),
-    time12: buildPattern(clock12),
+    digits:
+      override.digits ??
+      new Intl.NumberFormat(locale, { useGrouping: false, minimumIntegerDigits: 10 }).format(
+        123456789,
+      ),
+    dates: Object.fromEntries(styles.map((style) => [style, buildDateStyle(style)])),
+    weekdays: {
+      long: listWeekdays("long"),
+      short: listWeekdays("short"),
+      narrow: override.narrowWeekdays ?? listWeekdays("narrow"),
+    },
+    time12: override.time12 ?? buildPattern(clock12),
     time24: buildPattern({ ...clock12, hourCycle: "h23" }),
     dayPeriods: [9, 15]
       .map((hour) => getPart(Date.UTC(2023, 0, 1, hour), clock12, "dayPeriod"))

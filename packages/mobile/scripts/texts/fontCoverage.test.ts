@@ -25,9 +25,7 @@ const FONTS = {
   NotoSans_700Bold: openFont("noto-sans/700Bold/NotoSans_700Bold.ttf"),
   NotoSans_800ExtraBold: openFont("noto-sans/800ExtraBold/NotoSans_800ExtraBold.ttf"),
   NotoSerif_400Regular: openFont("noto-serif/400Regular/NotoSerif_400Regular.ttf"),
-  NotoSerifTibetan_400Regular: openFont(
-    "noto-serif-tibetan/400Regular/NotoSerifTibetan_400Regular.ttf",
-  ),
+  Uchen_400Regular: openFont("uchen/400Regular/Uchen_400Regular.ttf"),
 };
 
 function listTextRuns(item: TextItem, language: string): TextRun[] {

@@ -17,7 +17,9 @@ test.each([
   ["ja", "2027年1月7日"],
   ["ko", "2027년 1월 7일"],
   ["th", "7 มกราคม 2027"],
-  ["my", "၂၀၂၇ ဇန်နဝါရီ ၇"],
+  ["my", "၂၀၂၇ ခုနှစ် ဇန်နဝါရီလ ၇ ရက်"],
+  ["si", "2027 ජනවාරි 7"],
+  ["bo", "ཕྱི་ལོ་2027 ཟླ་1 ཚེས་7"],
 ])("formats a Gregorian date in %s", (language, expected) => {
   expect(createTestFormatters(language).formatDate("2027-01-07").replace(/\s/g, " ")).toBe(
     expected,

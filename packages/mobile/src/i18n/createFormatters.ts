@@ -1,6 +1,7 @@
 import { getWeekday, type IsoDate, parseIsoDate } from "@pinegate/calendar/civilDate";
 import type { TFunction } from "i18next";
 
+import { createNumberFormatters } from "./createNumberFormatters";
 import DATE_FORMATS from "./dateFormats.json";
 import type { LanguageCode } from "./languages";
 
@@ -18,18 +19,7 @@ function getListEntry(pipeSeparatedList: string, index: number): string {
 
 export function createFormatters(language: LanguageCode, t: TFunction, uses24HourClock: boolean) {
   const formats: DateFormats = DATE_FORMATS[language];
-  const numberFormat = new Intl.NumberFormat(language);
-
-  /** Writes digits in the language's script, without group separators. */
-  function formatDigits(value: number, minLength = 1): string {
-    return String(value)
-      .padStart(minLength, "0")
-      .replace(/\d/g, (digit) => formats.digits.charAt(Number(digit)));
-  }
-
-  function formatNumber(value: number): string {
-    return numberFormat.format(value);
-  }
+  const { formatDigits, formatNumber, formatPercent } = createNumberFormatters(language);
 
   /** `weekday` is 0 for Sunday through 6 for Saturday. */
   function formatWeekday(weekday: number, width: keyof DateFormats["weekdays"]): string {
@@ -77,6 +67,7 @@ export function createFormatters(language: LanguageCode, t: TFunction, uses24Hou
   return {
     formatDigits,
     formatNumber,
+    formatPercent,
     formatWeekday,
     formatDate,
     formatTime,

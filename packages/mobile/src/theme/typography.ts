@@ -41,14 +41,14 @@ const MIN_LEADING: Record<Script, number> = {
   sinhala: 1.7,
   khmer: 1.9,
   myanmar: 2.2,
-  tibetan: 2.8,
+  tibetan: 2,
 };
 
 /** Selects the font by the language of the text itself, which may differ from the menus'. */
 export function getFontStyle(variant: TextVariant, languageTag: string): FontStyle {
   const script = getScript(languageTag);
   const { weight } = TEXT_VARIANTS[variant];
-  if (script === "tibetan") return { fontFamily: "NotoSerifTibetan_400Regular" };
+  if (script === "tibetan") return { fontFamily: "Uchen_400Regular" };
   if (script !== "latin") return { fontWeight: weight };
   return {
     fontFamily: variant.startsWith("scripture") ? "NotoSerif_400Regular" : SANS_FAMILIES[weight],

@@ -1,3 +1,3 @@
 export function getLanguageProps(languageTag: string) {
-  return { accessibilityLanguage: languageTag };
+  return { accessibilityLanguage: languageTag, lineBreakStrategyIOS: "hangul-word" } as const;
 }

@@ -19,7 +19,7 @@ type CellMarksProps = {
 /** The narrowest window whose cells fit the longest lunar word at the default text size. */
 const FULL_SIZE_WINDOW_WIDTH = 360;
 /** Tibetan digits are small for their font size and use little of the line's height. */
-const TIBETAN_DIGIT_SIZE = 15;
+const TIBETAN_DIGIT_SIZE = 17;
 
 export function CellMarks({ lunarText, language, kinds, practiceMarks }: CellMarksProps) {
   const { width } = useWindowDimensions();
@@ -50,7 +50,7 @@ export function CellMarks({ lunarText, language, kinds, practiceMarks }: CellMar
 }
 
 const styles = StyleSheet.create({
-  tibetanDigits: { marginVertical: -10 },
+  tibetanDigits: { marginVertical: -6 },
   marks: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -14,6 +14,7 @@ import { AppText } from "@/components/ui/app-text/AppText";
 import { Panel } from "@/components/ui/panel/Panel";
 import { StatusPill } from "@/components/ui/status-pill/StatusPill";
 import { useFormatters } from "@/i18n/useFormatters";
+import { useLanguage } from "@/i18n/useLanguage";
 import { RADIUS, SPACE } from "@/theme/tokens";
 
 import { NightSky } from "./NightSky";
@@ -24,7 +25,9 @@ type LunarDateCardProps = { traditionId: TraditionId; date: IsoDate };
 export function LunarDateCard({ traditionId, date }: LunarDateCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const description = describeLunarDate(traditionId, date, t);
+  const nativeLanguage = getNativeLanguageTag(traditionId);
+  const translation =
+    useLanguage() === nativeLanguage ? null : describeLunarDate(traditionId, date, t);
   const retreat = findRetreat(traditionId, date);
   return (
     <Panel testID="day-dates">
@@ -35,23 +38,22 @@ export function LunarDateCard({ traditionId, date }: LunarDateCardProps) {
         <AppText role="heading" aria-level={2} variant="heading" align="center">
           {formatDate(date, "full")}
         </AppText>
-        <AppText
-          variant="subheading"
-          color="brand"
-          align="center"
-          language={getNativeLanguageTag(traditionId)}
-        >
+        <AppText variant="subheading" color="brand" align="center" language={nativeLanguage}>
           {formatNativeDate(traditionId, date).full}
         </AppText>
-        <AppText color="muted" align="center">
-          {description.date}
-        </AppText>
+        {translation && (
+          <AppText color="muted" align="center">
+            {translation.date}
+          </AppText>
+        )}
       </View>
-      <View style={styles.pills}>
-        {description.yearLabels.map((label) => (
-          <StatusPill key={label} tone="neutral" label={label} />
-        ))}
-      </View>
+      {translation && (
+        <View style={styles.pills}>
+          {translation.yearLabels.map((label) => (
+            <StatusPill key={label} tone="neutral" label={label} />
+          ))}
+        </View>
+      )}
       {retreat && <RetreatNote retreat={retreat} />}
     </Panel>
   );

@@ -5,14 +5,14 @@ import { RowGroup } from "@/components/ui/list-row/RowGroup";
 import { ToggleRow } from "@/components/ui/list-row/ToggleRow";
 import { RangeInput } from "@/components/ui/range-input/RangeInput";
 import { useSetting, useUpdateSettings } from "@/hooks/useSetting";
-import { useLanguage } from "@/i18n/useLanguage";
+import { useFormatters } from "@/i18n/useFormatters";
 import { SPACE } from "@/theme/tokens";
 
 import { ChantSourcePicker } from "./ChantSourcePicker";
 
 export function ChantingSettings() {
   const { t } = useTranslation();
-  const percentFormat = new Intl.NumberFormat(useLanguage(), { style: "percent" });
+  const { formatPercent } = useFormatters();
   const isOn = useSetting("chantingOn");
   const volume = useSetting("chantingVolume");
   const isPrivateListeningOn = useSetting("backgroundAudio");
@@ -29,7 +29,7 @@ export function ChantingSettings() {
         <RangeInput
           label={t("chanting.volume")}
           value={Math.round(volume * 100)}
-          valueText={percentFormat.format(volume)}
+          valueText={formatPercent(volume)}
           min={0}
           max={100}
           step={5}
