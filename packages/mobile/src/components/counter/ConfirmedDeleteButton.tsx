@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmBox } from "../ui/confirm-box/ConfirmBox";
+import { NestedConfirmBox } from "../ui/confirm-box/NestedConfirmBox";
 import { PillButton } from "../ui/pill-button/PillButton";
 
 type ConfirmedDeleteButtonProps = { title: string; onDelete: () => void; testID: string };
@@ -18,7 +18,7 @@ export function ConfirmedDeleteButton({ title, onDelete, testID }: ConfirmedDele
         onPress={() => setIsConfirming(true)}
         testID={testID}
       />
-      <ConfirmBox
+      <NestedConfirmBox
         isOpen={isConfirming}
         title={title}
         message={t("common.counter.sessionsKept")}

@@ -17,6 +17,8 @@ type ConfirmBoxProps = {
   confirmLabel: string;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Called after the closing animation, except on Android. */
+  onDismiss?: () => void;
   children?: ReactNode;
 };
 
@@ -28,14 +30,15 @@ export function ConfirmBox({
   confirmLabel,
   onConfirm,
   onCancel,
+  onDismiss,
   children,
 }: ConfirmBoxProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Overlay isOpen={isOpen} label={title} onClose={onCancel}>
+    <Overlay isOpen={isOpen} label={title} onClose={onCancel} onDismiss={onDismiss}>
       <View style={styles.box}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <AppText role="heading" aria-level={2} variant="heading">
             {title}
           </AppText>

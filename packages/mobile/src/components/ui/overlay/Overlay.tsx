@@ -5,9 +5,15 @@ import { createThemedStyles } from "@/theme/createThemedStyles";
 
 import { DirectionRoot } from "../direction-root/DirectionRoot";
 
-type OverlayProps = { isOpen: boolean; label: string; onClose: () => void; children: ReactNode };
+type OverlayProps = {
+  isOpen: boolean;
+  label: string;
+  onClose: () => void;
+  onDismiss?: () => void;
+  children: ReactNode;
+};
 
-export function Overlay({ isOpen, label, onClose, children }: OverlayProps) {
+export function Overlay({ isOpen, label, onClose, onDismiss, children }: OverlayProps) {
   const styles = useStyles();
   return (
     <Modal
@@ -19,6 +25,7 @@ export function Overlay({ isOpen, label, onClose, children }: OverlayProps) {
       animationType="fade"
       supportedOrientations={["portrait", "landscape"]}
       onRequestClose={onClose}
+      onDismiss={onDismiss}
     >
       <DirectionRoot>
         <View

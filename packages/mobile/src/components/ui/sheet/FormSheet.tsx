@@ -1,7 +1,7 @@
 import { type ComponentProps, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmBox } from "../confirm-box/ConfirmBox";
+import { NestedConfirmBox } from "../confirm-box/NestedConfirmBox";
 import { Sheet } from "./Sheet";
 
 type FormSheetProps = ComponentProps<typeof Sheet> & { hasUnsavedChanges: boolean };
@@ -19,7 +19,7 @@ export function FormSheet({ hasUnsavedChanges, onClose, children, ...sheetProps 
   return (
     <Sheet {...sheetProps} onClose={hasUnsavedChanges ? () => setIsConfirming(true) : onClose}>
       {children}
-      <ConfirmBox
+      <NestedConfirmBox
         isOpen={isConfirming}
         title={t("common.discard.title")}
         message={t("common.discard.message")}
