@@ -8,12 +8,14 @@ import { useTheme } from "@/theme/useTheme";
 
 import { SnackHost } from "./SnackHost";
 import { StorageNotice } from "./StorageNotice";
+import { useReloadOnTimeZoneChange } from "./useReloadOnTimeZoneChange";
 import { useSpaceKeyActivation } from "./useSpaceKeyActivation";
 
 export function RootNavigator() {
   const { colors } = useTheme();
   const direction = getDirection(useLanguage());
   useSpaceKeyActivation();
+  useReloadOnTimeZoneChange();
   useEffect(() => hideSplashScreen(), []);
   return (
     <LocaleProvider direction={direction}>

@@ -1,0 +1,2 @@
+/** A browser's `Date` follows the system time zone. */
+export function useReloadOnTimeZoneChange(): void {}
