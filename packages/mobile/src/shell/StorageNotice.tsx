@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import * as v from "valibot";
 import { useStore } from "zustand";
 
-import { AppText } from "@/components/ui/app-text/AppText";
+import { AlertText } from "@/components/ui/announcement/AlertText";
 import { ButtonRow } from "@/components/ui/pill-button/ButtonRow";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
 import { useDocument } from "@/hooks/useDocument";
@@ -54,13 +54,9 @@ export function StorageNotice() {
   }
 
   return (
-    <View
-      role="alert"
-      style={[styles.notice, { top: insets.top + SPACE.sm }]}
-      testID="storage-notice"
-    >
+    <View style={[styles.notice, { top: insets.top + SPACE.sm }]} testID="storage-notice">
       <ScrollView contentContainerStyle={styles.content}>
-        <AppText aria-live="assertive">{t(`common.storage.${latestFailure.kind}`)}</AppText>
+        <AlertText aria-live="assertive">{t(`common.storage.${latestFailure.kind}`)}</AlertText>
         <ButtonRow>
           <PillButton variant="outlined" label={t("common.close")} onPress={dismissNotice} />
           {latestFailure.kind === "corrupt" ? (

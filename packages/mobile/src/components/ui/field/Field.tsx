@@ -5,6 +5,7 @@ import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTROL_SIZE, RADIUS, SPACE } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
+import { AlertText } from "../announcement/AlertText";
 import { AppText } from "../app-text/AppText";
 import { getTextStyle } from "../app-text/getTextStyle";
 
@@ -34,9 +35,9 @@ export function Field({ label, hint, error, ...inputProps }: FieldProps) {
         style={[getTextStyle("body", language, 17), styles.input, Boolean(error) && styles.invalid]}
       />
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="caption" color="critical">
+        <AlertText variant="caption" color="critical">
           {error}
-        </AppText>
+        </AlertText>
       ) : null}
       {hint && !error ? (
         <AppText variant="caption" color="muted">

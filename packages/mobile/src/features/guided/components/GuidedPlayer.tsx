@@ -5,6 +5,7 @@ import { KeepAwake } from "@/components/keep-awake/KeepAwake";
 import { MeditationControls } from "@/components/meditation/MeditationControls";
 import { MeditationDial } from "@/components/meditation/MeditationDial";
 import { MeditationPage } from "@/components/meditation/MeditationPage";
+import { AlertText } from "@/components/ui/announcement/AlertText";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { SPACE } from "@/theme/tokens";
 
@@ -42,9 +43,9 @@ export function GuidedPlayer({ playback }: { playback: GuidedPlayback }) {
         fraction={positionSec / GUIDED_MEDITATIONS[meditationId].durationSec}
       />
       {state === "failed" ? (
-        <AppText role="alert" color="critical" align="center" style={styles.caption}>
+        <AlertText color="critical" align="center" style={styles.caption}>
           {t("guided.loadFailed")}
-        </AppText>
+        </AlertText>
       ) : (
         <AppText variant="scripture" align="center" style={styles.caption} testID="guided-caption">
           {t(captionKey ?? `guided.${meditationId}.about`)}

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PhraseSelect } from "@/components/phrase-options/PhraseSelect";
-import { AppText } from "@/components/ui/app-text/AppText";
+import { AlertText } from "@/components/ui/announcement/AlertText";
 import { ChipGroup } from "@/components/ui/chip/ChipGroup";
 import { Field } from "@/components/ui/field/Field";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
@@ -102,11 +102,7 @@ export function SessionSheet({ title, original, onClose }: SessionSheetProps) {
           onChange={(phraseId) => updateForm({ phraseId })}
         />
       )}
-      {hasSaveFailed && (
-        <AppText role="alert" color="critical">
-          {t("common.saveFailed")}
-        </AppText>
-      )}
+      {hasSaveFailed && <AlertText color="critical">{t("common.saveFailed")}</AlertText>}
       <PillButton
         size="large"
         label={t("common.save")}

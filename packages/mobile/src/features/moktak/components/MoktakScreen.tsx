@@ -5,7 +5,7 @@ import { CounterPage } from "@/components/counter/CounterPage";
 import { TapPad } from "@/components/counter/TapPad";
 import { useStrikeAnimation } from "@/components/counter/useStrikeAnimation";
 import { KeepAwake } from "@/components/keep-awake/KeepAwake";
-import { AppText } from "@/components/ui/app-text/AppText";
+import { AlertText } from "@/components/ui/announcement/AlertText";
 import { ToggleRow } from "@/components/ui/list-row/ToggleRow";
 import { Panel } from "@/components/ui/panel/Panel";
 import { RangeInput } from "@/components/ui/range-input/RangeInput";
@@ -53,9 +53,9 @@ export function MoktakScreen() {
           testID="moktak-auto"
         />
         {autoStatus === "failed" && (
-          <AppText role="alert" aria-live="polite" variant="caption" color="critical">
+          <AlertText variant="caption" color="critical">
             {t("moktak.autoFailed")}
-          </AppText>
+          </AlertText>
         )}
         <RangeInput
           label={t("moktak.tempo")}

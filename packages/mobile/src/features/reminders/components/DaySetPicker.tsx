@@ -2,6 +2,7 @@ import { type DaySetId, getDaySets, getTradition } from "@pinegate/calendar";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { AlertText } from "@/components/ui/announcement/AlertText";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { Chip } from "@/components/ui/chip/Chip";
 import { Panel } from "@/components/ui/panel/Panel";
@@ -44,9 +45,9 @@ export function DaySetPicker() {
           ))}
         </View>
         {selectedIds.length === 0 && (
-          <AppText role="alert" aria-live="polite" variant="caption" color="critical">
+          <AlertText variant="caption" color="critical">
             {t("reminders.noDaySets")}
-          </AppText>
+          </AlertText>
         )}
       </Panel>
     </Section>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { AppText } from "@/components/ui/app-text/AppText";
+import { AlertText } from "@/components/ui/announcement/AlertText";
 import { Panel } from "@/components/ui/panel/Panel";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 
@@ -10,9 +10,7 @@ export function WarningCard({ message, children, testID }: WarningCardProps) {
   const styles = useStyles();
   return (
     <Panel style={styles.card} testID={testID}>
-      <AppText role="alert" aria-live="polite" variant="label">
-        {message}
-      </AppText>
+      <AlertText variant="label">{message}</AlertText>
       {children}
     </Panel>
   );

@@ -1,6 +1,7 @@
 import { getLocalDate } from "@pinegate/calendar/civilDate";
 import { useTranslation } from "react-i18next";
 
+import { AlertText } from "@/components/ui/announcement/AlertText";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { Panel } from "@/components/ui/panel/Panel";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
@@ -46,9 +47,9 @@ export function SubscriptionCard({ billing }: { billing: BillingService }) {
         </AppText>
       )}
       {message && (
-        <AppText role="alert" color={message === "storeUnreachable" ? "critical" : "muted"}>
+        <AlertText color={message === "storeUnreachable" ? "critical" : "muted"}>
           {t(`subscription.${message}`)}
-        </AppText>
+        </AlertText>
       )}
       {canSubscribe && (
         <PillButton

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { MeditationControls } from "@/components/meditation/MeditationControls";
 import { MeditationDial } from "@/components/meditation/MeditationDial";
 import { MeditationPage } from "@/components/meditation/MeditationPage";
-import { AppText } from "@/components/ui/app-text/AppText";
+import { AlertText } from "@/components/ui/announcement/AlertText";
 import { Panel } from "@/components/ui/panel/Panel";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
 
@@ -42,9 +42,7 @@ export function RunningSit({ sit }: { sit: Sit }) {
       <SitFigures sit={sit} nowMs={nowMs} />
       {isAudioInterrupted && (
         <Panel testID="timer-interrupted">
-          <AppText role="alert" align="center">
-            {t("timer.interrupted")}
-          </AppText>
+          <AlertText align="center">{t("timer.interrupted")}</AlertText>
           <PillButton
             glyph="volume-2"
             label={t("timer.restoreSound")}
