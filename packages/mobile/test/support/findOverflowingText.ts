@@ -21,8 +21,8 @@ function collectOverflowingText(): string[] {
     return false;
   }
 
-  // AppText gives every text element a `lang` attribute.
-  return [...document.body.querySelectorAll<HTMLElement>("[lang]:not(:has(div))")]
+  // AppText gives every text element a `dir` attribute.
+  return [...document.body.querySelectorAll<HTMLElement>("[dir]:not(:has(div))")]
     .filter((element) => element.innerText && element.checkVisibility() && isOverflowing(element))
     .map((element) => element.innerText);
 }

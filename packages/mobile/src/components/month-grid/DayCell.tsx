@@ -7,12 +7,14 @@ import { useFormatters } from "@/i18n/useFormatters";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTROL_SIZE, RADIUS, SPACE } from "@/theme/tokens";
 
+import { type Mark, MARK_GRID_SIZE, MarkRow } from "../marks/MarkRow";
 import { AppText } from "../ui/app-text/AppText";
 import { CellButton } from "./CellButton";
 
 export type DayCellContent = {
   /** Drawn below the day number. */
-  marks: ReactNode;
+  caption?: ReactNode;
+  marks: Mark[];
   /** Spoken after the date. */
   descriptions: string[];
   tint?: "brandWash" | "highlightWash";
@@ -44,6 +46,7 @@ export function DayCell({ date, content, isToday, isSelected, onPress, testID }:
       testID={testID}
       style={({ pressed }) => [
         styles.cell,
+        content.marks.length === 0 && styles.unmarked,
         content.tint && styles[content.tint],
         isSelected && styles.selected,
         isToday && styles.today,
@@ -58,7 +61,8 @@ export function DayCell({ date, content, isToday, isSelected, onPress, testID }:
       >
         {formatDigits(parseIsoDate(date).day)}
       </AppText>
-      {content.marks}
+      {content.caption}
+      {content.marks.length > 0 && <MarkRow marks={content.marks} />}
     </CellButton>
   );
 }
@@ -72,6 +76,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: "transparent",
   },
+  unmarked: { paddingBottom: SPACE.xs + MARK_GRID_SIZE },
   dayNumber: { marginBottom: 2 },
   brandWash: { backgroundColor: colors.brandWash },
   highlightWash: { backgroundColor: colors.highlightWash },

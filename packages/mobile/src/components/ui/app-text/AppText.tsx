@@ -5,7 +5,7 @@ import type { ColorRole } from "@/theme/palettes";
 import type { TextVariant } from "@/theme/typography";
 import { useTheme } from "@/theme/useTheme";
 
-import { getLanguageProps } from "./getLanguageProps";
+import { getAppLanguageProps, getLanguageProps } from "./getLanguageProps";
 import { getTextStyle } from "./getTextStyle";
 
 type AppTextProps = TextProps & {
@@ -31,7 +31,9 @@ export function AppText({
   const languageTag = language ?? appLanguage;
   return (
     <Text
-      {...getLanguageProps(languageTag)}
+      {...(languageTag === appLanguage
+        ? getAppLanguageProps(appLanguage)
+        : getLanguageProps(languageTag))}
       {...textProps}
       style={[
         getTextStyle(variant, languageTag, fontSize),

@@ -1,3 +1,5 @@
 export function getLanguageProps(languageTag: string) {
   return { accessibilityLanguage: languageTag, lineBreakStrategyIOS: "hangul-word" } as const;
 }
+
+export const getAppLanguageProps = getLanguageProps;

@@ -1,13 +1,11 @@
-import type { TextStyle } from "react-native";
+import { StyleSheet, type TextStyle } from "react-native";
 
 import { getScalableTextSize } from "@/theme/fontScale";
 import { getFontStyle, getLineHeight, TEXT_VARIANTS, type TextVariant } from "@/theme/typography";
 
-export function getTextStyle(
-  variant: TextVariant,
-  languageTag: string,
-  fontSize: number = TEXT_VARIANTS[variant].size,
-): TextStyle {
+const registeredStyles = new Map<string, TextStyle>();
+
+function buildTextStyle(variant: TextVariant, languageTag: string, fontSize: number): TextStyle {
   const isNumeric = variant === "display" || variant === "figure";
   // Digits never stack, so they keep the compact Latin metrics in every language.
   const metricsTag = isNumeric ? "en" : languageTag;
@@ -16,4 +14,19 @@ export function getTextStyle(
     ...getScalableTextSize(fontSize, getLineHeight(variant, metricsTag, fontSize)),
     ...(isNumeric && { fontVariant: ["tabular-nums"] }),
   };
+}
+
+/** A registered style is compiled once, whereas an inline one is processed on every render. */
+export function getTextStyle(
+  variant: TextVariant,
+  languageTag: string,
+  fontSize: number = TEXT_VARIANTS[variant].size,
+): TextStyle {
+  const roundedSize = Math.floor(fontSize * 2) / 2;
+  const key = `${variant} ${languageTag} ${roundedSize}`;
+  const style =
+    registeredStyles.get(key) ??
+    StyleSheet.create({ text: buildTextStyle(variant, languageTag, roundedSize) }).text;
+  registeredStyles.set(key, style);
+  return style;
 }

@@ -12,13 +12,13 @@ import { useTranslation } from "react-i18next";
 
 import type { DayCellContent } from "@/components/month-grid/DayCell";
 import { MonthCard } from "@/components/month-grid/MonthCard";
-import { usePracticeDayContent } from "@/components/practice-mark/usePracticeDayContent";
+import { usePracticeDayContent } from "@/components/month-grid/usePracticeDayContent";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { getFirstDate, getLastDate, type IsoMonth } from "@/lib/isoMonth";
 
 import { KIND_STYLES } from "../data/kindStyles";
 import { listKinds, listObservanceDays } from "../lib/observanceDays";
-import { CellMarks } from "./CellMarks";
+import { LunarCaption } from "./LunarCaption";
 import { MonthFooter } from "./MonthFooter";
 import { MonthSheet } from "./MonthSheet";
 
@@ -54,14 +54,10 @@ export function CalendarMonth({ traditionId, onPressToday, ...cardProps }: Calen
         ...observances.map(({ nameKey }) => t(nameKey)),
         ...practice.descriptions,
       ],
-      marks: (
-        <CellMarks
-          lunarText={isSupported ? formatNativeDate(traditionId, date).cell : null}
-          language={nativeLanguage}
-          kinds={kinds}
-          practiceMarks={practice.marks}
-        />
+      caption: isSupported && (
+        <LunarCaption text={formatNativeDate(traditionId, date).cell} language={nativeLanguage} />
       ),
+      marks: [...kinds.map((kind) => KIND_STYLES[kind].mark), ...practice.marks],
     };
   }
 

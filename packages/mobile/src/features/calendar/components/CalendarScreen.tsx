@@ -1,7 +1,7 @@
 import type { TraditionId } from "@pinegate/calendar";
 import type { IsoDate } from "@pinegate/calendar/civilDate";
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Page } from "@/components/ui/page/Page";
@@ -35,6 +35,8 @@ export function CalendarScreen({ banner, renderPractice }: CalendarScreenProps) 
   const traditionId = chosenTraditionId ?? ownTraditionId;
   const isPreview = traditionId !== ownTraditionId;
   const month = chosenMonth ?? getIsoMonth(today);
+  // What is below the grid renders after it, so that the month appears first.
+  const deferredMonth = useDeferredValue<IsoMonth | null>(month, null);
   const selectedDate = chosenDate ?? today;
 
   function openDate(date: IsoDate): void {
@@ -61,9 +63,18 @@ export function CalendarScreen({ banner, renderPractice }: CalendarScreenProps) 
         onPressDate={openDate}
         onPressToday={showToday}
       />
-      <Agenda traditionId={traditionId} month={month} today={today} onPressDate={openDate} />
-      <CalendarActions traditionId={traditionId} month={month} />
-      {banner}
+      {deferredMonth && (
+        <>
+          <Agenda
+            traditionId={traditionId}
+            month={deferredMonth}
+            today={today}
+            onPressDate={openDate}
+          />
+          <CalendarActions traditionId={traditionId} month={deferredMonth} />
+          {banner}
+        </>
+      )}
     </>
   );
 

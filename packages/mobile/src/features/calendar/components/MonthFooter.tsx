@@ -2,13 +2,14 @@ import { isSupportedDate, type TraditionId } from "@pinegate/calendar";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { MarkIcon } from "@/components/marks/MarkIcon";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
 import { getFirstDate, getLastDate, type IsoMonth } from "@/lib/isoMonth";
 import { SPACE } from "@/theme/tokens";
 
+import { KIND_STYLES } from "../data/kindStyles";
 import { listKinds, listRetreats, type ObservanceDay } from "../lib/observanceDays";
-import { ObservanceMark } from "./ObservanceMark";
 import { OutOfRangeNote } from "./OutOfRangeNote";
 import { RetreatNote } from "./RetreatNote";
 
@@ -29,7 +30,7 @@ export function MonthFooter({ traditionId, month, days, onPressToday }: MonthFoo
         <View aria-hidden style={styles.legend}>
           {kinds.map((kind) => (
             <View key={kind} style={styles.legendEntry}>
-              <ObservanceMark kind={kind} />
+              <MarkIcon mark={KIND_STYLES[kind].mark} />
               <AppText variant="caption" color="muted" style={styles.legendLabel}>
                 {t(`calendar.kinds.${kind}`)}
               </AppText>

@@ -1,12 +1,12 @@
 import type { ObservanceKind } from "@pinegate/calendar";
 import { StyleSheet, View } from "react-native";
 
+import { MarkIcon } from "@/components/marks/MarkIcon";
 import { useLayout } from "@/hooks/useLayout";
 import { RADIUS } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { KIND_STYLES } from "../data/kindStyles";
-import { ObservanceMark } from "./ObservanceMark";
 
 /** Hidden in a compact layout, where the text beside it needs the whole width. */
 export function ObservanceBadge({ kind }: { kind: ObservanceKind }) {
@@ -15,7 +15,7 @@ export function ObservanceBadge({ kind }: { kind: ObservanceKind }) {
   if (isCompact) return null;
   return (
     <View style={[styles.badge, { backgroundColor: colors[KIND_STYLES[kind].wash] }]}>
-      <ObservanceMark kind={kind} size={20} />
+      <MarkIcon mark={KIND_STYLES[kind].mark} size={20} />
     </View>
   );
 }

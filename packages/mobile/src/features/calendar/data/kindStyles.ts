@@ -5,11 +5,14 @@ const LOTUS_PATH =
 
 /** The shapes differ from each other and from the practice marks, so none depends on colour. */
 export const KIND_STYLES = {
-  uposatha: { markPath: CRESCENT_PATH, color: "brand", wash: "brandWash", tone: "brand" },
-  fast: { markPath: BOWL_PATH, color: "brand", wash: "brandWash", tone: "brand" },
+  uposatha: {
+    mark: { path: CRESCENT_PATH, color: "brand", size: 12 },
+    wash: "brandWash",
+    tone: "brand",
+  },
+  fast: { mark: { path: BOWL_PATH, color: "brand", size: 12 }, wash: "brandWash", tone: "brand" },
   festival: {
-    markPath: LOTUS_PATH,
-    color: "highlightText",
+    mark: { path: LOTUS_PATH, color: "highlightText", size: 12 },
     wash: "highlightWash",
     tone: "highlight",
   },

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MonthCard } from "@/components/month-grid/MonthCard";
-import { usePracticeDayContent } from "@/components/practice-mark/usePracticeDayContent";
+import { usePracticeDayContent } from "@/components/month-grid/usePracticeDayContent";
 import { Columns } from "@/components/ui/columns/Columns";
 import { Page } from "@/components/ui/page/Page";
 import { Spinner } from "@/components/ui/spinner/Spinner";

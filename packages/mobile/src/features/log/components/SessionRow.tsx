@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PracticeMark } from "@/components/practice-mark/PracticeMark";
+import { MarkIcon } from "@/components/marks/MarkIcon";
+import { PRACTICE_MARKS } from "@/components/marks/practiceMarks";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { RoundButton } from "@/components/ui/round-button/RoundButton";
 import { usePhrases } from "@/hooks/usePhrases";
@@ -21,7 +22,7 @@ export function SessionRow({ session, onEdit, onDelete }: SessionRowProps) {
   const title = `${t(`common.practiceTypes.${session.type}`)} · ${amount}`;
   return (
     <View style={styles.row} testID="session-row">
-      <PracticeMark type={session.type} />
+      <MarkIcon mark={PRACTICE_MARKS[session.type]} />
       <View accessible style={styles.text}>
         <AppText variant="label">{title}</AppText>
         <AppText variant="caption" color="muted">

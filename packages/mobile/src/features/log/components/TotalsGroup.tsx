@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PracticeMark } from "@/components/practice-mark/PracticeMark";
+import { MarkIcon } from "@/components/marks/MarkIcon";
+import { PRACTICE_MARKS } from "@/components/marks/practiceMarks";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { RowGroup } from "@/components/ui/list-row/RowGroup";
 import { useFormatters } from "@/i18n/useFormatters";
@@ -23,7 +24,7 @@ export function TotalsGroup({ title, totals, testIDPrefix }: TotalsGroupProps) {
         const value = isCountedType(type) ? count : Math.floor(durationSec / 60);
         return (
           <View key={type} accessible style={styles.row}>
-            <PracticeMark type={type} />
+            <MarkIcon mark={PRACTICE_MARKS[type]} />
             <AppText style={styles.name}>
               {isCountedType(type) ? typeName : t("log.inMinutes", { practice: typeName })}
             </AppText>

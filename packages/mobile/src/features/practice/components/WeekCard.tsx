@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { DayCell } from "@/components/month-grid/DayCell";
-import { usePracticeDayContent } from "@/components/practice-mark/usePracticeDayContent";
+import { usePracticeDayContent } from "@/components/month-grid/usePracticeDayContent";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { ListRow } from "@/components/ui/list-row/ListRow";
 import { RowGroup } from "@/components/ui/list-row/RowGroup";

@@ -10,14 +10,22 @@ import { GlSurface } from "./GlSurface";
 import type { GlSurfaceProps } from "./glSurfaceProps";
 
 type SceneViewProps = Pick<GlSurfaceProps, "onContextChange"> & {
-  /** null while there is nothing to draw, or the temple is hidden. */
+  /** null while there is nothing to draw. */
   scene: LoadedScene | null;
+  isVisible: boolean;
   width: number;
   height: number;
   bellLogSwing: SharedValue<number>;
 };
 
-export function SceneView({ scene, width, height, bellLogSwing, onContextChange }: SceneViewProps) {
+export function SceneView({
+  scene,
+  isVisible,
+  width,
+  height,
+  bellLogSwing,
+  onContextChange,
+}: SceneViewProps) {
   const visit = useVisit();
   const [resolution] = useState(() => createAdaptiveResolution(PixelRatio.get()));
   const [pixelRatio, setPixelRatio] = useState(() => resolution.getPixelRatio(true));
@@ -31,7 +39,7 @@ export function SceneView({ scene, width, height, bellLogSwing, onContextChange 
   }, [scene, bufferWidth, bufferHeight]);
 
   useEffect(() => {
-    if (!scene) return visit.finishRoute();
+    if (!scene || !isVisible) return visit.finishRoute();
     return startFrameLoop({
       visit,
       resolution,
@@ -39,7 +47,7 @@ export function SceneView({ scene, width, height, bellLogSwing, onContextChange 
       drawFrame: scene.drawFrame,
       onPixelRatioChange: setPixelRatio,
     });
-  }, [scene, visit, resolution, bellLogSwing]);
+  }, [scene, isVisible, visit, resolution, bellLogSwing]);
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>

@@ -66,7 +66,8 @@ export function TempleScreen({
     <View role="main" style={styles.screen} onLayout={handleLayout} testID="temple-screen">
       {layout && (
         <SceneView
-          scene={visibleScene}
+          scene={scene}
+          isVisible={isVisible}
           width={layout.width}
           height={layout.height}
           bellLogSwing={logSwing}

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { usePracticeTotals } from "@/hooks/usePracticeTotals";
 import { listPractisedTypes } from "@/lib/practice/practiceTotals";
 
-import type { DayCellContent } from "../month-grid/DayCell";
-import { PracticeMarkRow } from "./PracticeMarkRow";
+import { PRACTICE_MARKS } from "../marks/practiceMarks";
+import type { DayCellContent } from "./DayCell";
 
 export function usePracticeDayContent(): (date: IsoDate) => DayCellContent {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export function usePracticeDayContent(): (date: IsoDate) => DayCellContent {
   return (date) => {
     const types = listPractisedTypes(totalsByDate?.[date]);
     return {
-      marks: <PracticeMarkRow types={types} />,
+      marks: types.map((type) => PRACTICE_MARKS[type]),
       descriptions: types.map((type) => t(`common.practiceTypes.${type}`)),
       tint: types.length > 0 ? "brandWash" : undefined,
     };
