@@ -1,4 +1,5 @@
 import { listPhrases, type Phrase } from "@/lib/phrases/listPhrases";
+import { selectPhrase } from "@/lib/phrases/selectPhrase";
 import { CUSTOM_PHRASES_DOCUMENT } from "@/store/customPhrases";
 
 import { useDocument } from "./useDocument";
@@ -9,4 +10,9 @@ export function usePhrases(): Phrase[] {
   const { value: customPhrases } = useDocument(CUSTOM_PHRASES_DOCUMENT);
   const traditionId = useSetting("traditionId");
   return listPhrases(traditionId, customPhrases);
+}
+
+/** The phrase that the mala counts, or undefined when it counts without one. */
+export function useMalaPhrase(): Phrase | undefined {
+  return selectPhrase(usePhrases(), useSetting("malaPhraseId"));
 }

@@ -8,6 +8,7 @@ import { useTheme } from "@/theme/useTheme";
 
 import { SnackHost } from "./SnackHost";
 import { StorageNotice } from "./StorageNotice";
+import { useBrowserTabSync } from "./useBrowserTabSync";
 import { useReloadOnTimeZoneChange } from "./useReloadOnTimeZoneChange";
 import { useSpaceKeyActivation } from "./useSpaceKeyActivation";
 
@@ -15,6 +16,7 @@ export function RootNavigator() {
   const { colors } = useTheme();
   const direction = getDirection(useLanguage());
   useSpaceKeyActivation();
+  useBrowserTabSync();
   useReloadOnTimeZoneChange();
   useEffect(() => hideSplashScreen(), []);
   return (

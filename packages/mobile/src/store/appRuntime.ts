@@ -17,7 +17,7 @@ export function createAppRuntime(services: Services) {
   const storageHealth = createStorageHealth();
   const practiceLog = createPracticeLog(services.storage, storageHealth);
   const recorder = createPracticeRecorder(services.storage, practiceLog, storageHealth);
-  const documentsByKey = new Map<string, unknown>();
+  const documentsByKey = new Map<string, Pick<StoredDocument<unknown>, "synchronize">>();
 
   /** Returns the one instance of a document. The first call starts loading it. */
   function getDocument<Value>(definition: DocumentDefinition<Value>): StoredDocument<Value> {
@@ -29,8 +29,14 @@ export function createAppRuntime(services: Services) {
     return documentsByKey.get(definition.keyPrefix) as StoredDocument<Value>;
   }
 
+  /** Reads every loaded record again, to include writes from another browser tab. */
+  async function reloadRecords(): Promise<void> {
+    const documentLoads = Array.from(documentsByKey.values(), ({ synchronize }) => synchronize());
+    await Promise.all([...documentLoads, practiceLog.reloadTotals()]);
+  }
+
   const settings = getDocument(SETTINGS_DOCUMENT);
-  return { services, storageHealth, practiceLog, recorder, settings, getDocument };
+  return { services, storageHealth, practiceLog, recorder, settings, getDocument, reloadRecords };
 }
 
 /** Returns a getter that builds one instance for each runtime, on first use. */

@@ -25,3 +25,11 @@ export const CUSTOM_PHRASES_DOCUMENT: DocumentDefinition<CustomPhrase[]> = {
   schema: v.array(customPhraseSchema),
   defaultValue: [],
 };
+
+export function setPhraseDeleted(
+  phrases: CustomPhrase[],
+  phraseId: string,
+  isDeleted: boolean,
+): CustomPhrase[] {
+  return phrases.map((phrase) => (phrase.id === phraseId ? { ...phrase, isDeleted } : phrase));
+}

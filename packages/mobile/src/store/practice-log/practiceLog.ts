@@ -56,6 +56,9 @@ export function createPracticeLog(storage: KeyValueStorage, health: StorageHealt
       else await rebuildTotals(month, await repository.readShards(locations));
     });
     await Promise.all(monthLoads);
+    for (const month of totalsByMonth.keys()) {
+      if (!locationsByMonth.has(month)) totalsByMonth.delete(month);
+    }
   }
 
   function loadTotals(): Promise<void> {
@@ -70,6 +73,13 @@ export function createPracticeLog(storage: KeyValueStorage, health: StorageHealt
         health.reportFailure({ key: KEY_LIST_FAILURE, kind: "unreadable", retry: loadTotals });
       }
     });
+  }
+
+  /** Reads loaded totals again, to include writes from another browser tab. */
+  async function reloadTotals(): Promise<void> {
+    if (!hasLoadedTotals) return;
+    // On failure the previous totals stay published.
+    await enqueue(readTotals).then(publishTotals, () => undefined);
   }
 
   async function readMonthShards(month: IsoMonth): Promise<MonthReadResult> {
@@ -153,6 +163,7 @@ export function createPracticeLog(storage: KeyValueStorage, health: StorageHealt
   return {
     store,
     loadTotals,
+    reloadTotals,
     readMonth,
     readAllSessions,
     saveSessions,

@@ -15,6 +15,7 @@ import type { Accumulation } from "@/store/accumulations";
 import { SPACE } from "@/theme/tokens";
 
 import type { AccumulationProgress } from "../lib/computeProgress";
+import { OpenCounterButton } from "./OpenCounterButton";
 
 type AccumulationCardProps = {
   accumulation: Accumulation;
@@ -75,6 +76,7 @@ export function AccumulationCard({ accumulation, progress, onEdit }: Accumulatio
               ? t("accumulations.finishDate", { date: formatDate(finishDate) })
               : t("accumulations.noFinishDate")}
           </AppText>
+          <OpenCounterButton phraseId={accumulation.phraseId} />
         </>
       )}
     </Panel>

@@ -7,6 +7,7 @@ import { KeepAwake } from "@/components/keep-awake/KeepAwake";
 import { Chip } from "@/components/ui/chip/Chip";
 import { Figure } from "@/components/ui/figure/Figure";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
+import { StatusPill } from "@/components/ui/status-pill/StatusPill";
 import { useFormatters } from "@/i18n/useFormatters";
 import { SPACE } from "@/theme/tokens";
 
@@ -31,6 +32,15 @@ export function HallBowControls({ onBow }: { onBow?: () => void }) {
 
   return (
     <View style={styles.controls}>
+      {roundCount > 0 && (
+        <View style={styles.rounds}>
+          <StatusPill
+            tone="highlight"
+            label={t("common.counter.roundComplete", { round: roundCount })}
+            testID="bow-rounds"
+          />
+        </View>
+      )}
       <BowGoalPicker />
       <View style={styles.row}>
         <View style={styles.count}>
@@ -65,6 +75,7 @@ export function HallBowControls({ onBow }: { onBow?: () => void }) {
 const styles = StyleSheet.create({
   controls: { gap: SPACE.md },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.sm },
+  rounds: { alignSelf: "center" },
   count: { minWidth: 60 },
   bowButton: { flexGrow: 1 },
 });

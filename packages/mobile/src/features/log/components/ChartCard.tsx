@@ -2,7 +2,6 @@ import { getWeekday, type IsoDate, parseIsoDate } from "@pinegate/calendar/civil
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ChipGroup } from "@/components/ui/chip/ChipGroup";
 import { Figure } from "@/components/ui/figure/Figure";
 import { Panel } from "@/components/ui/panel/Panel";
 import { Section } from "@/components/ui/section/Section";
@@ -68,7 +67,7 @@ export function ChartCard({ date, totalsByDate }: { date: IsoDate; totalsByDate:
           formatLabel={formatAxisLabel}
           description={[rangeText, ...barDescriptions].join(", ")}
         />
-        <ChipGroup
+        <Segments
           label={t("log.kind")}
           options={CHART_METRICS.map((value) => ({
             value,

@@ -7,6 +7,7 @@ import { AppText } from "@/components/ui/app-text/AppText";
 import { RowGroup } from "@/components/ui/list-row/RowGroup";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
 import { Spinner } from "@/components/ui/spinner/Spinner";
+import { useMalaPhrase } from "@/hooks/usePhrases";
 import { useServices } from "@/hooks/useRuntime";
 import { useToday } from "@/hooks/useToday";
 import type { PracticeSession } from "@/lib/practice/practiceSession";
@@ -23,11 +24,13 @@ export function DaySessions({ date }: { date: IsoDate }) {
   const { createId } = useServices();
   const { deleteSession } = useSessionActions();
   const sessions = useDaySessions(date);
+  const phraseId = useMalaPhrase()?.id ?? null;
   const isFuture = date > useToday();
   const [editor, setEditor] = useState<{ title: string; session: PracticeSession } | null>(null);
 
   function addSession(): void {
-    setEditor({ title: t("log.add"), session: createBlankSession(createId(), date, Date.now()) });
+    const session = { ...createBlankSession(createId(), date, Date.now()), phraseId };
+    setEditor({ title: t("log.add"), session });
   }
 
   if (isFuture && !sessions?.length) return null;

@@ -14,6 +14,7 @@ import {
   CUSTOM_PHRASES_DOCUMENT,
   MAX_PHRASE_LENGTH,
   phraseTextSchema,
+  setPhraseDeleted,
 } from "@/store/customPhrases";
 
 type PhraseFormProps = {
@@ -45,10 +46,8 @@ export function PhraseForm({ phraseId, text, onChangeText, onDone }: PhraseFormP
     onDone();
   }
 
-  function deletePhrase(): void {
-    void update((phrases) =>
-      phrases.map((phrase) => (phrase.id === phraseId ? { ...phrase, isDeleted: true } : phrase)),
-    );
+  function deletePhrase(id: string): void {
+    void update((phrases) => setPhraseDeleted(phrases, id, true));
     onDone();
   }
 
@@ -73,7 +72,7 @@ export function PhraseForm({ phraseId, text, onChangeText, onDone }: PhraseFormP
         {phraseId !== null && (
           <ConfirmedDeleteButton
             title={t("mala.deleteTitle")}
-            onDelete={deletePhrase}
+            onDelete={() => deletePhrase(phraseId)}
             testID="phrase-delete"
           />
         )}

@@ -7,8 +7,8 @@ import { PillButton } from "@/components/ui/pill-button/PillButton";
 import { FormSheet } from "@/components/ui/sheet/FormSheet";
 import { useUpdateSettings } from "@/hooks/useSetting";
 import type { Phrase } from "@/lib/phrases/listPhrases";
+import { NO_PHRASE_ID } from "@/lib/phrases/selectPhrase";
 
-import { NO_PHRASE_ID } from "../lib/selectPhrase";
 import { PhraseForm } from "./PhraseForm";
 
 const TITLE_KEYS = {

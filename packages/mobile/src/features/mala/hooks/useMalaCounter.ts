@@ -1,11 +1,10 @@
-import { usePhrases } from "@/hooks/usePhrases";
+import { useMalaPhrase } from "@/hooks/usePhrases";
 import { useRoundCounter } from "@/hooks/useRoundCounter";
 import { useServices } from "@/hooks/useRuntime";
 import { useSetting } from "@/hooks/useSetting";
 import { useSounds } from "@/hooks/useSounds";
 
 import { FULL_MALA_BEAD_COUNT, getBeadCount } from "../lib/ringGeometry";
-import { selectPhrase } from "../lib/selectPhrase";
 
 const SOUND_IDS = ["bead", "smallBell", "woodenFish"] as const;
 
@@ -14,7 +13,7 @@ export function useMalaCounter() {
   const playSound = useSounds("temple", SOUND_IDS);
   const isSoundOn = useSetting("malaSoundOn");
   const goal = useSetting("malaGoal");
-  const phrase = selectPhrase(usePhrases(), useSetting("malaPhraseId"));
+  const phrase = useMalaPhrase();
   const { counter, resetCount } = useRoundCounter({
     type: "mala",
     goal,

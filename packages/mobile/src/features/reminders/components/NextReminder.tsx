@@ -26,8 +26,8 @@ export function NextReminder() {
     <RowGroup title={t("reminders.next")}>
       <ListRow
         glyph="bell"
-        title={reminder.title}
-        detail={`${dateText} · ${formatTime(fireAt.getHours(), fireAt.getMinutes())}`}
+        title={`${dateText} · ${formatTime(fireAt.getHours(), fireAt.getMinutes())}`}
+        detail={reminder.title}
         onPress={() => router.navigate(reminder.route)}
         testID="next-reminder"
       />

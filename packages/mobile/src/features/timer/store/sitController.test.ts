@@ -122,6 +122,17 @@ it("does not extend a sit that another tab has ended", async () => {
   expect(await phone.readSessions()).toMatchObject([{ durationSec: 100 }]);
 });
 
+it("does not replace a sit that another tab has started", async () => {
+  const phone = createFakePhone();
+  const staleTab = await launchTimer(phone);
+  await startSit(phone, { durationMin: 5 });
+  await phone.advanceTime(100);
+  await staleTab.controller.start(buildConfig({ durationMin: 1 }));
+  await phone.advanceTime(300);
+
+  expect(await phone.readSessions()).toMatchObject([{ durationSec: 300 }]);
+});
+
 it("counts as active until the ending bell has decayed", async () => {
   const phone = createFakePhone();
   const { runtime } = await startSit(phone, { durationMin: 1 });

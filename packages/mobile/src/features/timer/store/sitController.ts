@@ -84,6 +84,16 @@ function createSitController(runtime: AppRuntime) {
     });
   }
 
+  async function restoreSit(): Promise<void> {
+    await logEndedSit();
+    const sit = sitDocument.getValue();
+    if (!sit || !isRunning(sit, Date.now())) {
+      // A sit that has just been logged may still be ringing its ending bell.
+      if (!store.getState().result) stopBells();
+    } else if (bells?.originMs === sit.originMs) bells.scheduler.recoverAudio();
+    else startBells(sit, null);
+  }
+
   sitDocument.store.subscribe(publishActivity);
 
   return {
@@ -106,7 +116,13 @@ function createSitController(runtime: AppRuntime) {
       };
       store.setState({ result: null });
       startBells(sit, 0);
-      await sitDocument.update(() => sit);
+      await sitDocument.update((storedSit) => storedSit ?? sit);
+      const activeSit = sitDocument.getValue();
+      // Another browser tab stored a sit first, and replacing it would lose its session.
+      if (activeSit && activeSit.id !== sit.id) {
+        stopBells();
+        await restoreSit();
+      }
     },
     pause(): void {
       applyTransition(pauseSit);
@@ -125,15 +141,7 @@ function createSitController(runtime: AppRuntime) {
       return logEndedSit();
     },
     /** Catches up with storage and the clock. Call at launch and on each return to the foreground. */
-    async restore(): Promise<void> {
-      await logEndedSit();
-      const sit = sitDocument.getValue();
-      if (!sit || !isRunning(sit, Date.now())) {
-        // A sit that has just been logged may still be ringing its ending bell.
-        if (!store.getState().result) stopBells();
-      } else if (bells?.originMs === sit.originMs) bells.scheduler.recoverAudio();
-      else startBells(sit, null);
-    },
+    restore: restoreSit,
     dismissResult(): void {
       if (!store.getState().result) return;
       const unsavedSit = sitDocument.getValue();

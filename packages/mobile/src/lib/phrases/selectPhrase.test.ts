@@ -1,7 +1,6 @@
 import { expect, it } from "vitest";
 
-import { listPhrases } from "@/lib/phrases/listPhrases";
-
+import { listPhrases } from "./listPhrases";
 import { NO_PHRASE_ID, selectPhrase } from "./selectPhrase";
 
 const phrases = listPhrases("tibet", [

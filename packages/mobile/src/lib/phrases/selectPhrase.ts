@@ -1,4 +1,4 @@
-import type { Phrase } from "@/lib/phrases/listPhrases";
+import type { Phrase } from "./listPhrases";
 
 /** The `malaPhraseId` setting for counting without a phrase. */
 export const NO_PHRASE_ID = "none";
