@@ -3,8 +3,10 @@ import { useIsFocused } from "expo-router";
 import { HallBowControls } from "@/features/bows/components/HallBowControls";
 import { ChantingButton } from "@/features/chanting/components/ChantingButton";
 import { useTempleChanting } from "@/features/chanting/hooks/useChanting";
+import { ActiveGuidedCard } from "@/features/guided/components/ActiveGuidedCard";
 import { TempleScreen } from "@/features/temple/components/TempleScreen";
 import { useVisitState } from "@/features/temple/hooks/useVisit";
+import { ActiveSitCard } from "@/features/timer/components/ActiveSitCard";
 import { VisitorsIndicator } from "@/features/visitors/components/VisitorsIndicator";
 import { useHeartbeats, useLiveCount } from "@/features/visitors/hooks/useLiveVisitors";
 import { useIsForeground } from "@/hooks/useIsForeground";
@@ -24,6 +26,8 @@ export default function TempleRoute() {
         <>
           <ChantingButton />
           <VisitorsIndicator />
+          {isVisible && <ActiveSitCard isFloating />}
+          {isVisible && <ActiveGuidedCard isFloating />}
         </>
       }
       renderBowControls={(onBow) => <HallBowControls onBow={onBow} />}

@@ -10,7 +10,8 @@ export function createBusiestFrame(camera: Readonly<CameraPose>): FrameState {
     ...createFrameState(camera),
     localHour: 22,
     isFestival: true,
-    isIncenseLit: true,
+    secondsSinceIncenseLit: 60,
+    walkTarget: { x: 0, z: 0 },
     liveVisitorCount: LIVE_ROUTES.length,
   };
 }

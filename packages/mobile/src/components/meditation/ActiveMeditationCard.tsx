@@ -7,6 +7,7 @@ import { AppText } from "../ui/app-text/AppText";
 import type { GlyphName } from "../ui/glyph/glyphRegistry";
 import { ListRow } from "../ui/list-row/ListRow";
 import { RowGroup } from "../ui/list-row/RowGroup";
+import { PillButton } from "../ui/pill-button/PillButton";
 
 type ActiveMeditationCardProps = {
   title: string;
@@ -14,6 +15,8 @@ type ActiveMeditationCardProps = {
   glyph: GlyphName;
   valueSec: number;
   route: Href;
+  /** Shows only the glyph and the time, as a pill over the temple's scene. */
+  isFloating?: boolean;
   testID: string;
 };
 
@@ -22,11 +25,25 @@ export function ActiveMeditationCard({
   detail,
   valueSec,
   route,
+  isFloating = false,
   ...rowProps
 }: ActiveMeditationCardProps) {
   const router = useRouter();
   const { isCompact } = useLayout();
   const time = useFormatters().formatStopwatch(valueSec);
+  const openMeditation = () => router.navigate(route);
+  if (isFloating) {
+    return (
+      <PillButton
+        variant="floating"
+        glyph={rowProps.glyph}
+        label={time}
+        accessibilityLabel={[rowProps.title, detail, time].join(", ")}
+        onPress={openMeditation}
+        testID={rowProps.testID}
+      />
+    );
+  }
   return (
     <RowGroup>
       <ListRow
@@ -39,7 +56,7 @@ export function ActiveMeditationCard({
             </AppText>
           )
         }
-        onPress={() => router.navigate(route)}
+        onPress={openMeditation}
       />
     </RowGroup>
   );

@@ -71,6 +71,7 @@ test("a save leaves a corrupt shard untouched", async () => {
   expect(await practiceLog.readAllSessions()).toEqual({
     sessions: [session],
     skippedShardCount: 1,
+    hasUnreadableShard: false,
   });
 });
 

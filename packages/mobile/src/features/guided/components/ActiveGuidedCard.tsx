@@ -5,7 +5,7 @@ import { ActiveMeditationCard } from "@/components/meditation/ActiveMeditationCa
 import { useGuided } from "../hooks/useGuided";
 
 /** Renders nothing while no guided meditation is in progress. */
-export function ActiveGuidedCard() {
+export function ActiveGuidedCard({ isFloating }: { isFloating?: boolean }) {
   const { t } = useTranslation();
   const { playback } = useGuided();
   if (!playback) return null;
@@ -16,6 +16,7 @@ export function ActiveGuidedCard() {
       glyph="headphones"
       valueSec={playback.positionSec}
       route="/practice/guided"
+      isFloating={isFloating}
       testID="active-guided"
     />
   );

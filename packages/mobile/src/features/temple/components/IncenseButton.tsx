@@ -20,7 +20,7 @@ export function IncenseButton() {
           variant="floating"
           glyph="flame"
           label={t("temple.offerIncense")}
-          onPress={offerIncense}
+          onPress={() => offerIncense(Date.now())}
           testID="offer-incense"
         />
       )}

@@ -12,7 +12,7 @@ const CLOCK_INTERVAL_MS = 5000;
 
 /** Copies the clock, the calendar and the settings into the frame state. */
 export function useSceneConditions(isVisible: boolean, liveVisitorCount: number): void {
-  const { updateFrame } = useVisit();
+  const { updateFrame, setClock } = useVisit();
   const today = useToday();
   const traditionId = useSetting("traditionId");
   const hasResidents = useSetting("residentVisitors");
@@ -29,12 +29,8 @@ export function useSceneConditions(isVisible: boolean, liveVisitorCount: number)
 
   useEffect(() => {
     if (!isVisible) return;
-    function updateLocalHour(): void {
-      const now = new Date();
-      updateFrame({ localHour: now.getHours() + now.getMinutes() / 60 + now.getSeconds() / 3600 });
-    }
-    updateLocalHour();
-    const interval = setInterval(updateLocalHour, CLOCK_INTERVAL_MS);
+    setClock(new Date());
+    const interval = setInterval(() => setClock(new Date()), CLOCK_INTERVAL_MS);
     return () => clearInterval(interval);
-  }, [updateFrame, isVisible]);
+  }, [setClock, isVisible]);
 }

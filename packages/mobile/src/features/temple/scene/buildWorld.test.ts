@@ -66,12 +66,14 @@ describe("visitors", () => {
   });
 });
 
-it.each([{ isFestival: false }, { isIncenseLit: false }, { localHour: 12 }])(
-  "draws less with %o",
-  (overrides) => {
-    expect(getVisibleMeshes(overrides).length).toBeLessThan(getVisibleMeshes().length);
-  },
-);
+it.each([
+  { isFestival: false },
+  { secondsSinceIncenseLit: null },
+  { walkTarget: undefined },
+  { localHour: 12 },
+])("draws less with %o", (overrides) => {
+  expect(getVisibleMeshes(overrides).length).toBeLessThan(getVisibleMeshes().length);
+});
 
 it("a full swing carries the log across the gap to the bell", () => {
   const getDepths = (bellLogSwing: number) =>

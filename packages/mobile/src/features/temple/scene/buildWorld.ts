@@ -8,6 +8,7 @@ import { createBell } from "./parts/bell";
 import { createFallingLeaves } from "./parts/fallingLeaves";
 import { createIncense } from "./parts/incense";
 import { createSky } from "./parts/sky";
+import { createWalkMarker } from "./parts/walkMarker";
 import { createMaterial } from "./shaders/createMaterial";
 import { SOLID_PROGRAM } from "./shaders/solid";
 import { createNoiseTexture } from "./textures/noise";
@@ -64,6 +65,7 @@ export function* buildWorld(): Generator<void, World> {
     createFallingLeaves(uniforms),
     createBell(solidMaterial),
     createIncense(solidMaterial, uniforms),
+    createWalkMarker(solidMaterial),
   ];
   const scene = new Scene().add(...parts.map((part) => part.object));
   let litHour = Infinity;

@@ -1,4 +1,5 @@
 import type { CameraPose } from "../lib/navigation/cameraRig";
+import type { Point } from "../lib/planGeometry";
 
 /** Everything that a frame depends on. Keep one object and update it in place. */
 export type FrameState = {
@@ -13,7 +14,10 @@ export type FrameState = {
   hasResidents: boolean;
   /** Other people who are present. At most 12 are drawn. */
   liveVisitorCount: number;
-  isIncenseLit: boolean;
+  /** null while no incense burns. */
+  secondsSinceIncenseLit: number | null;
+  /** Where the current tap-to-walk route ends. */
+  walkTarget: Point | undefined;
   /** -1 is drawn fully back, 0 hangs at rest, and 1 touches the bell. */
   bellLogSwing: number;
   /** Infinity before the first strike. */
@@ -30,7 +34,8 @@ export function createFrameState(camera: Readonly<CameraPose>): FrameState {
     isFestival: false,
     hasResidents: true,
     liveVisitorCount: 0,
-    isIncenseLit: false,
+    secondsSinceIncenseLit: null,
+    walkTarget: undefined,
     bellLogSwing: 0,
     secondsSinceBellStrike: Infinity,
     isMotionReduced: false,

@@ -3,7 +3,7 @@ import { expect, test, vi } from "vitest";
 import { ZONE_IDS } from "@/lib/zones";
 
 import { VIEWPOINTS } from "../data/places";
-import { createTempleVisit } from "./templeVisit";
+import { createTempleVisit, INCENSE_BURN_MS } from "./templeVisit";
 
 test("looking around notifies no subscriber", () => {
   const visit = createTempleVisit();
@@ -41,4 +41,23 @@ test("an instant walk from the bench stands the user up at the target", () => {
     hallDistanceMetres: 0,
     isSeated: false,
   });
+});
+
+test.each([
+  { elapsedMs: INCENSE_BURN_MS - 1, expected: true },
+  { elapsedMs: INCENSE_BURN_MS, expected: false },
+])("isIncenseLit is $expected after $elapsedMs ms", ({ elapsedMs, expected }) => {
+  const visit = createTempleVisit();
+  visit.offerIncense(0);
+  visit.setClock(new Date(elapsedMs));
+  expect(visit.store.getState().isIncenseLit).toBe(expected);
+});
+
+test("a tapped point is marked until the walk ends", () => {
+  const visit = createTempleVisit();
+  const target = { x: VIEWPOINTS.courtyard.x, z: VIEWPOINTS.courtyard.z };
+  visit.walkTo(target, false);
+  expect(visit.frame.walkTarget).toEqual(target);
+  visit.finishRoute();
+  expect(visit.frame.walkTarget).toBeUndefined();
 });

@@ -11,6 +11,7 @@ const TURN_RADIANS_PER_SECOND = 1.6;
 const SKIP_STEP_SECONDS = 0.25;
 /** Rounding limits how often a walk notifies subscribers. */
 const DISTANCE_STEP_METRES = 0.5;
+export const INCENSE_BURN_MS = 3_600_000;
 
 export type VisitState = {
   zone: ZoneId;
@@ -37,6 +38,7 @@ export function createTempleVisit() {
   }));
   let destination: ZoneId | null = null;
   let turnAxis = 0;
+  let incenseEndsAtMs = 0;
   let isDrawingSmoothly = false;
 
   function getHallDistance(zone: ZoneId): number {
@@ -50,6 +52,7 @@ export function createTempleVisit() {
     const isSeated = walker.isSeated();
     if (zone === destination || !walker.isFollowingRoute()) destination = null;
 
+    frame.walkTarget = walker.getWalkTarget();
     const state = store.getState();
     const isUnchanged =
       zone === state.zone &&
@@ -57,6 +60,11 @@ export function createTempleVisit() {
       hallDistanceMetres === state.hallDistanceMetres &&
       isSeated === state.isSeated;
     if (!isUnchanged) store.setState({ zone, destination, hallDistanceMetres, isSeated });
+  }
+
+  function setIncenseLit(isIncenseLit: boolean): void {
+    frame.secondsSinceIncenseLit = isIncenseLit ? 0 : null;
+    store.setState({ isIncenseLit });
   }
 
   function skipToRouteEnd(): void {
@@ -87,6 +95,7 @@ export function createTempleVisit() {
       walker.step(deltaSeconds);
       frame.elapsedSeconds += deltaSeconds;
       frame.secondsSinceBellStrike += deltaSeconds;
+      if (frame.secondsSinceIncenseLit !== null) frame.secondsSinceIncenseLit += deltaSeconds;
       frame.bellLogSwing = bellLogSwing;
       publishState();
     },
@@ -114,9 +123,14 @@ export function createTempleVisit() {
       skipToRouteEnd();
       publishState();
     },
-    offerIncense(): void {
-      frame.isIncenseLit = true;
-      store.setState({ isIncenseLit: true });
+    offerIncense(nowMs: number): void {
+      incenseEndsAtMs = nowMs + INCENSE_BURN_MS;
+      setIncenseLit(true);
+    },
+    /** Applies the wall clock to the lighting and the incense. */
+    setClock(now: Date): void {
+      frame.localHour = now.getHours() + now.getMinutes() / 60 + now.getSeconds() / 3600;
+      if (store.getState().isIncenseLit && now.getTime() >= incenseEndsAtMs) setIncenseLit(false);
     },
   };
 }

@@ -8,12 +8,12 @@ import { getSitReading } from "../lib/getSitReading";
 import type { Sit } from "../lib/sit";
 
 /** Renders nothing while there is no sit. */
-export function ActiveSitCard() {
+export function ActiveSitCard({ isFloating }: { isFloating?: boolean }) {
   const { sit } = useSit();
-  return sit && <SitCard sit={sit} />;
+  return sit && <SitCard sit={sit} isFloating={isFloating} />;
 }
 
-function SitCard({ sit }: { sit: Sit }) {
+function SitCard({ sit, isFloating }: { sit: Sit; isFloating?: boolean }) {
   const { t } = useTranslation();
   const { label, valueSec } = getSitReading(sit, useSitClock(sit));
   return (
@@ -23,6 +23,7 @@ function SitCard({ sit }: { sit: Sit }) {
       glyph="timer"
       valueSec={valueSec}
       route="/practice/timer"
+      isFloating={isFloating}
       testID="active-sit"
     />
   );

@@ -17,6 +17,7 @@ import { containsPoint, getDistance, getYawDifference, type Point } from "../pla
 import { EYE_HEIGHT } from "./cameraRig";
 import { BODY_RADIUS, getClearance } from "./collision";
 import { createWalker, type Walker } from "./createWalker";
+import { MAX_TURN_RADIANS_PER_SECOND } from "./route";
 
 const STEP_SECONDS = 1 / 30;
 
@@ -171,4 +172,12 @@ describe("the camera", () => {
     walker.setJoystick(0, 1);
     expect(new Set(simulate(walker, 3).map(({ y }) => y))).toEqual(new Set([EYE_HEIGHT]));
   });
+});
+
+it("limits the turn rate on a route that starts behind the camera", () => {
+  const walker = createWalkerAt("main-hall");
+  walker.travelTo("bench");
+  const yaws = simulate(walker, 10).map(({ yaw }) => yaw);
+  const yawSteps = yaws.slice(1).map((yaw, index) => Math.abs(yaw - yaws[index]!));
+  expect(Math.max(...yawSteps) / STEP_SECONDS).toBeCloseTo(MAX_TURN_RADIANS_PER_SECOND);
 });

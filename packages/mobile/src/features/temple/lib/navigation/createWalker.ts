@@ -35,6 +35,8 @@ export type Walker = {
   getDistanceToHallDoor(): number;
   isSeated(): boolean;
   isFollowingRoute(): boolean;
+  /** The end of a route that `walkTo` started, until it is reached or cancelled. */
+  getWalkTarget(): Point | undefined;
 };
 
 export function createWalker(): Walker {
@@ -96,5 +98,6 @@ export function createWalker(): Walker {
     getDistanceToHallDoor: () => getDistance(rig.camera, HALL_DOOR),
     isSeated: rig.isSeated,
     isFollowingRoute: () => route !== undefined,
+    getWalkTarget: () => (route?.arrival ? undefined : route?.waypoints.at(-1)),
   };
 }

@@ -9,14 +9,17 @@ const BRISK_BEYOND_METRES = 40;
 /** Travel from the Places list speeds up so that it takes about this long at most. */
 const MAX_TRAVEL_SECONDS = 4;
 const FINAL_TURN_SECONDS = 1.1;
+const ACCELERATION_SECONDS = 0.7;
 const BRAKING_SECONDS = 0.3;
 const TURN_RATE = 3.5;
+export const MAX_TURN_RADIANS_PER_SECOND = 2;
 const ANGLE_TOLERANCE = 0.004;
 
 export type Route = {
   waypoints: Point[];
   remainingMetres: number;
   metresPerSecond: number;
+  elapsedSeconds: number;
   /** The facing to end on. Without it the route ends facing the way it went. */
   arrival?: Viewpoint;
 };
@@ -31,6 +34,7 @@ export function planWalk(start: Point, target: Point): Route {
       0,
     ),
     metresPerSecond: isDistant ? BRISK_METRES_PER_SECOND : WALK_METRES_PER_SECOND,
+    elapsedSeconds: 0,
   };
 }
 
@@ -64,18 +68,23 @@ export function followRoute(
 ): boolean {
   const remainingSeconds = route.remainingMetres / route.metresPerSecond;
   const braking = clamp(remainingSeconds / BRAKING_SECONDS, 0.2, 1);
-  advancePosition(route, pose, route.metresPerSecond * braking * deltaSeconds);
+  route.elapsedSeconds += deltaSeconds;
+  const speedFraction = Math.min(route.elapsedSeconds / ACCELERATION_SECONDS, braking);
+  advancePosition(route, pose, route.metresPerSecond * speedFraction * deltaSeconds);
 
   const next = route.waypoints[0];
   if (!canTurn) return !next;
   const turn = getDampingFraction(TURN_RATE, deltaSeconds);
+  const maxYawStep = MAX_TURN_RADIANS_PER_SECOND * deltaSeconds;
   if (route.arrival && remainingSeconds < FINAL_TURN_SECONDS) {
     const yawGap = getYawDifference(pose.yaw, route.arrival.yaw);
     const pitchGap = route.arrival.pitch - pose.pitch;
-    pose.yaw += yawGap * turn;
+    pose.yaw += clamp(yawGap * turn, -maxYawStep, maxYawStep);
     pose.pitch += pitchGap * turn;
     return !next && Math.abs(yawGap) + Math.abs(pitchGap) < ANGLE_TOLERANCE;
   }
-  if (next) pose.yaw += getYawDifference(pose.yaw, getYawTowards(pose, next)) * turn;
-  return !next;
+  if (!next) return true;
+  const headingGap = getYawDifference(pose.yaw, getYawTowards(pose, next));
+  pose.yaw += clamp(headingGap * turn, -maxYawStep, maxYawStep);
+  return false;
 }

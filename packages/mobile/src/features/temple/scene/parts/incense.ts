@@ -1,4 +1,4 @@
-import { Group, type Material, Mesh, PlaneGeometry } from "three";
+import { Group, type Material, Mesh, PlaneGeometry, Uniform } from "three";
 
 import { addLathe } from "../geometry/curvedSurfaces";
 import { createGeometry } from "../geometry/meshBuilder";
@@ -12,6 +12,7 @@ import { BURNER_MOUTH } from "../structures/offerings";
 const STICK = { radius: 0.006, height: 0.26, emberHeight: 0.025 };
 /** The shader shapes the ribbon, so its size only sets the bounds for culling. */
 const RIBBON = { size: 3, segmentCount: 40 };
+const RISE_SECONDS = 6;
 
 export function createIncense(material: Material, uniforms: Uniforms): ScenePart {
   const { radius, height, emberHeight } = STICK;
@@ -37,17 +38,19 @@ export function createIncense(material: Material, uniforms: Uniforms): ScenePart
       createSurface("paper", 0xff4010, { glow: 1 }),
     );
   });
+  const smokeHeightFraction = new Uniform(0);
   const smoke = new Mesh(
     new PlaneGeometry(RIBBON.size, RIBBON.size, 1, RIBBON.segmentCount),
-    createMaterial(SMOKE_PROGRAM, uniforms),
+    createMaterial(SMOKE_PROGRAM, { ...uniforms, smokeHeightFraction }),
   );
   smoke.renderOrder = RENDER_ORDER.glows;
   const object = new Group().add(new Mesh(stick, material), smoke.translateY(height + emberHeight));
   object.position.set(...BURNER_MOUTH);
   return {
     object,
-    update(frame) {
-      object.visible = frame.isIncenseLit;
+    update({ secondsSinceIncenseLit }) {
+      object.visible = secondsSinceIncenseLit !== null;
+      smokeHeightFraction.value = Math.min((secondsSinceIncenseLit ?? 0) / RISE_SECONDS, 1);
     },
   };
 }

@@ -17,9 +17,12 @@ export const SMOKE_PROGRAM: Program = {
     }
   `,
   fragment: /* glsl */ `
+    uniform float smokeHeightFraction;
+
     void main() {
       float wisps = texture(noiseMap, vec2(0.12 * vRibbon.x, 0.3 * vRibbon.y - 0.035 * time)).r;
       float density = (1.0 - vRibbon.x * vRibbon.x) * (1.0 - vRibbon.y) * mix(1.0, smoothstep(0.25, 0.7, wisps), min(3.0 * vRibbon.y, 1.0));
+      density *= 1.0 - smoothstep(smokeHeightFraction, smokeHeightFraction + 0.12, vRibbon.y);
       gl_FragColor = vec4(0.9, 0.93, 1.0, 0.95 * density);
     }
   `,
