@@ -34,6 +34,10 @@ export const BHUTANESE_NYILO_DATES: ProclaimedDates = {
   2022: { month: 1, day: 1 },
 };
 
+/** Postponed for COVID-19: http://news.bbsi.co.kr/news/articleView.html?idxno=981175. */
+export const KOREAN_SUMMER_RETREAT_START_DATES: ProclaimedDates = { 2020: { month: 6, day: 6 } };
+export const KOREAN_SUMMER_RETREAT_END_DATES: ProclaimedDates = { 2020: { month: 9, day: 2 } };
+
 /** Days added to the full moon of Second Waso, by Myanmar year. */
 export const WASO_FULL_MOON_OFFSETS: Record<number, number> = {
   // 2015, from the exception table of yan9a/mmcal.

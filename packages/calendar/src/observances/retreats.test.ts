@@ -24,9 +24,13 @@ describe("findRetreat", () => {
     },
   );
 
-  it("provisionally starts a Korean retreat a month late when it contains a leap month", () => {
+  it("provisionally ends a Korean retreat a month early when it contains a leap month", () => {
     const retreat = findRetreat("korea", "2028-08-01")!;
-    expect(formatMonthAndDay("korea", retreat.from)).toBe("5/15");
+    expect(formatMonthAndDay("korea", retreat.to)).toBe("6/15");
     expect(retreat.provisional).toBe(true);
+  });
+
+  it("marks a Tibetan retreat provisional when month 6 is doubled", () => {
+    expect(findRetreat("tibet", "2024-08-25")?.provisional).toBe(true);
   });
 });

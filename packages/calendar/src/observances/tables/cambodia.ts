@@ -1,12 +1,6 @@
-import { getLoengSakDay, getMohaSongkranDay } from "../../engines/thai";
-import { onLunarDay, type YearlyRule } from "../dateRules";
+import { onLunarDay } from "../dateRules";
 import type { ObservanceTable } from "../tableTypes";
-import { createUposathaRows, RAINS_RETREAT } from "./theravada";
-
-const onKhmerNewYear: YearlyRule = (_calendar, year) => {
-  const julianDay = getMohaSongkranDay(year);
-  return { julianDay, dayCount: getLoengSakDay(year) - julianDay + 1 };
-};
+import { createUposathaRows, onSolarNewYear, RAINS_RETREAT } from "./theravada";
 
 export const CAMBODIA = {
   monthlyKind: "uposatha",
@@ -18,7 +12,7 @@ export const CAMBODIA = {
       id: "new-year",
       name: "khmer-new-year",
       about: "songkran",
-      rule: onKhmerNewYear,
+      rule: onSolarNewYear,
       native: "ចូលឆ្នាំថ្មី",
     },
     { id: "vesak", rule: onLunarDay(6, 15), native: "វិសាខបូជា" },

@@ -1,5 +1,15 @@
 import { getItem } from "../../getItem";
-import { onLunarDay, onSolarTerm, resolveDay, type YearlyRule } from "../dateRules";
+import {
+  KOREAN_SUMMER_RETREAT_END_DATES,
+  KOREAN_SUMMER_RETREAT_START_DATES,
+} from "../../proclamations";
+import {
+  applyProclamations,
+  onLunarDay,
+  onSolarTerm,
+  resolveDay,
+  type YearlyRule,
+} from "../dateRules";
 import type { ObservanceTable } from "../tableTypes";
 import { SUMMER_RETREAT } from "./china";
 
@@ -11,19 +21,21 @@ const SIX_AND_TEN = ["six-fast-days", ...TEN] as const;
 const MAIN = "main-monthly-days";
 
 /**
- * Angeo lasts three lunations. With a leap month inside it, the last day is held and the opening
- * moves, which the monastic codes leave open.
+ * Angeo lasts three lunations from the full moon of `startMonth`. With a leap month inside it, the
+ * Jogye order ended a month number early in 2009 and 2017, though no monastic code requires that.
  */
-function onAngeoStart(usualMonth: number): YearlyRule {
+function onAngeoDay(startMonth: number, elapsedLunations: number): YearlyRule {
   return (calendar, year) => {
     const months = [...calendar.getMonths(year), ...calendar.getMonths(year + 1)];
-    const regularMonths = months.filter((month) => !month.isLeap);
-    const endMonth = getItem(regularMonths, usualMonth - 1 + ANGEO_LUNATION_COUNT);
-    const startMonth = getItem(months, months.indexOf(endMonth) - ANGEO_LUNATION_COUNT);
-    const provisional = startMonth.isLeap || startMonth.number !== usualMonth;
-    return { ...resolveDay(startMonth, 15), provisional };
+    const startIndex = months.findIndex((month) => month.number === startMonth);
+    const retreatMonths = months.slice(startIndex, startIndex + ANGEO_LUNATION_COUNT + 1);
+    const provisional = retreatMonths.some((month) => month.isLeap);
+    return { ...resolveDay(getItem(retreatMonths, elapsedLunations), 15), provisional };
   };
 }
+
+const onAngeoStart = (startMonth: number) => onAngeoDay(startMonth, 0);
+const onAngeoEnd = (startMonth: number) => onAngeoDay(startMonth, ANGEO_LUNATION_COUNT);
 
 export const KOREA = {
   monthlyKind: "fast",
@@ -87,16 +99,24 @@ export const KOREA = {
     {
       id: "winter-retreat-end",
       about: "summer-retreat-end",
-      rule: onLunarDay(1, 15),
+      rule: onAngeoEnd(10),
       native: "동안거 해제",
     },
     { id: "renunciation-day", rule: onLunarDay(2, 8), native: "출가재일" },
     { id: "nirvana-day", rule: onLunarDay(2, 15), native: "열반재일" },
     { id: "buddha-birthday", rule: onLunarDay(4, 8), native: "부처님오신날" },
-    { id: "summer-retreat-start", rule: onAngeoStart(4), native: "하안거 결제" },
+    {
+      id: "summer-retreat-start",
+      rule: applyProclamations(onAngeoStart(4), KOREAN_SUMMER_RETREAT_START_DATES),
+      native: "하안거 결제",
+    },
     { id: "chilseok", rule: onLunarDay(7, 7), native: "칠석" },
     { id: "ullambana", rule: onLunarDay(7, 15), native: "백중 (우란분절)" },
-    { id: "summer-retreat-end", rule: onLunarDay(7, 15), native: "하안거 해제" },
+    {
+      id: "summer-retreat-end",
+      rule: applyProclamations(onAngeoEnd(4), KOREAN_SUMMER_RETREAT_END_DATES),
+      native: "하안거 해제",
+    },
     {
       id: "winter-retreat-start",
       about: "summer-retreat-start",

@@ -1,10 +1,10 @@
-import { markProvisional, onGregorianDay, onLunarDay, spanDays } from "../dateRules";
+import { markProvisional, onLunarDay } from "../dateRules";
 import type { ObservanceTable } from "../tableTypes";
 import { isLeapDayDisputed } from "./thailand";
-import { createUposathaRows, RAINS_RETREAT } from "./theravada";
+import { createUposathaRows, onSolarNewYear, RAINS_RETREAT } from "./theravada";
 
 // The government announces the days each year.
-const onPiMai = markProvisional(spanDays(onGregorianDay(4, 14), 3));
+const onPiMai = markProvisional(onSolarNewYear);
 
 export const LAOS = {
   monthlyKind: "uposatha",

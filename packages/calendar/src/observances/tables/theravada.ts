@@ -1,9 +1,17 @@
+import { getLoengSakDay, getMohaSongkranDay } from "../../engines/thai";
+import type { YearlyRule } from "../dateRules";
 import type { ObservanceRow, RetreatRow } from "../tableTypes";
 
 export const RAINS_RETREAT: RetreatRow = {
   id: "rains",
   startId: "rains-start",
   endId: "rains-end",
+};
+
+/** The three or four days of the Khmer and Lao New Year. */
+export const onSolarNewYear: YearlyRule = (_calendar, year) => {
+  const julianDay = getMohaSongkranDay(year);
+  return { julianDay, dayCount: getLoengSakDay(year) - julianDay + 1 };
 };
 
 /** Returns the four weekly observance days under a tradition's own name for them. */

@@ -1,5 +1,5 @@
 import { getItem } from "../../getItem";
-import { onLunarDay, type YearlyRule } from "../dateRules";
+import { findLeapMonth, markProvisional, onLunarDay, type YearlyRule } from "../dateRules";
 import type { ObservanceTable } from "../tableTypes";
 import { SUMMER_RETREAT } from "./china";
 
@@ -10,6 +10,14 @@ export const onFirstDayOfYear: YearlyRule = (calendar, year) => ({
 
 /** Printed calendars keep a festival in the first of a doubled month, though it is the leap one. */
 const onTibetanDay = (month: number, day: number) => onLunarDay(month, day, "first");
+
+/** A doubled month 6 stretches the 45-day retreat by a month, so monasteries move one end. */
+function onRetreatDay(month: number, day: number): YearlyRule {
+  return markProvisional(
+    onTibetanDay(month, day),
+    (calendar, year) => findLeapMonth(calendar, year)?.number === 6,
+  );
+}
 
 export const TIBET = {
   monthlyKind: "uposatha",
@@ -45,8 +53,8 @@ export const TIBET = {
     { id: "saga-dawa-duchen", rule: onTibetanDay(4, 15), native: "ས་ག་ཟླ་བ་དུས་ཆེན" },
     { id: "dzamling-chisang", rule: onTibetanDay(5, 15), native: "འཛམ་གླིང་སྤྱི་བསང" },
     { id: "chokhor-duchen", rule: onTibetanDay(6, 4), native: "ཆོས་འཁོར་དུས་ཆེན" },
-    { id: "summer-retreat-start", rule: onTibetanDay(6, 16), native: "དབྱར་གནས" },
-    { id: "summer-retreat-end", rule: onTibetanDay(7, 30) },
+    { id: "summer-retreat-start", rule: onRetreatDay(6, 16), native: "དབྱར་གནས" },
+    { id: "summer-retreat-end", rule: onRetreatDay(7, 30) },
     { id: "lhabab-duchen", rule: onTibetanDay(9, 22), native: "ལྷ་བབས་དུས་ཆེན" },
     { id: "ganden-ngamchoe", rule: onTibetanDay(10, 25), native: "དགའ་ལྡན་ལྔ་མཆོད" },
     // Gutor closes the year, so it takes the second of a doubled month 12.
