@@ -68,7 +68,8 @@ function buildFormats(language: LanguageCode) {
       ),
     dates: Object.fromEntries(styles.map((style) => [style, buildDateStyle(style)])),
     weekdays: {
-      long: listWeekdays("long"),
+      // The non-breaking tsheg keeps the syllables of a Tibetan weekday on one line.
+      long: listWeekdays("long").replaceAll("\u0f0b", "\u0f0c"),
       short: listWeekdays("short"),
       narrow: override.narrowWeekdays ?? listWeekdays("narrow"),
     },

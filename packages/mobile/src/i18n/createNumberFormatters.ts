@@ -3,6 +3,10 @@ import { toAsciiDigits } from "@/lib/parseInteger";
 import DATE_FORMATS from "./dateFormats.json";
 import type { LanguageCode } from "./languages";
 
+export function hasWesternDigits(languageTag: string): boolean {
+  return DATE_FORMATS[languageTag as LanguageCode]?.digits.startsWith("0") ?? true;
+}
+
 /** Engines disagree on a language's digits, so Intl supplies only the separators. */
 export function createNumberFormatters(language: LanguageCode) {
   const { digits } = DATE_FORMATS[language];

@@ -19,11 +19,14 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     let isCurrent = true;
-    void loadCatalogue(requestedLanguage).then(() => {
-      if (!isCurrent) return;
-      void i18n.changeLanguage(requestedLanguage);
-      setLanguage(requestedLanguage);
-    });
+    void loadCatalogue(requestedLanguage).then(
+      () => {
+        if (!isCurrent) return;
+        void i18n.changeLanguage(requestedLanguage);
+        setLanguage(requestedLanguage);
+      },
+      () => setLanguage((currentLanguage) => currentLanguage ?? "en"),
+    );
     return () => {
       isCurrent = false;
     };

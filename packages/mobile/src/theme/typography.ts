@@ -44,6 +44,14 @@ const MIN_LEADING: Record<Script, number> = {
   tibetan: 2,
 };
 
+// Tibetan letters are small for their font size, since stacks need the space below them.
+const TIBETAN_SIZE_INCREASE = 2;
+
+export function getFontSize(variant: TextVariant, languageTag: string): number {
+  const { size } = TEXT_VARIANTS[variant];
+  return getScript(languageTag) === "tibetan" ? size + TIBETAN_SIZE_INCREASE : size;
+}
+
 /** Selects the font by the language of the text itself, which may differ from the menus'. */
 export function getFontStyle(variant: TextVariant, languageTag: string): FontStyle {
   const script = getScript(languageTag);

@@ -3,7 +3,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect, test } from "../support/appTest";
 import { findOverflowingText } from "../support/findOverflowingText";
 import { openApp, setTextScale } from "../support/openApp";
-import { FULL_TOUR, runTour } from "../support/screenTour";
+import { FULL_TOUR, runPointerTour, runTour } from "../support/screenTour";
 import { startTour } from "../support/startTour";
 
 const ONBOARDING_STEP_COUNT = 3;
@@ -12,6 +12,22 @@ async function findAxeViolations(page) {
   // The app has no frames, and legacy mode avoids opening a second page for each scan.
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+/** Runs in the page. Returns each enabled control that takes no focus or does not show it. */
+function findControlsWithoutFocusRing() {
+  const root = document.querySelector("[aria-modal]") ?? document;
+  const controls = root.querySelectorAll(
+    "button, input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch]",
+  );
+  return [...controls]
+    .filter((control) => control.checkVisibility() && control.ariaDisabled !== "true")
+    .filter((control) => {
+      control.focus({ preventScroll: true });
+      const hasRing = getComputedStyle(control).outlineStyle !== "none";
+      return control.tabIndex < 0 || document.activeElement !== control || !hasRing;
+    })
+    .map((control) => control.dataset.testid ?? control.outerHTML);
 }
 
 for (const theme of ["light", "dark"] as const) {
@@ -32,6 +48,28 @@ for (const theme of ["light", "dark"] as const) {
   });
 }
 
+test("every control takes keyboard focus and shows it", async ({ page }) => {
+  await startTour(page, {});
+  await runTour(page, FULL_TOUR, async (name) => {
+    await page.keyboard.press("Tab");
+    expect.soft(await page.evaluate(findControlsWithoutFocusRing), name).toEqual([]);
+  });
+});
+
+for (const [name, path, testID] of [
+  ["sheet", "/practice/accumulations", "accumulation-add"],
+  ["dialog", "/settings", "reset-data"],
+]) {
+  test(`Escape closes a ${name} and returns focus to its button`, async ({ page }) => {
+    await openApp(page, path);
+    await page.getByTestId(testID).press("Enter");
+    await page.getByRole("dialog").waitFor();
+    await page.keyboard.press("Escape");
+    await expect(page.getByRole("dialog")).toBeHidden();
+    await expect(page.getByTestId(testID)).toBeFocused();
+  });
+}
+
 test("a switch can be reached and toggled with the keyboard", async ({ page }) => {
   await openApp(page, "/settings");
   const chantingSwitch = page.getByRole("switch", { name: "Play chanting" });
@@ -48,7 +86,7 @@ test.describe("with 200% text on a 320x568 screen", () => {
   for (const locale of ["en", "de", "si", "my"] as const) {
     test(`no screen in ${locale} hides text`, async ({ page }) => {
       await startTour(page, { locale });
-      await runTour(page, FULL_TOUR, async (name) => {
+      await runPointerTour(page, FULL_TOUR, async (name) => {
         expect.soft(await findOverflowingText(page), name).toEqual([]);
       });
     });

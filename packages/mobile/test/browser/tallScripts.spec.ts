@@ -1,9 +1,9 @@
-import { getFontStyle, getLineHeight, TEXT_VARIANTS } from "@/theme/typography";
+import { getFontSize, getFontStyle, getLineHeight } from "@/theme/typography";
 
 import { expect, test } from "../support/appTest";
 import { openApp } from "../support/openApp";
 
-const STACKED_SAMPLES = { my: "ဗုဒ္ဓ", km: "ព្រះពុទ្ធ", si: "ශ්‍රී", bo: "ཧཱུྃ", th: "ที่ญี่ปุ่น", lo: "ຜູ້ທີ່" };
+const STACKED_SAMPLES = { my: "ဗုဒ္ဓ", km: "ព្រះពុទ្ធ", si: "ශ්‍රී", bo: "ཧཱུྃ་བསྒྱུར", th: "ที่ญี่ปุ่น", lo: "ຜູ້ທີ່" };
 
 /** Returns the height of the smallest line box that contains the ink of `text`. */
 function measureRequiredLineHeight({ text, font }) {
@@ -30,7 +30,7 @@ test("stacked letters fit the line height of tabs, calendar cells and the Reader
   for (const [language, text] of Object.entries(STACKED_SAMPLES)) {
     for (const variant of ["tinyBold", "tiny", "scripture"] as const) {
       for (const scale of [1, 2]) {
-        const { size } = TEXT_VARIANTS[variant];
+        const size = getFontSize(variant, language);
         const { fontFamily = "sans-serif", fontWeight = "400" } = getFontStyle(variant, language);
         const font = `${fontWeight} ${size * scale}px ${fontFamily}`;
         const requiredHeight = await page.evaluate(measureRequiredLineHeight, { text, font });

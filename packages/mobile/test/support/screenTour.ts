@@ -29,6 +29,17 @@ export const MAIN_SCREEN_TOUR = [
   defineStop("settings", ["more-settings"]),
 ];
 
+/** Leads from the last stop of `MAIN_SCREEN_TOUR` to its first, in another language. */
+export function defineLanguageSwitch(language: string): TourStop {
+  return defineStop("calendar", [
+    BACK,
+    "more-languages",
+    `language-${language}`,
+    BACK,
+    "tab-calendar",
+  ]);
+}
+
 export const FULL_TOUR = [
   ...MAIN_SCREEN_TOUR,
   defineStop("reset dialog", ["reset-data"], "confirm-accept"),
@@ -51,19 +62,52 @@ export const FULL_TOUR = [
 ];
 
 /** Screens below the top one stay mounted, and can have the same testIDs. */
-export function getVisibleByTestId(page: Page, testID: string) {
+function getVisibleByTestId(page: Page, testID: string) {
   return page.getByTestId(testID).filter({ visible: true });
 }
+
+/** Runs in the page, where it needs no round trip or hit test for each click. */
+async function navigateToStop({ clicks, testID }: TourStop): Promise<void> {
+  const TIMEOUT_MS = 30_000;
+  const waitForFrame = () => new Promise(requestAnimationFrame);
+
+  async function waitForElement(id: string): Promise<HTMLElement> {
+    const deadlineMs = performance.now() + TIMEOUT_MS;
+    while (performance.now() < deadlineMs) {
+      await waitForFrame();
+      const matches = document.querySelectorAll<HTMLElement>(`[data-testid="${id}"]`);
+      const element = [...matches].find((match) => match.checkVisibility());
+      if (element) return element;
+    }
+    throw new Error(`No element with testID ${id} became visible within ${TIMEOUT_MS} ms`);
+  }
+
+  for (const clickedTestID of clicks) (await waitForElement(clickedTestID)).click();
+  await waitForElement(testID);
+  while (document.getAnimations().length > 0) await waitForFrame();
+}
+
+type InspectScreen = (name: string) => Promise<void>;
 
 export async function runTour(
   page: Page,
   stops: TourStop[],
-  inspectScreen?: (name: string) => Promise<void>,
+  inspectScreen?: InspectScreen,
 ): Promise<void> {
-  for (const { name, clicks, testID } of stops) {
-    for (const clickedTestID of clicks) await getVisibleByTestId(page, clickedTestID).click();
-    await getVisibleByTestId(page, testID).waitFor();
-    await page.waitForFunction(() => document.getAnimations().length === 0);
-    await inspectScreen?.(name);
+  for (const stop of stops) {
+    await page.evaluate(navigateToStop, stop);
+    await inspectScreen?.(stop.name);
+  }
+}
+
+/** Slower than `runTour`, but fails on a control that is covered or cannot be scrolled into view. */
+export async function runPointerTour(
+  page: Page,
+  stops: TourStop[],
+  inspectScreen: InspectScreen,
+): Promise<void> {
+  for (const stop of stops) {
+    for (const testID of stop.clicks) await getVisibleByTestId(page, testID).click();
+    await runTour(page, [{ ...stop, clicks: [] }], inspectScreen);
   }
 }

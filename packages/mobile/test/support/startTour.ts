@@ -14,4 +14,6 @@ export async function startTour(page: Page, settings: Partial<Settings>): Promis
     settings: { traditionId: "thailand", ...settings },
     sessions: [buildSession({ localDate: "2027-05-20" })],
   });
+  const session = await page.context().newCDPSession(page);
+  await session.send("Animation.setPlaybackRate", { playbackRate: 100 });
 }

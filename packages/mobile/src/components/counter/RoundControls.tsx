@@ -7,7 +7,7 @@ import type { RoundCounter } from "@/store/roundCounter";
 import { SPACE } from "@/theme/tokens";
 
 import { Figure } from "../ui/figure/Figure";
-import { PillButton } from "../ui/pill-button/PillButton";
+import { CaptionedButton } from "./CaptionedButton";
 import { RoundAnnouncement } from "./RoundAnnouncement";
 
 type RoundControlsProps = {
@@ -25,8 +25,7 @@ export function RoundControls({ counter, roundLength, onReset, testIDPrefix }: R
   const roundCount = useStore(counter.store, (state) => Math.floor(state.totalCount / roundLength));
   return (
     <View style={styles.row}>
-      <PillButton
-        variant="washed"
+      <CaptionedButton
         glyph="undo-2"
         label={t("common.undo")}
         disabled={isEmpty}
@@ -38,8 +37,7 @@ export function RoundControls({ counter, roundLength, onReset, testIDPrefix }: R
         caption={t("common.counter.rounds")}
         testID={`${testIDPrefix}-rounds`}
       />
-      <PillButton
-        variant="washed"
+      <CaptionedButton
         glyph="rotate-ccw"
         label={t("common.reset")}
         disabled={isEmpty}
@@ -55,8 +53,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
+    alignItems: "flex-end",
+    justifyContent: "space-around",
     gap: SPACE.sm,
   },
 });

@@ -1,14 +1,15 @@
 import { StyleSheet, type TextStyle } from "react-native";
 
+import { hasWesternDigits } from "@/i18n/createNumberFormatters";
 import { getScalableTextSize } from "@/theme/fontScale";
-import { getFontStyle, getLineHeight, TEXT_VARIANTS, type TextVariant } from "@/theme/typography";
+import { getFontSize, getFontStyle, getLineHeight, type TextVariant } from "@/theme/typography";
 
 const registeredStyles = new Map<string, TextStyle>();
 
 function buildTextStyle(variant: TextVariant, languageTag: string, fontSize: number): TextStyle {
   const isNumeric = variant === "display" || variant === "figure";
-  // Digits never stack, so they keep the compact Latin metrics in every language.
-  const metricsTag = isNumeric ? "en" : languageTag;
+  // Western digits keep the compact Latin metrics in any script. Burmese digits have descenders.
+  const metricsTag = isNumeric && hasWesternDigits(languageTag) ? "en" : languageTag;
   return {
     ...getFontStyle(variant, metricsTag),
     ...getScalableTextSize(fontSize, getLineHeight(variant, metricsTag, fontSize)),
@@ -20,7 +21,7 @@ function buildTextStyle(variant: TextVariant, languageTag: string, fontSize: num
 export function getTextStyle(
   variant: TextVariant,
   languageTag: string,
-  fontSize: number = TEXT_VARIANTS[variant].size,
+  fontSize = getFontSize(variant, languageTag),
 ): TextStyle {
   const roundedSize = Math.floor(fontSize * 2) / 2;
   const key = `${variant} ${languageTag} ${roundedSize}`;

@@ -1,4 +1,5 @@
-import { Pressable, View } from "react-native";
+import { useState } from "react";
+import { type LayoutChangeEvent, Pressable, View } from "react-native";
 
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTROL_SIZE, PRESSED_TRANSFORM, RADIUS, SPACE } from "@/theme/tokens";
@@ -14,8 +15,15 @@ export function Segments<Value>({
   testIDPrefix,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const [isWrapped, setIsWrapped] = useState(false);
+  const detectWrap = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    setIsWrapped(layout.y >= CONTROL_SIZE.regular);
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isWrapped && styles.wrappedTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -24,11 +32,13 @@ export function Segments<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={option === options.at(-1) ? detectWrap : undefined}
             testID={testIDPrefix && `${testIDPrefix}-${option.value}`}
             style={({ pressed }) => [
               styles.segment,
+              isWrapped && styles.wrappedSegment,
               pressed && styles.pressed,
-              isSelected && styles.selected,
+              isSelected && (isWrapped ? styles.wrappedSelected : styles.selected),
             ]}
           >
             <AppText
@@ -63,6 +73,14 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.sheet,
   },
+  // One track around several rows looks broken, so wrapped segments become separate pills.
+  wrappedTrack: { gap: SPACE.sm, backgroundColor: "transparent" },
+  wrappedSegment: {
+    borderWidth: 1.5,
+    borderColor: colors.well,
+    backgroundColor: colors.well,
+  },
+  wrappedSelected: { borderColor: colors.brand, backgroundColor: colors.lifted },
   selected: { backgroundColor: colors.lifted, boxShadow: shadows.card },
   pressed: { backgroundColor: colors.rule, transform: PRESSED_TRANSFORM },
 }));

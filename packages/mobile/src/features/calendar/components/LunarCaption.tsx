@@ -15,22 +15,26 @@ const TIBETAN_DIGIT_SIZE = 17;
 export function LunarCaption({ text, language }: LunarCaptionProps) {
   const { width } = useWindowDimensions();
   const fitRatio = Math.min(1, width / getFontScale() / FULL_SIZE_WINDOW_WIDTH);
-  const isTibetan = getScript(language) === "tibetan";
-  return (
-    <AppText
+  const script = getScript(language);
+  const isTibetan = script === "tibetan";
+  // A Burmese date needs two lines, and as separate texts they can overlap their unused height.
+  const lines = script === "myanmar" ? text.split(" ") : [text];
+  return lines.map((line, index) => (
+    <AppText key={index}
       variant="tiny"
       color="muted"
       align="center"
       language={language}
       fontSize={(isTibetan ? TIBETAN_DIGIT_SIZE : TEXT_VARIANTS.tiny.size) * fitRatio}
-      style={isTibetan ? styles.tibetanDigits : styles.caption}
+      style={isTibetan || script === "myanmar" ? styles.tallCaption : styles.caption}
     >
-      {text}
+      {line}
     </AppText>
-  );
+  ));
 }
 
+// The longest words need the width of the cell's border too.
 const styles = StyleSheet.create({
-  tibetanDigits: { marginVertical: -6 },
-  caption: { marginBottom: 2 },
+  tallCaption: { marginHorizontal: -2, marginTop: -6, marginBottom: -3 },
+  caption: { marginHorizontal: -2, marginBottom: 2 },
 });

@@ -17,6 +17,7 @@ import { useFormatters } from "@/i18n/useFormatters";
 import { useLanguage } from "@/i18n/useLanguage";
 import { RADIUS, SPACE } from "@/theme/tokens";
 
+import { setLineBreaks } from "../lib/setLineBreaks";
 import { NightSky } from "./NightSky";
 import { RetreatNote } from "./RetreatNote";
 
@@ -39,7 +40,7 @@ export function LunarDateCard({ traditionId, date }: LunarDateCardProps) {
           {formatDate(date, "full")}
         </AppText>
         <AppText variant="subheading" color="brand" align="center" language={nativeLanguage}>
-          {formatNativeDate(traditionId, date).full}
+          {setLineBreaks(formatNativeDate(traditionId, date).full)}
         </AppText>
         {translation && (
           <AppText color="muted" align="center">

@@ -5,6 +5,7 @@ import { MarkIcon } from "@/components/marks/MarkIcon";
 import { PRACTICE_MARKS } from "@/components/marks/practiceMarks";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { RoundButton } from "@/components/ui/round-button/RoundButton";
+import { useLayout } from "@/hooks/useLayout";
 import { usePhrases } from "@/hooks/usePhrases";
 import { useFormatters } from "@/i18n/useFormatters";
 import type { PracticeSession } from "@/lib/practice/practiceSession";
@@ -15,16 +16,19 @@ type SessionRowProps = { session: PracticeSession; onEdit: () => void; onDelete:
 export function SessionRow({ session, onEdit, onDelete }: SessionRowProps) {
   const { t } = useTranslation();
   const { formatNumber, formatDuration, formatTime } = useFormatters();
+  const { isCompact } = useLayout();
   const phrase = usePhrases().find(({ id }) => id === session.phraseId);
   const start = new Date(session.startedAt);
   const amount =
     session.count === null ? formatDuration(session.durationSec) : formatNumber(session.count);
   const title = `${t(`common.practiceTypes.${session.type}`)} · ${amount}`;
   return (
-    <View style={styles.row} testID="session-row">
+    <View style={[styles.row, isCompact && styles.compactRow]} testID="session-row">
       <MarkIcon mark={PRACTICE_MARKS[session.type]} />
-      <View accessible style={styles.text}>
-        <AppText variant="label">{title}</AppText>
+      <View accessible style={[styles.text, isCompact && styles.compactText]}>
+        <AppText variant="label" style={styles.title}>
+          {title}
+        </AppText>
         <AppText variant="caption" color="muted">
           {formatTime(start.getHours(), start.getMinutes())}
         </AppText>
@@ -62,5 +66,8 @@ const styles = StyleSheet.create({
     marginEnd: -SPACE.sm,
     paddingVertical: SPACE.sm,
   },
+  title: { maxWidth: "100%" },
+  compactRow: { flexWrap: "wrap", justifyContent: "flex-end" },
+  compactText: { minWidth: "80%" },
   text: { flex: 1, alignItems: "flex-start", marginStart: SPACE.md },
 });

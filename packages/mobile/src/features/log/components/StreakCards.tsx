@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Figure } from "@/components/ui/figure/Figure";
 import { Panel } from "@/components/ui/panel/Panel";
+import { useLayout } from "@/hooks/useLayout";
 import { useStreaks } from "@/hooks/usePracticeTotals";
 import { useFormatters } from "@/i18n/useFormatters";
 import { SPACE } from "@/theme/tokens";
@@ -10,11 +11,13 @@ import { SPACE } from "@/theme/tokens";
 export function StreakCards() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const { isCompact } = useLayout();
+  const cardStyle = !isCompact && styles.half;
   const streaks = useStreaks();
   if (!streaks) return null;
   return (
-    <View style={styles.row}>
-      <Panel style={styles.card}>
+    <View style={[styles.cards, !isCompact && styles.row]}>
+      <Panel style={cardStyle}>
         <Figure
           size="large"
           color="brand"
@@ -23,7 +26,7 @@ export function StreakCards() {
           testID="log-streak"
         />
       </Panel>
-      <Panel style={styles.card}>
+      <Panel style={cardStyle}>
         <Figure
           size="large"
           value={formatNumber(streaks.longest)}
@@ -36,6 +39,7 @@ export function StreakCards() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.lg },
-  card: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
+  cards: { gap: SPACE.lg },
+  row: { flexDirection: "row" },
+  half: { flex: 1 },
 });

@@ -1,5 +1,6 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { Emblem } from "@/components/emblem/Emblem";
 import { AppText } from "@/components/ui/app-text/AppText";
@@ -7,13 +8,21 @@ import { Spinner } from "@/components/ui/spinner/Spinner";
 import { useLayout } from "@/hooks/useLayout";
 import { SPACE } from "@/theme/tokens";
 
+const MIN_HEIGHT_FOR_EMBLEM = 260;
+
 /** Takes the scene's place while it loads, and when it cannot be drawn. */
 export function SceneNotice({ isLoading }: { isLoading: boolean }) {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
+  const [height, setHeight] = useState(MIN_HEIGHT_FOR_EMBLEM);
   return (
-    <View style={styles.notice}>
-      {!isCompact && <Emblem size={140} />}
+    <ScrollView
+      tabIndex={0}
+      alwaysBounceVertical={false}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      contentContainerStyle={styles.notice}
+    >
+      {!isCompact && height >= MIN_HEIGHT_FOR_EMBLEM && <Emblem size={140} />}
       {isLoading ? (
         <Spinner />
       ) : (
@@ -21,10 +30,17 @@ export function SceneNotice({ isLoading }: { isLoading: boolean }) {
           {t("temple.sceneUnavailable")}
         </AppText>
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { alignItems: "center", gap: SPACE.sm, margin: "auto", maxWidth: 280 },
+  notice: {
+    flexGrow: 1,
+    alignSelf: "center",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.sm,
+    maxWidth: 280,
+  },
 });

@@ -104,5 +104,5 @@ export function TempleScreen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, overflow: "hidden", backgroundColor: colors.page },
   overlay: { flex: 1, gap: SPACE.sm, padding: SPACE.md, pointerEvents: "box-none" },
-  centre: { flex: 1, overflow: "hidden", pointerEvents: "none" },
+  centre: { flex: 1, overflow: "hidden", pointerEvents: "box-none" },
 }));

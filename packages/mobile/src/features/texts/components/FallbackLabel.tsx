@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { StatusPill } from "@/components/ui/status-pill/StatusPill";
 import { useLanguage } from "@/i18n/useLanguage";
@@ -11,8 +11,10 @@ export function FallbackLabel({ entries }: { entries: CatalogueEntry[] }) {
   const appLanguage = useLanguage();
   if (entries.every(({ language }) => language === appLanguage)) return null;
   return (
-    <View>
+    <View style={styles.label}>
       <StatusPill tone="highlight" label={t("texts.shownInEnglish")} testID="texts-fallback" />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ label: { maxWidth: "100%" } });
