@@ -13,7 +13,9 @@ function flattenStrings(tree: object, prefix = ""): [string, string][] {
 const STRINGS = new Map(flattenStrings({ lunar, observances }));
 
 function translate(key: string, values: Record<string, string | number> = {}): string {
-  return STRINGS.get(key)!.replace(/{{(\w+)}}/g, (_, name: string) => String(values[name]));
+  return STRINGS.get(key)!.replace(/{{(\w+)(?:, digits)?}}/g, (_, name: string) =>
+    String(values[name]),
+  );
 }
 
 describe("the English observance strings", () => {

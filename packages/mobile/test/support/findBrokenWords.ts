@@ -12,7 +12,7 @@ function collectBrokenWords(): string[] {
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
     const element = node.parentElement;
     // A status is spoken only, from a box one pixel wide.
-    if (!element?.checkVisibility() || element.closest("[role=status]")) continue;
+    if (!element?.checkVisibility() || element.role === "status") continue;
     for (const { 0: word, index } of (node as Text).data.matchAll(WORD_PATTERN)) {
       if (UNSPACED_SCRIPT_PATTERN.test(word)) continue;
       range.setStart(node, index);

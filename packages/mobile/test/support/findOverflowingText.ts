@@ -21,8 +21,8 @@ function collectOverflowingText(): string[] {
     return false;
   }
 
-  // AppText gives every text element a `dir` attribute.
-  return [...document.body.querySelectorAll<HTMLElement>("[dir]:not(:has(div))")]
+  // AppText gives every text element a `dir` attribute. Text with the status role is spoken only.
+  return [...document.body.querySelectorAll<HTMLElement>("[dir]:not(:has(div), [role=status])")]
     .filter((element) => element.innerText && element.checkVisibility() && isOverflowing(element))
     .map((element) => element.innerText);
 }

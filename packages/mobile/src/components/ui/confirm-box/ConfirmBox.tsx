@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
+import { useLayout } from "@/hooks/useLayout";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, SPACE } from "@/theme/tokens";
 
@@ -35,11 +36,12 @@ export function ConfirmBox({
 }: ConfirmBoxProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isCompact } = useLayout();
   return (
     <Overlay isOpen={isOpen} label={title} onClose={onCancel} onDismiss={onDismiss}>
       <View style={styles.box}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <AppText role="heading" aria-level={2} variant="heading">
+          <AppText role="heading" aria-level={2} variant={isCompact ? "label" : "heading"}>
             {title}
           </AppText>
           <AppText color="muted">{message}</AppText>

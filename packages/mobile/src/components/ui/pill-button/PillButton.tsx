@@ -1,5 +1,6 @@
 import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
+import { useLayout } from "@/hooks/useLayout";
 import type { ColorRole } from "@/theme/palettes";
 import { CONTROL_SIZE, PRESSED_TRANSFORM, RADIUS, SPACE } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -45,6 +46,7 @@ export function PillButton({
   testID,
 }: PillButtonProps) {
   const { colors, shadows } = useTheme();
+  const { isCompact } = useLayout();
   const roles = disabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   return (
     <Pressable
@@ -55,6 +57,7 @@ export function PillButton({
       testID={testID}
       style={({ pressed }) => [
         styles.button,
+        isCompact && styles.compactButton,
         { minHeight: CONTROL_SIZE[size] },
         roles.fill && { backgroundColor: colors[roles.fill] },
         variant === "outlined" && { borderWidth: 1.5, borderColor: colors.edge },
@@ -65,7 +68,7 @@ export function PillButton({
     >
       {glyph && <Glyph name={glyph} size={18} color={roles.label} />}
       <AppText
-        variant={size === "large" ? "subheading" : "label"}
+        variant={size === "large" && !isCompact ? "subheading" : "label"}
         color={roles.label}
         align="center"
         style={styles.label}
@@ -87,5 +90,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.sheet,
   },
+  compactButton: { paddingHorizontal: SPACE.md },
   label: { flexShrink: 1, minWidth: 0 },
 });

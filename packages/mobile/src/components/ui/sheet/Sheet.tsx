@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useLayout } from "@/hooks/useLayout";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTENT_WIDTH, RADIUS, SPACE } from "@/theme/tokens";
 
@@ -22,6 +23,7 @@ type SheetProps = {
 export function Sheet({ isOpen, title, titleLanguage, onClose, children, testID }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isCompact } = useLayout();
   const insets = useSafeAreaInsets();
   return (
     <Overlay isOpen={isOpen} label={title} onClose={onClose}>
@@ -30,7 +32,7 @@ export function Sheet({ isOpen, title, titleLanguage, onClose, children, testID 
           <AppText
             role="heading"
             aria-level={2}
-            variant="heading"
+            variant={isCompact ? "label" : "heading"}
             language={titleLanguage}
             style={styles.title}
           >

@@ -20,7 +20,8 @@ export function LunarCaption({ text, language }: LunarCaptionProps) {
   // A Burmese date needs two lines, and as separate texts they can overlap their unused height.
   const lines = script === "myanmar" ? text.split(" ") : [text];
   return lines.map((line, index) => (
-    <AppText key={index}
+    <AppText
+      key={index}
       variant="tiny"
       color="muted"
       align="center"
@@ -35,6 +36,6 @@ export function LunarCaption({ text, language }: LunarCaptionProps) {
 
 // The longest words need the width of the cell's border too.
 const styles = StyleSheet.create({
-  tallCaption: { marginHorizontal: -2, marginTop: -6, marginBottom: -3 },
+  tallCaption: { marginHorizontal: -2, marginTop: -7, marginBottom: -2 },
   caption: { marginHorizontal: -2, marginBottom: 2 },
 });

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
   },
   title: { maxWidth: "100%" },
-  compactRow: { flexWrap: "wrap", justifyContent: "flex-end" },
+  compactRow: { flexWrap: "wrap", justifyContent: "flex-end", marginEnd: 0 },
   compactText: { minWidth: "80%" },
   text: { flex: 1, alignItems: "flex-start", marginStart: SPACE.md },
 });

@@ -58,6 +58,6 @@ export function WeekCard() {
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: "row", gap: 2, marginHorizontal: -SPACE.sm, paddingVertical: SPACE.md },
+  week: { flexDirection: "row", paddingVertical: SPACE.md },
   day: { flex: 1, gap: SPACE.xs },
 });
