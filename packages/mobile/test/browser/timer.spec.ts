@@ -86,6 +86,8 @@ test("a preset can be saved, edited, applied and deleted", async ({ page }) => {
   await page.getByRole("button", { name: "Edit Dawn" }).click();
   await sheet.getByRole("radio", { name: "45" }).click();
   await sheet.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByRole("radio", { name: "Dawn" })).toBeChecked();
+  await page.getByTestId("timer-duration").fill("10");
   await page.getByRole("radio", { name: "Dawn" }).click();
   await expect(page.getByTestId("timer-duration")).toHaveValue("45");
 

@@ -12,7 +12,12 @@ import { buildMonthWeeks, getWeekDates } from "@/lib/buildMonthWeeks";
 import { getIsoMonth } from "@/lib/isoMonth";
 import type { TotalsByDate } from "@/lib/practice/practiceTotals";
 
-import { buildChartBars, CHART_METRICS, type ChartMetric } from "../lib/chartBars";
+import {
+  buildChartBars,
+  CHART_METRICS,
+  type ChartMetric,
+  getDefaultMetric,
+} from "../lib/chartBars";
 import { BarChart } from "./BarChart";
 
 const PERIODS = ["week", "month"] as const;
@@ -23,7 +28,7 @@ export function ChartCard({ date, totalsByDate }: { date: IsoDate; totalsByDate:
   const { formatDate, formatDigits, formatDuration, formatNumber, formatWeekday } = useFormatters();
   const firstWeekday = useFirstWeekday();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>("week");
-  const [metric, setMetric] = useState<ChartMetric>("time");
+  const [chosenMetric, setChosenMetric] = useState<ChartMetric | null>(null);
 
   const isWeek = period === "week";
   const dates = isWeek
@@ -31,6 +36,7 @@ export function ChartCard({ date, totalsByDate }: { date: IsoDate; totalsByDate:
     : buildMonthWeeks(getIsoMonth(date), firstWeekday)
         .flat()
         .filter((cell) => cell !== null);
+  const metric = chosenMetric ?? getDefaultMetric(dates, totalsByDate);
   const bars = buildChartBars(dates, totalsByDate, metric);
   const formatValue = metric === "time" ? formatDuration : formatNumber;
   const rangeText = [dates[0] ?? date, dates.at(-1) ?? date]
@@ -74,7 +80,7 @@ export function ChartCard({ date, totalsByDate }: { date: IsoDate; totalsByDate:
             label: value === "time" ? t("log.chart.time") : t(`common.practiceTypes.${value}`),
           }))}
           value={metric}
-          onChange={setMetric}
+          onChange={setChosenMetric}
           testIDPrefix="log-metric"
         />
       </Panel>

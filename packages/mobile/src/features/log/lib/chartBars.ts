@@ -27,3 +27,10 @@ export function buildChartBars(
     return { date, segments, total: segments.reduce((sum, { value }) => sum + value, 0) };
   });
 }
+
+/** The first metric that has a bar. Counts entered without minutes leave `time` empty. */
+export function getDefaultMetric(dates: IsoDate[], totalsByDate: TotalsByDate): ChartMetric {
+  const hasBars = (metric: ChartMetric) =>
+    buildChartBars(dates, totalsByDate, metric).some(({ total }) => total > 0);
+  return CHART_METRICS.find(hasBars) ?? "time";
+}

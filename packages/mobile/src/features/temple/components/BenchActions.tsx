@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { PillButton } from "@/components/ui/pill-button/PillButton";
+import { useIsMeditating } from "@/hooks/useIsMeditating";
 
 import { useVisitState } from "../hooks/useVisit";
 
@@ -9,6 +10,7 @@ export function BenchActions({ onSeatedChange }: { onSeatedChange: (isSeated: bo
   const { t } = useTranslation();
   const router = useRouter();
   const isSeated = useVisitState("isSeated");
+  const isMeditating = useIsMeditating();
   return (
     <>
       <PillButton
@@ -18,7 +20,7 @@ export function BenchActions({ onSeatedChange }: { onSeatedChange: (isSeated: bo
         onPress={() => onSeatedChange(!isSeated)}
         testID="bench-sit"
       />
-      {isSeated && (
+      {isSeated && !isMeditating && (
         <PillButton
           glyph="timer"
           label={t("temple.startTimer")}

@@ -36,7 +36,7 @@ function createViewpoint(subject: Point, east: number, south: number, pitch: num
 export const VIEWPOINTS: Record<ZoneId, Viewpoint> = {
   gate: createViewpoint(GATE, 0, 10.6, 0.12),
   courtyard: createViewpoint(HALL_DOOR, 0, 22.8, 0.12),
-  "main-hall": createViewpoint(ALTAR, 0, 8.4, 0.1),
+  "main-hall": createViewpoint(ALTAR, 0, 8.4, -0.03),
   "bell-pavilion": createViewpoint(BELL_PAVILION, 9, -0.6, 0.1),
   "sutra-library": createViewpoint(SUTRA_LIBRARY, -11.4, -2, 0.1),
   "notice-board": createViewpoint(NOTICE_BOARD, -0.8, 4.7, 0),

@@ -47,7 +47,7 @@ export function PresetList({ currentForm, onSelect }: PresetListProps) {
         disabled={!parseTimerForm(currentForm)}
         onPress={() => setDraft({ id: createId(), name: "", form: currentForm, isNew: true })}
       />
-      {draft && <PresetSheet draft={draft} onClose={() => setDraft(null)} />}
+      {draft && <PresetSheet draft={draft} onSave={onSelect} onClose={() => setDraft(null)} />}
     </>
   );
 }

@@ -22,8 +22,14 @@ import { DurationPicker } from "./DurationPicker";
 
 export type PresetDraft = { id: string; name: string; form: TimerForm; isNew: boolean };
 
+type PresetSheetProps = {
+  draft: PresetDraft;
+  onSave: (form: TimerForm) => void;
+  onClose: () => void;
+};
+
 /** A failed write stays pending in the document, and the app's storage notice offers the retry. */
-export function PresetSheet({ draft, onClose }: { draft: PresetDraft; onClose: () => void }) {
+export function PresetSheet({ draft, onSave, onClose }: PresetSheetProps) {
   const { t } = useTranslation();
   const { value: presets, update } = useDocument(TIMER_PRESETS_DOCUMENT);
   const [nameText, setNameText] = useState(draft.name);
@@ -38,6 +44,7 @@ export function PresetSheet({ draft, onClose }: { draft: PresetDraft; onClose: (
   function savePreset(): void {
     if (name === null || config === null) return;
     storePreset({ ...config, id: draft.id, name });
+    onSave(form);
     onClose();
   }
 

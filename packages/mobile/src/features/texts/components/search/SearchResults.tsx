@@ -36,17 +36,19 @@ export function SearchResults({ query }: { query: string }) {
         />
       ) : (
         <RowGroup title={summary}>
-          {hits.slice(0, visibleCount).map(({ record: { entry, passage }, field }) => (
-            <PassagePreview
-              key={`${entry.id}:${passage?.number}`}
-              entry={entry}
-              passageNumber={passage?.number}
-              text={field.text}
-              language={field.language}
-              query={query}
-              testID="search-result"
-            />
-          ))}
+          {hits
+            .slice(0, visibleCount)
+            .map(({ record: { entry, passage }, field, query: matchedQuery }) => (
+              <PassagePreview
+                key={`${entry.id}:${passage?.number}`}
+                entry={entry}
+                passageNumber={passage?.number}
+                text={field.text}
+                language={field.language}
+                query={matchedQuery}
+                testID="search-result"
+              />
+            ))}
         </RowGroup>
       )}
       {hits.length > visibleCount && (

@@ -8,12 +8,17 @@ import { parseTerms } from "./foldText";
 type Reference = { book: string; numbers: number[] };
 
 // A book, its numbers and an optional end of range, as in `mn118`, `sn 56.11:4` or `dhp 58-59`.
-const REFERENCE_PATTERN = /^([a-z]+)[ .]*(\d+(?:[ .:,]+\d+)*)(?:-\d*|[.:,])?$/;
+const REFERENCE_PATTERN = /^([a-z]*)[ .]*(\d+(?:[ .:,]+\d+)*)(?:-\d*|[.:,])?$/;
+const DHAMMAPADA_ALIASES = ["dhammapada", "verse", ""];
 
 function parseReference(text: string): Reference | null {
-  const [, book, numbers] = REFERENCE_PATTERN.exec(toAsciiDigits(parseTerms(text).join(" "))) ?? [];
-  if (!book || !numbers) return null;
-  return { book: book === "dhammapada" ? "dhp" : book, numbers: numbers.split(/\D+/).map(Number) };
+  const [, book = "", numbers] =
+    REFERENCE_PATTERN.exec(toAsciiDigits(parseTerms(text).join(" "))) ?? [];
+  if (!numbers) return null;
+  return {
+    book: DHAMMAPADA_ALIASES.includes(book) ? "dhp" : book,
+    numbers: numbers.split(/\D+/).map(Number),
+  };
 }
 
 /** Returns the numbers of `query` that follow the entry's own, or null if it cites another text. */

@@ -36,6 +36,8 @@ test.each([
 
 test.each([
   ["dhp 183", "dhp-14:183"],
+  ["183", "dhp-14:183"],
+  ["verse 183", "dhp-14:183"],
   ["Dhp183", "dhp-14:183"],
   ["Dhammapada 423", "dhp-26:423"],
   ["dhp. ๑๘๓", "dhp-14:183"],
@@ -69,6 +71,7 @@ test("the copied reference of the last passage of each chapter and sutta leads b
 
 test.each([
   ["metta sutta", "snp1.8"],
+  ["metta sutra", "snp1.8"],
   ["heart sutra", "heart-sutra"],
   ["stilled by hatred", "dhp-01:5"],
   ["色即是空", "heart-sutra:2"],
@@ -76,6 +79,12 @@ test.each([
   ["นะโม ตัสสะ", "homage:1"],
 ])("the best match for %j is %s", (query, expected) => {
   expect(listLocations(query)[0]).toBe(expected);
+});
+
+test("a Sanskrit term also finds its Pali spelling", () => {
+  expect(listLocations("Nirvana")).toEqual(
+    expect.arrayContaining(["heart-sutra:6", ...listLocations("nibbana")]),
+  );
 });
 
 test("a straight apostrophe matches a typographic one", () => {
