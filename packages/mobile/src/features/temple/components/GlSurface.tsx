@@ -3,12 +3,29 @@ import { AppState, PixelRatio, Platform, StyleSheet, View } from "react-native";
 
 import type { GlSurfaceProps } from "./glSurfaceProps";
 
+/** iOS suspends expo-gl's command queue whenever the app is not active. */
+function isQueueSuspended(): boolean {
+  return Platform.OS === "ios" && AppState.currentState !== "active";
+}
+
+function waitUntilResumed(): Promise<void> {
+  return new Promise((resolve) => {
+    if (!isQueueSuspended()) return resolve();
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state !== "active") return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
+
 function presentFrame(gl: ExpoWebGLRenderingContext, draw: () => void): void {
-  // iOS suspends expo-gl's queue while the app is inactive, so frames would accumulate in it.
-  if (AppState.currentState === "inactive") return;
+  if (isQueueSuspended()) return;
   // Waiting for the previous frame bounds the queue and exposes a slow GPU to the frame pacer.
   // On iOS this wait would block JavaScript for as long as the queue is suspended.
   if (Platform.OS === "android") gl.flushEXP();
+  // A resize on iOS replaces the default framebuffer, then rebinds the id of the deleted one.
+  gl.bindFramebuffer(gl.FRAMEBUFFER, null);
   draw();
   gl.endFrameEXP();
 }
@@ -27,7 +44,7 @@ export function GlSurface({
       <GLView
         // Android creates a new context each time that the view is reattached.
         onContextCreate={(gl) =>
-          onContextChange({ gl, presentFrame: (draw) => presentFrame(gl, draw) })
+          onContextChange({ gl, presentFrame: (draw) => presentFrame(gl, draw), waitUntilResumed })
         }
         style={{
           width: bufferWidth / deviceRatio,

@@ -2,6 +2,8 @@ export type GlContext = {
   gl: WebGL2RenderingContext;
   /** Runs `draw` and shows the result. */
   presentFrame: (draw: () => void) => void;
+  /** Resolves once a GL query can return. Until then, a query would block JavaScript. */
+  waitUntilResumed?: () => Promise<void>;
 };
 
 /** The surface fills its parent, whatever the size of its drawing buffer. */

@@ -10,8 +10,14 @@ type SceneStatus = "loading" | "ready" | "unavailable";
 export type LoadedScene = TempleScene & { drawFrame: () => void };
 
 /** three loads on demand, so the first screen and the other tabs do not wait for it. */
-async function loadScene({ gl, presentFrame }: GlContext, frame: FrameState): Promise<LoadedScene> {
-  const { createTempleScene } = await import("../scene/createTempleScene");
+async function loadScene(
+  { gl, presentFrame, waitUntilResumed }: GlContext,
+  frame: FrameState,
+): Promise<LoadedScene> {
+  const { createTempleScene, loadWorld } = await import("../scene/createTempleScene");
+  await loadWorld();
+  // The user may have locked the phone while the world was building.
+  await waitUntilResumed?.();
   const scene = await createTempleScene(gl);
   const renderScene = () => scene.render(frame);
   const drawFrame = () => presentFrame(renderScene);

@@ -20,9 +20,13 @@ export type TempleScene = {
 let worldPromise: Promise<World> | undefined;
 
 /** Builds the temple in slices, yielding to the event loop between them. */
-export async function createTempleScene(gl: WebGL2RenderingContext): Promise<TempleScene> {
+export function loadWorld(): Promise<World> {
   worldPromise ??= runInSlices(buildWorld());
-  const world = await worldPromise;
+  return worldPromise;
+}
+
+export async function createTempleScene(gl: WebGL2RenderingContext): Promise<TempleScene> {
+  const world = await loadWorld();
   const renderer = createRenderer(gl);
   const camera = createCamera();
 
