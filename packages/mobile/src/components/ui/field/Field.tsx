@@ -7,6 +7,7 @@ import { useTheme } from "@/theme/useTheme";
 
 import { AlertText } from "../announcement/AlertText";
 import { AppText } from "../app-text/AppText";
+import { getAppLanguageProps } from "../app-text/getLanguageProps";
 import { getTextStyle } from "../app-text/getTextStyle";
 
 type FieldProps = Omit<TextInputProps, "style"> & {
@@ -31,6 +32,8 @@ export function Field({ label, hint, error, ...inputProps }: FieldProps) {
         aria-invalid={Boolean(error)}
         placeholderTextColor={colors.muted}
         selectionColor={colors.brand}
+        // Digits have no direction of their own from which to align the field.
+        {...(inputProps.inputMode === "numeric" && getAppLanguageProps(language))}
         {...inputProps}
         style={[getTextStyle("body", language, 17), styles.input, Boolean(error) && styles.invalid]}
       />

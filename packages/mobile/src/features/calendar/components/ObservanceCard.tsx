@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/app-text/AppText";
 import { InfoNote } from "@/components/ui/info-note/InfoNote";
 import { Panel } from "@/components/ui/panel/Panel";
 import { StatusPill } from "@/components/ui/status-pill/StatusPill";
+import { useLanguage } from "@/i18n/useLanguage";
 import { SPACE } from "@/theme/tokens";
 
 import { KIND_STYLES } from "../data/kindStyles";
@@ -16,6 +17,8 @@ export function ObservanceCard({ observance }: { observance: Observance }) {
   const { t } = useTranslation();
   const { id, traditionId, kind, nameKey, aboutKey, nativeName, provisional } = observance;
   const name = t(nameKey);
+  const nativeLanguage = getNativeLanguageTag(traditionId);
+  const isTranslated = useLanguage() !== nativeLanguage;
   return (
     <Panel testID={`observance-${id}`}>
       <View style={styles.header}>
@@ -24,8 +27,8 @@ export function ObservanceCard({ observance }: { observance: Observance }) {
           <AppText role="heading" aria-level={2} variant="subheading" style={styles.name}>
             {name}
           </AppText>
-          {nativeName !== null && nativeName !== name && (
-            <AppText color="muted" language={getNativeLanguageTag(traditionId)} style={styles.name}>
+          {isTranslated && nativeName !== null && nativeName !== name && (
+            <AppText color="muted" language={nativeLanguage} style={styles.name}>
               {nativeName}
             </AppText>
           )}

@@ -41,5 +41,5 @@ export function StreakCards() {
 const styles = StyleSheet.create({
   cards: { gap: SPACE.lg },
   row: { flexDirection: "row" },
-  half: { flex: 1 },
+  half: { flex: 1, paddingHorizontal: SPACE.sm },
 });

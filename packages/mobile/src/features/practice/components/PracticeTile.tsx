@@ -18,6 +18,9 @@ type PracticeTileProps = {
   color: ColorRole;
 };
 
+/** Narrower tiles would break long words, such as the French "Prosternations". */
+const MIN_TILE_WIDTH = 152;
+
 export function PracticeTile({ routeName, title, detail, glyph, color }: PracticeTileProps) {
   const styles = useStyles();
   const { isCompact } = useLayout();
@@ -26,7 +29,7 @@ export function PracticeTile({ routeName, title, detail, glyph, color }: Practic
       role="button"
       onPress={() => router.navigate(`/practice/${routeName}`)}
       testID={`practice-${routeName}`}
-      style={{ flexGrow: 1, flexBasis: isCompact ? "100%" : "40%" }}
+      style={{ flexGrow: 1, flexBasis: isCompact ? "100%" : "40%", minWidth: MIN_TILE_WIDTH }}
     >
       {({ pressed }) => (
         <Panel style={[styles.tile, pressed && styles.pressed]}>
