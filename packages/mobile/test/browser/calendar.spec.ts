@@ -35,7 +35,7 @@ test("tapping Vesak shows its name, note and dates", async ({ page }) => {
   await expect(page).toHaveURL("/day/2027-05-20");
   await expect(page.getByTestId("observance-vesak")).toContainText(/Vesak.*the Buddha’s birth/);
   await expect(page.getByTestId("day-dates")).toContainText(
-    /พ\.ศ\. ๒๕๗๐.*day 15 of the waxing moon/,
+    /พ\.ศ\.\s๒๕๗๐.*day 15 of the waxing moon/,
   );
 });
 

@@ -20,6 +20,8 @@ function wrapGlMethods(): void {
   const viewMatrixLocations = new Set<unknown>();
   let camera: CameraSample | undefined;
   let drawCount = 0;
+  // The shadow map is drawn offscreen from the sun's camera, which moves between day phases.
+  let isOffscreen = false;
 
   function endFrame(): void {
     log.frameCount += 1;
@@ -35,7 +37,8 @@ function wrapGlMethods(): void {
     if (name === "getExtension" && result) wrapMethods(Object.getPrototypeOf(result), "extension.");
     if (name === "getUniformLocation" && parameters[1] === "viewMatrix")
       viewMatrixLocations.add(result);
-    if (name === "uniformMatrix4fv" && viewMatrixLocations.has(parameters[0])) {
+    if (name === "bindFramebuffer") isOffscreen = parameters[1] !== null;
+    if (name === "uniformMatrix4fv" && !isOffscreen && viewMatrixLocations.has(parameters[0])) {
       const { m11, m12, m13, m41, m42, m43 } = new DOMMatrix([
         ...(parameters[2] as number[]),
       ]).inverse();
