@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 
 function collectBrokenWords(): string[] {
-  const WORD_PATTERN = /[\p{L}\p{M}\p{Join_Control}]+/gu;
+  // A range that starts just after a soft hyphen would include the hyphen on the line above.
+  const WORD_PATTERN = /(?<!\u00ad)[\p{L}\p{M}\p{Join_Control}]+/gu;
   // These scripts have no spaces between words, so a run of their letters may wrap.
   const UNSPACED_SCRIPT_PATTERN =
     /[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}\p{sc=Thai}\p{sc=Laoo}\p{sc=Khmr}\p{sc=Mymr}\p{sc=Tibt}]/u;

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
+import { getScript } from "@/i18n/scripts";
 import { useFormatters } from "@/i18n/useFormatters";
+import { useLanguage } from "@/i18n/useLanguage";
 import { getFontScale } from "@/theme/fontScale";
 
 import { AppText } from "../ui/app-text/AppText";
@@ -12,12 +14,14 @@ export function CountReadout({ count, caption, diameter, testID }: CountReadoutP
   const { formatDigits } = useFormatters();
   const digits = formatDigits(count);
   const unscaledDiameter = diameter / getFontScale();
+  // At full size, the tall Burmese line would push the caption out of the ring.
+  const maxSizeRatio = getScript(useLanguage()) === "myanmar" ? 0.19 : 0.26;
   return (
     <View accessible style={[styles.readout, { width: diameter, height: diameter }]}>
       <AppText
         variant="display"
         align="center"
-        fontSize={unscaledDiameter * Math.min(0.26, 0.82 / digits.length)}
+        fontSize={unscaledDiameter * Math.min(maxSizeRatio, 0.82 / digits.length)}
         testID={testID}
       >
         {digits}
