@@ -43,7 +43,7 @@ const environmentSchema = v.object({
   HOST: v.optional(v.string(), "127.0.0.1"),
   PORT: v.optional(createIntegerSchema(0, 65_535), "8787"),
   TRUST_PROXY: v.optional(addressRangesSchema, ""),
-  // Carrier-grade NAT puts many phones behind one address. This admits 3,000 at two beats a minute.
+  // Carrier-grade NAT puts many phones behind one address. At 2 requests a minute, 3,000 fit.
   RATE_LIMIT_PER_MINUTE: v.optional(createIntegerSchema(1, 1_000_000_000), "6000"),
   MAX_VISITORS: v.optional(createIntegerSchema(1, 2_000_000), "500000"),
   LOG_LEVEL: v.optional(v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`), "info"),

@@ -44,7 +44,7 @@ test("logs nothing about requests, valid or not", async () => {
   ]);
 });
 
-test("shuts down cleanly on SIGTERM although a client has stalled mid-request", async () => {
+test("exits with code 0 on SIGTERM although a client has stalled mid-request", async () => {
   const server = await startServer();
   const stalledRequest = request(`${server.url}/presence/heartbeat`, {
     method: "POST",
@@ -52,10 +52,18 @@ test("shuts down cleanly on SIGTERM although a client has stalled mid-request", 
   });
   const connectionReset = once(stalledRequest, "error");
   await once(stalledRequest, "continue");
+
+  const [exitCode] = await Promise.all([server.stop(), connectionReset]);
+
+  expect(exitCode).toBe(0);
+});
+
+test("stores pending heartbeats before it exits on SIGTERM", async () => {
+  const server = await startServer();
   await postJson(`${server.url}/presence/heartbeat`, HEARTBEAT_BODY);
 
-  expect(await server.stop()).toBe(0);
-  await connectionReset;
+  await server.stop();
+
   expect(await database.selectInstallIds()).toEqual([INSTALL_ID]);
 });
 

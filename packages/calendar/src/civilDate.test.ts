@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 import { addDays, getWeekday, isIsoDate, toDayNumber } from "./civilDate";
 
 describe("civilDate", () => {
-  it.each([
+  describe.each([
     "2027-02-29",
     "2028-02-30",
     "2027-04-31",
@@ -12,9 +12,14 @@ describe("civilDate", () => {
     "2027-1-7",
     "2027-01-07T00:00",
     "",
-  ])("rejects %j", (date) => {
-    expect(isIsoDate(date)).toBe(false);
-    expect(() => toDayNumber(date)).toThrow("date must be a valid YYYY-MM-DD string");
+  ])("the invalid date %j", (date) => {
+    it("fails isIsoDate", () => {
+      expect(isIsoDate(date)).toBe(false);
+    });
+
+    it("makes toDayNumber throw", () => {
+      expect(() => toDayNumber(date)).toThrow("date must be a valid YYYY-MM-DD string");
+    });
   });
 
   it.each([

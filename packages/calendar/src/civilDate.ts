@@ -1,3 +1,5 @@
+import { mod } from "./math";
+
 /** A Gregorian date as `YYYY-MM-DD`. It has no time zone, so never read it with a local `Date`. */
 export type IsoDate = string;
 
@@ -62,7 +64,7 @@ export function addDays(date: IsoDate, dayCount: number): IsoDate {
 
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(date: IsoDate): number {
-  return (((toDayNumber(date) + EPOCH_WEEKDAY) % 7) + 7) % 7;
+  return mod(toDayNumber(date) + EPOCH_WEEKDAY, 7);
 }
 
 /** Returns the date of `epochMs` in the device's time zone. */

@@ -1,4 +1,4 @@
-/** Returns `items[index]`, and throws rather than letting `undefined` into a date. */
+/** Returns `items[index]`. Throws a RangeError if `index` is out of bounds. */
 export function getItem<Item>(items: ArrayLike<Item>, index: number): Item {
   const item = items[index];
   if (item === undefined) {

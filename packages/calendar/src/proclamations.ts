@@ -18,7 +18,7 @@ export const POSTPONED_VESAK_YEARS = [
   2026,
 ];
 
-/** The dates for which Sri Lanka's Poya lists are at hand. Others are provisional. */
+/** The range that Sri Lanka's gazetted Poya lists cover. Dates outside it are provisional. */
 export const GAZETTED_POYA_RANGE = { from: "2003-01-01", to: "2027-12-31" };
 
 export const LAST_PUBLISHED_MALAYSIAN_YEAR = 2026;
@@ -44,7 +44,7 @@ export const WASO_FULL_MOON_OFFSETS: Record<number, number> = {
   1377: 1,
 };
 
-/** Whether a Thai year has a leap day, where that differs from the formula. None has so far. */
+/** Whether a Thai year has a leap day, for each year in which that differs from the formula. */
 export const THAI_LEAP_DAY_OVERRIDES: Record<number, boolean> = {};
 
 /**

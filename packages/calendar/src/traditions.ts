@@ -34,7 +34,7 @@ export type LunarStyle =
   | "mongolian"
   | "bhutanese";
 
-export type CalcMethod =
+type CalcMethod =
   | "lunisolar_thai"
   | "lunisolar_burmese"
   | "poya"

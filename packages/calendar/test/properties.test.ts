@@ -26,7 +26,7 @@ function groupValues<Value>(values: Value[], getKey: (value: Value) => unknown):
   return [...groups.values()];
 }
 
-function listSteps(values: number[]): number[] {
+function listDifferences(values: number[]): number[] {
   return values.slice(1).map((value, index) => value - values[index]!);
 }
 
@@ -47,7 +47,7 @@ describe.each(TRADITION_IDS)("%s, over every supported day", (traditionId) => {
   });
 
   it("advances the day number by one, apart from skipped and doubled tithis", () => {
-    const steps = months.flatMap((days) => listSteps([0, ...days.map(({ day }) => day)]));
+    const steps = months.flatMap((days) => listDifferences([0, ...days.map(({ day }) => day)]));
     expect(new Set(steps)).toEqual(new Set(countsTithis ? [0, 1, 2] : [1]));
   });
 
@@ -78,7 +78,7 @@ describe.each(TRADITION_IDS)("%s, over every supported day", (traditionId) => {
       ({ id, daySetIds }) => daySetIds.includes("festivals") && id !== "adhi-poya",
     );
     for (const occurrences of groupValues(festivals, ({ id }) => id)) {
-      const intervals = listSteps(occurrences.map(({ date }) => toDayNumber(date)));
+      const intervals = listDifferences(occurrences.map(({ date }) => toDayNumber(date)));
       expect(intervals.length).toBeGreaterThanOrEqual(49);
       expect(
         intervals.filter((days) => days < 352 || days > 386),

@@ -11,7 +11,7 @@ export type Month = {
   /** Julian day numbers of the month's first and last civil days. */
   firstDay: number;
   lastDay: number;
-  /** The number that each civil day bears. Tibetan and Sri Lankan months skip and repeat some. */
+  /** The day number of each civil day. Tibetan and Sri Lankan months skip and repeat some. */
   days: readonly number[];
 };
 

@@ -24,21 +24,21 @@ export function createChineseCalendar(utcOffsetHours: number): Calendar {
   const getFirstDay = memoize((lunation: number) =>
     Math.floor(getNewMoonTime(lunation) - DELTA_T_DAYS + 0.5 + utcOffsetHours / 24),
   );
-  const getOpeningSector = memoize((lunation: number) =>
+  const getStartSector = memoize((lunation: number) =>
     getSolarSector(getFirstDay(lunation), utcOffsetHours),
   );
 
   /** Returns the lunation that contains the December solstice, which is always month 11. */
   function findSolsticeLunation(year: number): number {
     let lunation = estimateLunation(getJulianDay(year, 12, 31));
-    while (getOpeningSector(lunation) >= WINTER_SOLSTICE_SECTOR) lunation--;
+    while (getStartSector(lunation) >= WINTER_SOLSTICE_SECTOR) lunation--;
     return lunation;
   }
 
   /** In a run of 13 lunations, the first in which the Sun stays in one sector is the leap month. */
   function findLeapLunation(firstLunation: number): number {
     let lunation = firstLunation;
-    while (getOpeningSector(lunation) !== getOpeningSector(lunation + 1)) lunation++;
+    while (getStartSector(lunation) !== getStartSector(lunation + 1)) lunation++;
     return lunation;
   }
 

@@ -5,7 +5,7 @@ import { getItem } from "../getItem";
 import { toSupportedJulianDay } from "../supportedRange";
 import type { TraditionId } from "../traditions";
 
-/** Everything that writing a date can depend on. */
+/** The input of every date formatter. */
 export type CalendarDay = {
   calendar: Calendar;
   julianDay: number;
@@ -28,7 +28,7 @@ export function getCalendarDay(traditionId: TraditionId, date: IsoDate): Calenda
   return { calendar, julianDay, gregorianYear, month, day, isWaxing, fortnightDay };
 }
 
-/** Tells whether this is the first of two days with one number, which is the extra one. */
+/** Returns whether `julianDay` is the first of two civil days that share a day number. */
 export function isExtraDay({ julianDay, month, day }: CalendarDay): boolean {
   return month.days[julianDay - month.firstDay + 1] === day;
 }

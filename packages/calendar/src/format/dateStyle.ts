@@ -1,11 +1,11 @@
 import { getItem } from "../getItem";
 import { mod } from "../math";
-import { onLunarDay } from "../observances/dateRules";
+import { defineLunarDay } from "../observances/dateRules";
 import type { CalendarDay } from "./calendarDay";
 
 export type Era = { id: "buddhist" | "myanmar" | "tibetan" | "heisei" | "reiwa"; year: number };
 
-/** How one tradition writes its dates and counts its years. */
+/** One tradition's date formatters and year numbering. */
 export type DateStyle = {
   /** BCP 47. */
   languageTag: string;
@@ -17,27 +17,27 @@ export type DateStyle = {
   getZodiacYear?: (day: CalendarDay) => number;
 };
 
-/** Returns the name at `index` in a list separated by spaces. */
-export function pickName(names: string, index: number): string {
+/** Returns the entry at `index` of the space-separated `names`. */
+export function getListedName(names: string, index: number): string {
   return getItem(names.split(" "), index);
 }
 
-/** Writes `value` with `digits`, which lists a script's zero to nine. */
+/** Formats `value` with `digits`, which lists a script's zero to nine. */
 export function formatDigits(value: number, digits: string): string {
   return String(value).replace(/\d/g, (digit) => getItem(digits, Number(digit)));
 }
 
-/** Returns the Gregorian year in which a year that turns on `turningDay` last began. */
+/** Returns the Gregorian year in which the current year began, given its start in `gregorianYear`. */
 export function getStartYear(
   { julianDay, gregorianYear }: CalendarDay,
-  turningDay: number,
+  newYearJulianDay: number,
 ): number {
-  return julianDay >= turningDay ? gregorianYear : gregorianYear - 1;
+  return julianDay >= newYearJulianDay ? gregorianYear : gregorianYear - 1;
 }
 
-/** Returns the Buddhist Era where it turns on a lunar date near Vesak. */
-export function getBuddhistYear(day: CalendarDay, turnMonth: number, turnDay: number): number {
-  const { julianDay } = onLunarDay(turnMonth, turnDay)(day.calendar, day.gregorianYear);
+/** Returns the year of a Buddhist Era that increments on `startDay` of lunar `startMonth`. */
+export function getBuddhistYear(day: CalendarDay, startMonth: number, startDay: number): number {
+  const { julianDay } = defineLunarDay(startMonth, startDay)(day.calendar, day.gregorianYear);
   return getStartYear(day, julianDay) + 544;
 }
 

@@ -25,7 +25,7 @@ const MONTH_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] as const;
 
 type Animal = (typeof ANIMALS)[number] | "buffalo" | "cat" | "sheep" | "bird" | "boar";
 
-export type LunarTextKey =
+type LunarTextKey =
   | `lunar.${"date" | "waxingDate" | "waningDate" | "doubledDate"}`
   | `lunar.${"month" | "leapMonth" | "namedLeapMonth"}`
   | `lunar.months.${"burmese" | "sinhala"}.${(typeof MONTH_NUMBERS)[number]}`
@@ -35,7 +35,7 @@ export type LunarTextKey =
 
 type Translate = (key: LunarTextKey, values: Record<string, string | number>) => string;
 
-export type LunarDateDescription = {
+type LunarDateDescription = {
   /** Such as "Month 6, day 15 of the waxing moon". */
   date: string;
   /** Such as "Buddhist Era 2570" and "Year of the Goat". */
@@ -85,7 +85,7 @@ function describeYear(tradition: Tradition, day: CalendarDay, translate: Transla
   return labels;
 }
 
-/** Says the lunar date in the reader's language, through the `lunar` strings of `translate`. */
+/** Formats the lunar date in the app's language, with the `lunar` strings of `translate`. */
 export function describeLunarDate(
   traditionId: TraditionId,
   date: IsoDate,

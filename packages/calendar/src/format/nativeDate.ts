@@ -3,14 +3,14 @@ import type { TraditionId } from "../traditions";
 import { getCalendarDay } from "./calendarDay";
 import { getDateStyle } from "./getDateStyle";
 
-export type NativeDate = {
+type NativeDate = {
   /** Short enough for a cell of the month grid. */
   cell: string;
   /** With the era and the year's name. */
   full: string;
 };
 
-/** Writes the lunar date in the tradition's own style and script. */
+/** Formats the lunar date in the tradition's own style and script. */
 export function formatNativeDate(traditionId: TraditionId, date: IsoDate): NativeDate {
   const { formatCell, formatFull } = getDateStyle(traditionId);
   const day = getCalendarDay(traditionId, date);

@@ -18,7 +18,7 @@ const GREAT_FESTIVALS = [
 ];
 
 /** Where a tradition has both Vesak and the Buddha's birthday, the id of the lesser day. */
-const LESSER_FESTIVAL_IDS: Partial<Record<TraditionId, string>> = {
+const SECONDARY_FESTIVAL_IDS: Partial<Record<TraditionId, string>> = {
   china: "vesak",
   taiwan: "vesak",
   "hong-kong-macau": "vesak",
@@ -38,6 +38,6 @@ export function findCounterparts({ id, traditionId, date }: Observance): Observa
   return TRADITION_IDS.filter((otherId) => otherId !== traditionId)
     .flatMap((otherId) => observancesBetween(otherId, `${year}-01-01`, `${year}-12-31`))
     .filter((other) => festivalIds.includes(other.id) && !other.isContinuation)
-    .filter((other) => other.id !== LESSER_FESTIVAL_IDS[other.traditionId])
+    .filter((other) => other.id !== SECONDARY_FESTIVAL_IDS[other.traditionId])
     .sort((left, right) => toDayNumber(left.date) - toDayNumber(right.date));
 }

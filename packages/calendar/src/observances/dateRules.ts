@@ -1,4 +1,4 @@
-// The vocabulary in which the tables say when a festival falls.
+// Factories and combinators for the rules that compute a festival's date in a given year.
 import type { Calendar, Month } from "../engines/calendar";
 import { getSolarSector } from "../engines/chinese";
 import { getItem } from "../getItem";
@@ -7,7 +7,7 @@ import type { ProclaimedDates } from "../proclamations";
 
 /**
  * - `skipped-day`: the month lacks the day's number, so the observance is on the day before.
- * - `doubled-day`: two days bear the number, and the observance is on the first.
+ * - `doubled-day`: two days share the number, and the observance is on the first.
  * - `proclaimed`: an authority moved the observance from its calculated date.
  */
 export type Adjustment = "skipped-day" | "doubled-day" | "proclaimed";
@@ -24,7 +24,7 @@ export type Occurrence = {
 export type DateRule = (calendar: Calendar, year: number) => Occurrence | null;
 export type YearlyRule = (calendar: Calendar, year: number) => Occurrence;
 
-/** Which month a festival takes when two bear its number. `regular` is the one that is not leap. */
+/** Selects one of two months that share a number. `regular` is the one that is not leap. */
 type MonthChoice = "regular" | "first" | "last";
 
 export function findLeapMonth(calendar: Calendar, year: number): Month | undefined {
@@ -43,7 +43,7 @@ export function resolveDay({ firstDay, lastDay, days }: Month, day: number): Occ
   return days[index + 1] === day ? { julianDay, adjustment: "doubled-day" } : { julianDay };
 }
 
-export function onLunarDay(
+export function defineLunarDay(
   monthNumber: number,
   day: number,
   choice: MonthChoice = "regular",
@@ -56,12 +56,12 @@ export function onLunarDay(
   };
 }
 
-export function onGregorianDay(month: number, day: number): YearlyRule {
+export function defineGregorianDay(month: number, day: number): YearlyRule {
   return (_calendar, year) => ({ julianDay: getJulianDay(year, month, day) });
 }
 
 /** The day of the equinox or solstice in Gregorian `month`. */
-export function onSolarTerm(month: number, utcOffsetHours: number): YearlyRule {
+export function defineSolarTerm(month: number, utcOffsetHours: number): YearlyRule {
   return (_calendar, year) => {
     let julianDay = getJulianDay(year, month, 18);
     const sector = getSolarSector(julianDay, utcOffsetHours);
@@ -97,9 +97,9 @@ export function applyProclamations(rule: YearlyRule, dates: ProclaimedDates): Ye
 }
 
 /** Takes the regular month of a doubled pair provisionally, where custom is poorly attested. */
-export function onRegularDay(month: number, day: number): YearlyRule {
+export function defineRegularDay(month: number, day: number): YearlyRule {
   return markProvisional(
-    onLunarDay(month, day),
+    defineLunarDay(month, day),
     (calendar, year) => findLeapMonth(calendar, year)?.number === month,
   );
 }

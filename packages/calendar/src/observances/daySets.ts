@@ -2,7 +2,7 @@ import type { TraditionId } from "../traditions";
 import { getTable } from "./getTable";
 import { DAY_SET_IDS, type DaySetId } from "./tableTypes";
 
-export type DaySet = { id: DaySetId; nameKey: `lunar.daySets.${DaySetId}`; isDefault: boolean };
+type DaySet = { id: DaySetId; nameKey: `lunar.daySets.${DaySetId}`; isDefault: boolean };
 
 /** Returns the sets of days that the tradition offers for reminders. Sets may overlap. */
 export function getDaySets(traditionId: TraditionId): DaySet[] {

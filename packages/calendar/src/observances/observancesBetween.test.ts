@@ -79,16 +79,27 @@ describe("observancesBetween", () => {
     expect([1, 2]).toContain(losarDay - gutorDay);
   });
 
-  it("lists each day of Obon, and puts only the first in a day set", () => {
-    const days = observancesBetween("japan", "2027-08-01", "2027-08-31")
-      .filter(({ id }) => id === "obon")
-      .map(({ date, isContinuation, daySetIds }) => [date, isContinuation, daySetIds]);
-    expect(days).toEqual([
-      ["2027-08-13", false, ["festivals"]],
-      ["2027-08-14", true, []],
-      ["2027-08-15", true, []],
-      ["2027-08-16", true, []],
-    ]);
+  describe("Obon, a festival of four days", () => {
+    const days = observancesBetween("japan", "2027-08-01", "2027-08-31").filter(
+      ({ id }) => id === "obon",
+    );
+
+    it("is listed on each day", () => {
+      expect(days.map(({ date }) => date)).toEqual([
+        "2027-08-13",
+        "2027-08-14",
+        "2027-08-15",
+        "2027-08-16",
+      ]);
+    });
+
+    it("is a continuation from its second day", () => {
+      expect(days.map(({ isContinuation }) => isContinuation)).toEqual([false, true, true, true]);
+    });
+
+    it("is in a day set on its first day only", () => {
+      expect(days.map(({ daySetIds }) => daySetIds)).toEqual([["festivals"], [], [], []]);
+    });
   });
 
   it.each([

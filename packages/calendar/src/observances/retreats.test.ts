@@ -24,10 +24,12 @@ describe("findRetreat", () => {
     },
   );
 
-  it("provisionally ends a Korean retreat a month early when it contains a leap month", () => {
-    const retreat = findRetreat("korea", "2028-08-01")!;
-    expect(formatMonthAndDay("korea", retreat.to)).toBe("6/15");
-    expect(retreat.provisional).toBe(true);
+  it("ends a Korean retreat a month early when it contains a leap month", () => {
+    expect(formatMonthAndDay("korea", findRetreat("korea", "2028-08-01")!.to)).toBe("6/15");
+  });
+
+  it("marks a Korean retreat provisional when it contains a leap month", () => {
+    expect(findRetreat("korea", "2028-08-01")?.provisional).toBe(true);
   });
 
   it("marks a Tibetan retreat provisional when month 6 is doubled", () => {

@@ -26,9 +26,9 @@ export type ObservanceRow = {
   native?: string;
 };
 
-export type FestivalRow = ObservanceRow & { rule: DateRule };
+type FestivalRow = ObservanceRow & { rule: DateRule };
 
-export type MonthlyRow = ObservanceRow & {
+type MonthlyRow = ObservanceRow & {
   /** The day's number. A negative one counts from the month's end, so -1 is its last day. */
   day: number;
   /** Restricts the row to months of this length. */

@@ -4,7 +4,7 @@ import {
   formatDigits,
   getBuddhistYear,
   getStartYear,
-  pickName,
+  getListedName,
   type DateStyle,
 } from "../dateStyle";
 
@@ -32,7 +32,7 @@ function formatFortnightDay({ isWaxing, fortnightDay }: CalendarDay): string {
 function formatMonth({ month }: CalendarDay): string {
   if (month.isLeap) return "ပဝါဆို";
   if (month.number === 4 && isWatat(month.year - MYANMAR_EPOCH_YEAR)) return "ဒုဝါဆို";
-  return pickName(MONTHS, month.number - 1);
+  return getListedName(MONTHS, month.number - 1);
 }
 
 export const BURMESE_STYLE: DateStyle = {

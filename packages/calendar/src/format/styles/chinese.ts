@@ -1,6 +1,6 @@
 import { getItem } from "../../getItem";
 import type { CalendarDay } from "../calendarDay";
-import { getAnimalIndex, getStemIndex, pickName, type DateStyle } from "../dateStyle";
+import { getAnimalIndex, getStemIndex, getListedName, type DateStyle } from "../dateStyle";
 import { toTraditionalCharacters } from "../traditionalCharacters";
 
 const NUMERALS = "一二三四五六七八九十";
@@ -23,7 +23,7 @@ function formatDay({ day }: CalendarDay): string {
 }
 
 function formatMonth({ month }: CalendarDay): string {
-  return `${month.isLeap ? "闰" : ""}${pickName(MONTHS, month.number - 1)}月`;
+  return `${month.isLeap ? "闰" : ""}${getListedName(MONTHS, month.number - 1)}月`;
 }
 
 function formatCell(day: CalendarDay): string {

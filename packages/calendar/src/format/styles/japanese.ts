@@ -1,6 +1,6 @@
 import { getJulianDay } from "../../julianDay";
 import type { CalendarDay } from "../calendarDay";
-import { pickName, type DateStyle, type Era } from "../dateStyle";
+import { getListedName, type DateStyle, type Era } from "../dateStyle";
 import { formatSexagenaryYear } from "./chinese";
 
 const MONTHS = "睦月 如月 弥生 卯月 皐月 水無月 文月 葉月 長月 神無月 霜月 師走";
@@ -21,7 +21,7 @@ function getLeapPrefix({ month }: CalendarDay): string {
 export const JAPANESE_STYLE: DateStyle = {
   languageTag: "ja",
   formatCell: (day) => `${getLeapPrefix(day)}${day.month.number}/${day.day}`,
-  formatMonth: (day) => `${getLeapPrefix(day)}${pickName(MONTHS, day.month.number - 1)}`,
+  formatMonth: (day) => `${getLeapPrefix(day)}${getListedName(MONTHS, day.month.number - 1)}`,
   formatFull(day) {
     const year = `${formatEra(getEra(day))} ${formatSexagenaryYear(day.gregorianYear)}`;
     return `${year} 旧暦${getLeapPrefix(day)}${day.month.number}月${day.day}日`;

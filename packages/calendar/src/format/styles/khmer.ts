@@ -10,7 +10,7 @@ import {
   getAnimalIndex,
   getBuddhistYear,
   getStartYear,
-  pickName,
+  getListedName,
   type DateStyle,
 } from "../dateStyle";
 
@@ -39,7 +39,7 @@ function formatCell({ isWaxing, fortnightDay }: CalendarDay): string {
 function formatMonth({ month }: CalendarDay): string {
   if (month.isLeap) return "ខែទុតិយាសាឍ";
   if (month.number === 8 && hasLeapMonth(month.year)) return "ខែបឋមាសាឍ";
-  return `ខែ${pickName(MONTHS, month.number - 1)}`;
+  return `ខែ${getListedName(MONTHS, month.number - 1)}`;
 }
 
 export const KHMER_STYLE: DateStyle = {
@@ -47,8 +47,8 @@ export const KHMER_STYLE: DateStyle = {
   formatCell,
   formatMonth,
   formatFull(day) {
-    const animal = pickName(ANIMALS, getAnimalIndex(getZodiacYear(day)));
-    const sak = pickName(SAKS, getSakIndex(day));
+    const animal = getListedName(ANIMALS, getAnimalIndex(getZodiacYear(day)));
+    const sak = getListedName(SAKS, getSakIndex(day));
     const year = formatDigits(getEraYear(day), DIGITS);
     return `${formatCell(day)} ${formatMonth(day)} ឆ្នាំ${animal} ${sak} ព.ស. ${year}`;
   },

@@ -1,5 +1,5 @@
 import type { CalendarDay } from "../calendarDay";
-import { formatDigits, pickName, type DateStyle } from "../dateStyle";
+import { formatDigits, getListedName, type DateStyle } from "../dateStyle";
 import { getCivilBuddhistYear, THAI_STYLE } from "./thai";
 
 const DIGITS = "໐໑໒໓໔໕໖໗໘໙";
@@ -10,7 +10,7 @@ function formatCell({ isWaxing, fortnightDay }: CalendarDay): string {
 }
 
 function formatMonth({ month }: CalendarDay): string {
-  return `ເດືອນ${pickName(MONTHS, month.number - 1)}${month.isLeap ? "ຫຼັງ" : ""}`;
+  return `ເດືອນ${getListedName(MONTHS, month.number - 1)}${month.isLeap ? "ຫຼັງ" : ""}`;
 }
 
 export const LAO_STYLE: DateStyle = {

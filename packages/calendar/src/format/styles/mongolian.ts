@@ -1,5 +1,5 @@
 import { isExtraDay, type CalendarDay } from "../calendarDay";
-import { getAnimalIndex, getElementIndex, pickName, type DateStyle } from "../dateStyle";
+import { getAnimalIndex, getElementIndex, getListedName, type DateStyle } from "../dateStyle";
 
 const SEASONS = "хаврын зуны намрын өвлийн";
 const MONTHS_OF_SEASON = "тэргүүн дунд адаг";
@@ -10,13 +10,13 @@ const FIRST_YEAR_OF_CYCLE_18 = 2047;
 
 function formatYear(year: number): string {
   const cycle = year < FIRST_YEAR_OF_CYCLE_18 ? "XVII" : "XVIII";
-  const element = pickName(ELEMENTS, getElementIndex(year));
-  return `${cycle} жарны ${element} ${pickName(ANIMALS, getAnimalIndex(year))} жил`;
+  const element = getListedName(ELEMENTS, getElementIndex(year));
+  return `${cycle} жарны ${element} ${getListedName(ANIMALS, getAnimalIndex(year))} жил`;
 }
 
 function formatMonth({ month }: CalendarDay): string {
-  const season = pickName(SEASONS, Math.floor((month.number - 1) / 3));
-  const monthOfSeason = pickName(MONTHS_OF_SEASON, (month.number - 1) % 3);
+  const season = getListedName(SEASONS, Math.floor((month.number - 1) / 3));
+  const monthOfSeason = getListedName(MONTHS_OF_SEASON, (month.number - 1) % 3);
   return `${season} ${monthOfSeason} ${month.isLeap ? "илүү " : ""}сар`;
 }
 

@@ -1,5 +1,5 @@
 import type { CalendarDay } from "../calendarDay";
-import { getBuddhistYear, pickName, type DateStyle } from "../dateStyle";
+import { getBuddhistYear, getListedName, type DateStyle } from "../dateStyle";
 
 const MONTHS = "බක් වෙසක් පොසොන් ඇසළ නිකිණි බිනර වප් ඉල් උඳුවප් දුරුතු නවම් මැදින්";
 const DAYS =
@@ -16,13 +16,15 @@ function formatFortnight({ isWaxing }: CalendarDay): string {
 
 function formatDay(day: CalendarDay): string {
   const name =
-    day.day === 30 ? NEW_MOON : `${formatFortnight(day)} ${pickName(DAYS, day.fortnightDay - 1)}`;
+    day.day === 30
+      ? NEW_MOON
+      : `${formatFortnight(day)} ${getListedName(DAYS, day.fortnightDay - 1)}`;
   const isPoya = day.fortnightDay === 8 || day.fortnightDay === 15;
   return isPoya ? `${name} පෝය දිනය` : name;
 }
 
 function formatMonth({ month }: CalendarDay): string {
-  return `${month.isLeap ? "අධි " : ""}${pickName(MONTHS, month.number - 1)}`;
+  return `${month.isLeap ? "අධි " : ""}${getListedName(MONTHS, month.number - 1)}`;
 }
 
 export const SINHALA_STYLE: DateStyle = {

@@ -1,5 +1,5 @@
 import type { CalendarDay } from "../calendarDay";
-import { formatDigits, getAnimalIndex, pickName, type DateStyle } from "../dateStyle";
+import { formatDigits, getAnimalIndex, getListedName, type DateStyle } from "../dateStyle";
 
 const DIGITS = "๐๑๒๓๔๕๖๗๘๙";
 const MONTHS = "อ้าย ยี่ สาม สี่ ห้า หก เจ็ด แปด เก้า สิบ สิบเอ็ด สิบสอง";
@@ -20,7 +20,7 @@ function formatCell({ isWaxing, fortnightDay }: CalendarDay): string {
 }
 
 function formatMonth({ month }: CalendarDay): string {
-  return `เดือน${pickName(MONTHS, month.number - 1)}${month.isLeap ? "หลัง" : ""}`;
+  return `เดือน${getListedName(MONTHS, month.number - 1)}${month.isLeap ? "หลัง" : ""}`;
 }
 
 export const THAI_STYLE: DateStyle = {
@@ -28,7 +28,7 @@ export const THAI_STYLE: DateStyle = {
   formatCell,
   formatMonth,
   formatFull(day) {
-    const animal = pickName(ANIMALS, getAnimalIndex(getZodiacYear(day)));
+    const animal = getListedName(ANIMALS, getAnimalIndex(getZodiacYear(day)));
     const year = formatDigits(getCivilBuddhistYear(day), DIGITS);
     return `${formatCell(day)} ค่ำ ${formatMonth(day)} ปี${animal} พ.ศ. ${year}`;
   },

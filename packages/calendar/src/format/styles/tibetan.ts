@@ -3,7 +3,7 @@ import {
   formatDigits,
   getAnimalIndex,
   getElementIndex,
-  pickName,
+  getListedName,
   type DateStyle,
 } from "../dateStyle";
 
@@ -17,9 +17,9 @@ function getRoyalYear({ month }: CalendarDay): number {
 }
 
 function formatYearName(year: number): string {
-  const element = pickName(ELEMENTS, getElementIndex(year));
+  const element = getListedName(ELEMENTS, getElementIndex(year));
   const gender = year % 2 === 0 ? "ཕོ" : "མོ";
-  return `${element}་${gender}་${pickName(ANIMALS, getAnimalIndex(year))}་ལོ`;
+  return `${element}་${gender}་${getListedName(ANIMALS, getAnimalIndex(year))}་ལོ`;
 }
 
 function formatMonthNumber({ month }: CalendarDay): string {
@@ -32,7 +32,7 @@ function formatOrdinalMonth(
   firstOrdinal: string,
 ): string {
   const ordinal =
-    month.number === 1 ? firstOrdinal : pickName(ORDINALS_FROM_SECOND, month.number - 2);
+    month.number === 1 ? firstOrdinal : getListedName(ORDINALS_FROM_SECOND, month.number - 2);
   return `${month.isLeap ? "ཟླ་ཤོལ" : monthWord}་${ordinal}`;
 }
 

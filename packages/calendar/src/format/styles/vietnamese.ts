@@ -4,7 +4,7 @@ import {
   getAnimalIndex,
   getBuddhistYear,
   getStemIndex,
-  pickName,
+  getListedName,
   type DateStyle,
 } from "../dateStyle";
 
@@ -43,8 +43,8 @@ export const VIETNAMESE_STYLE: DateStyle = {
   formatCell: ({ day, month }) => (day === 1 ? `1/${month.number}` : String(day)),
   formatMonth,
   formatFull(day) {
-    const stem = pickName(STEMS, getStemIndex(day.month.year));
-    const branch = pickName(BRANCHES, getAnimalIndex(day.month.year));
+    const stem = getListedName(STEMS, getStemIndex(day.month.year));
+    const branch = getListedName(BRANCHES, getAnimalIndex(day.month.year));
     return `${formatDay(day)} ${formatMonth(day)} năm ${stem} ${branch}, PL. ${getEraYear(day)}`;
   },
   getEras: (day) => [{ id: "buddhist", year: getEraYear(day) }],

@@ -9,7 +9,7 @@ import {
   applyProclamations,
   findLeapMonth,
   markProvisional,
-  onLunarDay,
+  defineLunarDay,
   type YearlyRule,
 } from "../dateRules";
 import type { ObservanceTable, RetreatRow } from "../tableTypes";
@@ -26,59 +26,59 @@ function hasSummerLeapMonth(calendar: Calendar, year: number): boolean {
 }
 
 /** Monasteries differ over which end of the retreat moves when a leap month falls inside it. */
-function onRetreatDay(month: number, day: number): YearlyRule {
-  return markProvisional(onLunarDay(month, day), hasSummerLeapMonth);
+function defineRetreatDay(month: number, day: number): YearlyRule {
+  return markProvisional(defineLunarDay(month, day), hasSummerLeapMonth);
 }
 
-const onSecondSundayOfMay: YearlyRule = (_calendar, year) => ({
+const findSecondSundayOfMay: YearlyRule = (_calendar, year) => ({
   julianDay: getJulianDay(year, 5, 8) + mod(-getWeekday(`${year}-05-08`), 7),
 });
 
 /** Malaysia takes the first day 15 in May, but has not always done so when it precedes 4/15. */
-const onMalaysianWesak: YearlyRule = (calendar, year) => {
-  const { julianDay } = onLunarDay(3, 15, "last")(calendar, year);
-  if (julianDay < getJulianDay(year, 5, 1)) return onLunarDay(4, 15)(calendar, year);
+const findMalaysianWesak: YearlyRule = (calendar, year) => {
+  const { julianDay } = defineLunarDay(3, 15, "last")(calendar, year);
+  if (julianDay < getJulianDay(year, 5, 1)) return defineLunarDay(4, 15)(calendar, year);
   return { julianDay, provisional: year > LAST_PUBLISHED_MALAYSIAN_YEAR };
 };
 
 const SHARED_FESTIVALS = [
-  { id: "new-year", rule: onLunarDay(1, 1), native: "春节" },
-  { id: "maitreya-birthday", rule: onLunarDay(1, 1), native: "弥勒菩萨圣诞" },
+  { id: "new-year", rule: defineLunarDay(1, 1), native: "春节" },
+  { id: "maitreya-birthday", rule: defineLunarDay(1, 1), native: "弥勒菩萨圣诞" },
   {
     id: "dingguang-birthday",
     about: "dipankara-birthday",
-    rule: onLunarDay(1, 6),
+    rule: defineLunarDay(1, 6),
     native: "定光佛圣诞",
   },
-  { id: "renunciation-day", rule: onLunarDay(2, 8), native: "释迦牟尼佛出家日" },
-  { id: "nirvana-day", rule: onLunarDay(2, 15), native: "释迦牟尼佛涅槃日" },
-  { id: "guanyin-birthday", rule: onLunarDay(2, 19), native: "观世音菩萨圣诞" },
-  { id: "samantabhadra-birthday", rule: onLunarDay(2, 21), native: "普贤菩萨圣诞" },
-  { id: "cundi-birthday", rule: onLunarDay(3, 16), native: "准提菩萨圣诞" },
-  { id: "manjushri-birthday", rule: onLunarDay(4, 4), native: "文殊菩萨圣诞" },
-  { id: "buddha-birthday", rule: onLunarDay(4, 8), native: "佛诞" },
-  { id: "summer-retreat-start", rule: onRetreatDay(4, 16), native: "结夏安居" },
-  { id: "medicine-king-birthday", rule: onLunarDay(4, 28), native: "药王菩萨圣诞" },
-  { id: "sangharama-birthday", rule: onLunarDay(5, 13), native: "伽蓝菩萨圣诞" },
+  { id: "renunciation-day", rule: defineLunarDay(2, 8), native: "释迦牟尼佛出家日" },
+  { id: "nirvana-day", rule: defineLunarDay(2, 15), native: "释迦牟尼佛涅槃日" },
+  { id: "guanyin-birthday", rule: defineLunarDay(2, 19), native: "观世音菩萨圣诞" },
+  { id: "samantabhadra-birthday", rule: defineLunarDay(2, 21), native: "普贤菩萨圣诞" },
+  { id: "cundi-birthday", rule: defineLunarDay(3, 16), native: "准提菩萨圣诞" },
+  { id: "manjushri-birthday", rule: defineLunarDay(4, 4), native: "文殊菩萨圣诞" },
+  { id: "buddha-birthday", rule: defineLunarDay(4, 8), native: "佛诞" },
+  { id: "summer-retreat-start", rule: defineRetreatDay(4, 16), native: "结夏安居" },
+  { id: "medicine-king-birthday", rule: defineLunarDay(4, 28), native: "药王菩萨圣诞" },
+  { id: "sangharama-birthday", rule: defineLunarDay(5, 13), native: "伽蓝菩萨圣诞" },
   {
     id: "skanda-birthday",
     about: "sangharama-birthday",
-    rule: onLunarDay(6, 3),
+    rule: defineLunarDay(6, 3),
     native: "韦驮菩萨圣诞",
   },
-  { id: "guanyin-enlightenment", rule: onLunarDay(6, 19), native: "观世音菩萨成道日" },
-  { id: "mahasthamaprapta-birthday", rule: onLunarDay(7, 13), native: "大势至菩萨圣诞" },
-  { id: "ullambana", rule: onLunarDay(7, 15), native: "盂兰盆节" },
-  { id: "summer-retreat-end", rule: onRetreatDay(7, 15), native: "解夏" },
-  { id: "nagarjuna-birthday", rule: onLunarDay(7, 24), native: "龙树菩萨圣诞" },
-  { id: "ksitigarbha-birthday", rule: onLunarDay(7, 30), native: "地藏菩萨圣诞" },
-  { id: "dipankara-birthday", rule: onLunarDay(8, 22), native: "燃灯佛圣诞" },
-  { id: "guanyin-renunciation", rule: onLunarDay(9, 19), native: "观世音菩萨出家日" },
-  { id: "medicine-buddha-birthday", rule: onLunarDay(9, 30), native: "药师佛圣诞" },
-  { id: "bodhidharma-birthday", rule: onLunarDay(10, 5), native: "达摩祖师圣诞" },
-  { id: "amitabha-birthday", rule: onLunarDay(11, 17), native: "阿弥陀佛圣诞" },
-  { id: "bodhi-day", rule: onLunarDay(12, 8), native: "释迦牟尼佛成道日" },
-  { id: "huayan-birthday", rule: onLunarDay(12, 29), native: "华严菩萨圣诞" },
+  { id: "guanyin-enlightenment", rule: defineLunarDay(6, 19), native: "观世音菩萨成道日" },
+  { id: "mahasthamaprapta-birthday", rule: defineLunarDay(7, 13), native: "大势至菩萨圣诞" },
+  { id: "ullambana", rule: defineLunarDay(7, 15), native: "盂兰盆节" },
+  { id: "summer-retreat-end", rule: defineRetreatDay(7, 15), native: "解夏" },
+  { id: "nagarjuna-birthday", rule: defineLunarDay(7, 24), native: "龙树菩萨圣诞" },
+  { id: "ksitigarbha-birthday", rule: defineLunarDay(7, 30), native: "地藏菩萨圣诞" },
+  { id: "dipankara-birthday", rule: defineLunarDay(8, 22), native: "燃灯佛圣诞" },
+  { id: "guanyin-renunciation", rule: defineLunarDay(9, 19), native: "观世音菩萨出家日" },
+  { id: "medicine-buddha-birthday", rule: defineLunarDay(9, 30), native: "药师佛圣诞" },
+  { id: "bodhidharma-birthday", rule: defineLunarDay(10, 5), native: "达摩祖师圣诞" },
+  { id: "amitabha-birthday", rule: defineLunarDay(11, 17), native: "阿弥陀佛圣诞" },
+  { id: "bodhi-day", rule: defineLunarDay(12, 8), native: "释迦牟尼佛成道日" },
+  { id: "huayan-birthday", rule: defineLunarDay(12, 29), native: "华严菩萨圣诞" },
 ] as const;
 
 export const CHINA = {
@@ -101,7 +101,7 @@ export const CHINA = {
     { id: "fast-day", day: -1, sets: ["six-fast-days", "ten-fast-days"], native: "六斋日" },
   ],
   defaultSets: ["new-and-full-moon"],
-  festivals: [...SHARED_FESTIVALS, { id: "vesak", rule: onLunarDay(4, 15), native: "卫塞节" }],
+  festivals: [...SHARED_FESTIVALS, { id: "vesak", rule: defineLunarDay(4, 15), native: "卫塞节" }],
   retreats: [SUMMER_RETREAT],
 } as const satisfies ObservanceTable;
 
@@ -114,7 +114,7 @@ export const TAIWAN = {
   ...HONG_KONG_MACAU,
   festivals: [
     ...CHINA.festivals,
-    { id: "national-buddha-day", rule: onSecondSundayOfMay, native: "国定佛诞节" },
+    { id: "national-buddha-day", rule: findSecondSundayOfMay, native: "国定佛诞节" },
   ],
 } as const satisfies ObservanceTable;
 
@@ -122,11 +122,11 @@ export const SINGAPORE_MALAYSIA = {
   ...CHINA,
   festivals: [
     ...SHARED_FESTIVALS,
-    { id: "vesak", name: "vesak-singapore", rule: onLunarDay(4, 15), native: "卫塞节" },
+    { id: "vesak", name: "vesak-singapore", rule: defineLunarDay(4, 15), native: "卫塞节" },
     {
       id: "vesak-malaysia",
       about: "vesak",
-      rule: applyProclamations(onMalaysianWesak, MALAYSIAN_WESAK_DATES),
+      rule: applyProclamations(findMalaysianWesak, MALAYSIAN_WESAK_DATES),
       native: "卫塞节",
     },
   ],

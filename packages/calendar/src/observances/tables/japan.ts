@@ -1,14 +1,20 @@
 // Japan's observances follow the Gregorian calendar. Only Okinawa's Obon is lunar.
 import { GREGORIAN_CALENDAR } from "../../engines/gregorian";
-import { onGregorianDay, onLunarDay, onSolarTerm, shiftDays, spanDays } from "../dateRules";
+import {
+  defineGregorianDay,
+  defineLunarDay,
+  defineSolarTerm,
+  shiftDays,
+  spanDays,
+} from "../dateRules";
 import type { ObservanceTable } from "../tableTypes";
 
 const JAPAN_UTC_OFFSET_HOURS = 9;
 const MAIN = ["main-monthly-days"] as const;
 const OTHER = ["other-monthly-days"] as const;
 
-const onEquinox = (month: number) => onSolarTerm(month, JAPAN_UTC_OFFSET_HOURS);
-const onHiganWeek = (month: number) => spanDays(shiftDays(onEquinox(month), -3), 7);
+const defineEquinox = (month: number) => defineSolarTerm(month, JAPAN_UTC_OFFSET_HOURS);
+const defineHiganWeek = (month: number) => spanDays(shiftDays(defineEquinox(month), -3), 7);
 
 export const JAPAN = {
   monthlyKind: "uposatha",
@@ -48,19 +54,29 @@ export const JAPAN = {
   ],
   defaultSets: MAIN,
   festivals: [
-    { id: "new-year", name: "shushoe", rule: onGregorianDay(1, 1), native: "修正会" },
-    { id: "nirvana-day", rule: onGregorianDay(2, 15), native: "涅槃会" },
-    { id: "spring-equinox", rule: onEquinox(3), native: "彼岸の中日" },
-    { id: "spring-higan", rule: onHiganWeek(3), native: "春彼岸" },
-    { id: "buddha-birthday", name: "hanamatsuri", rule: onGregorianDay(4, 8), native: "花まつり" },
-    { id: "obon-july", about: "obon", rule: spanDays(onGregorianDay(7, 13), 4), native: "七月盆" },
-    { id: "obon", rule: spanDays(onGregorianDay(8, 13), 4), native: "お盆" },
-    { id: "obon-lunar", about: "obon", rule: spanDays(onLunarDay(7, 13), 3), native: "旧盆" },
-    { id: "autumn-equinox", about: "spring-equinox", rule: onEquinox(9), native: "彼岸の中日" },
-    { id: "autumn-higan", about: "spring-higan", rule: onHiganWeek(9), native: "秋彼岸" },
-    { id: "rohatsu-start", rule: onGregorianDay(12, 1), native: "臘八接心" },
-    { id: "bodhi-day", rule: onGregorianDay(12, 8), native: "成道会" },
-    { id: "new-years-eve", rule: onGregorianDay(12, 31), native: "除夜の鐘" },
+    { id: "new-year", name: "shushoe", rule: defineGregorianDay(1, 1), native: "修正会" },
+    { id: "nirvana-day", rule: defineGregorianDay(2, 15), native: "涅槃会" },
+    { id: "spring-equinox", rule: defineEquinox(3), native: "彼岸の中日" },
+    { id: "spring-higan", rule: defineHiganWeek(3), native: "春彼岸" },
+    {
+      id: "buddha-birthday",
+      name: "hanamatsuri",
+      rule: defineGregorianDay(4, 8),
+      native: "花まつり",
+    },
+    {
+      id: "obon-july",
+      about: "obon",
+      rule: spanDays(defineGregorianDay(7, 13), 4),
+      native: "七月盆",
+    },
+    { id: "obon", rule: spanDays(defineGregorianDay(8, 13), 4), native: "お盆" },
+    { id: "obon-lunar", about: "obon", rule: spanDays(defineLunarDay(7, 13), 3), native: "旧盆" },
+    { id: "autumn-equinox", about: "spring-equinox", rule: defineEquinox(9), native: "彼岸の中日" },
+    { id: "autumn-higan", about: "spring-higan", rule: defineHiganWeek(9), native: "秋彼岸" },
+    { id: "rohatsu-start", rule: defineGregorianDay(12, 1), native: "臘八接心" },
+    { id: "bodhi-day", rule: defineGregorianDay(12, 8), native: "成道会" },
+    { id: "new-years-eve", rule: defineGregorianDay(12, 31), native: "除夜の鐘" },
   ],
   retreats: [{ id: "rohatsu", startId: "rohatsu-start", endId: "bodhi-day" }],
 } as const satisfies ObservanceTable;

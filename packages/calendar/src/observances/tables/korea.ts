@@ -5,8 +5,8 @@ import {
 } from "../../proclamations";
 import {
   applyProclamations,
-  onLunarDay,
-  onSolarTerm,
+  defineLunarDay,
+  defineSolarTerm,
   resolveDay,
   type YearlyRule,
 } from "../dateRules";
@@ -24,7 +24,7 @@ const MAIN = "main-monthly-days";
  * Angeo lasts three lunations from the full moon of `startMonth`. With a leap month inside it, the
  * Jogye order ended a month number early in 2009 and 2017, though no monastic code requires that.
  */
-function onAngeoDay(startMonth: number, elapsedLunations: number): YearlyRule {
+function defineAngeoDay(startMonth: number, elapsedLunations: number): YearlyRule {
   return (calendar, year) => {
     const months = [...calendar.getMonths(year), ...calendar.getMonths(year + 1)];
     const startIndex = months.findIndex((month) => month.number === startMonth);
@@ -34,8 +34,8 @@ function onAngeoDay(startMonth: number, elapsedLunations: number): YearlyRule {
   };
 }
 
-const onAngeoStart = (startMonth: number) => onAngeoDay(startMonth, 0);
-const onAngeoEnd = (startMonth: number) => onAngeoDay(startMonth, ANGEO_LUNATION_COUNT);
+const defineAngeoStart = (startMonth: number) => defineAngeoDay(startMonth, 0);
+const defineAngeoEnd = (startMonth: number) => defineAngeoDay(startMonth, ANGEO_LUNATION_COUNT);
 
 export const KOREA = {
   monthlyKind: "fast",
@@ -95,36 +95,36 @@ export const KOREA = {
   ],
   defaultSets: [MAIN],
   festivals: [
-    { id: "new-year", name: "seollal", rule: onLunarDay(1, 1), native: "설날" },
+    { id: "new-year", name: "seollal", rule: defineLunarDay(1, 1), native: "설날" },
     {
       id: "winter-retreat-end",
       about: "summer-retreat-end",
-      rule: onAngeoEnd(10),
+      rule: defineAngeoEnd(10),
       native: "동안거 해제",
     },
-    { id: "renunciation-day", rule: onLunarDay(2, 8), native: "출가재일" },
-    { id: "nirvana-day", rule: onLunarDay(2, 15), native: "열반재일" },
-    { id: "buddha-birthday", rule: onLunarDay(4, 8), native: "부처님오신날" },
+    { id: "renunciation-day", rule: defineLunarDay(2, 8), native: "출가재일" },
+    { id: "nirvana-day", rule: defineLunarDay(2, 15), native: "열반재일" },
+    { id: "buddha-birthday", rule: defineLunarDay(4, 8), native: "부처님오신날" },
     {
       id: "summer-retreat-start",
-      rule: applyProclamations(onAngeoStart(4), KOREAN_SUMMER_RETREAT_START_DATES),
+      rule: applyProclamations(defineAngeoStart(4), KOREAN_SUMMER_RETREAT_START_DATES),
       native: "하안거 결제",
     },
-    { id: "chilseok", rule: onLunarDay(7, 7), native: "칠석" },
-    { id: "ullambana", rule: onLunarDay(7, 15), native: "백중 (우란분절)" },
+    { id: "chilseok", rule: defineLunarDay(7, 7), native: "칠석" },
+    { id: "ullambana", rule: defineLunarDay(7, 15), native: "백중 (우란분절)" },
     {
       id: "summer-retreat-end",
-      rule: applyProclamations(onAngeoEnd(4), KOREAN_SUMMER_RETREAT_END_DATES),
+      rule: applyProclamations(defineAngeoEnd(4), KOREAN_SUMMER_RETREAT_END_DATES),
       native: "하안거 해제",
     },
     {
       id: "winter-retreat-start",
       about: "summer-retreat-start",
-      rule: onAngeoStart(10),
+      rule: defineAngeoStart(10),
       native: "동안거 결제",
     },
-    { id: "dongji", rule: onSolarTerm(12, KOREA_UTC_OFFSET_HOURS), native: "동지" },
-    { id: "bodhi-day", rule: onLunarDay(12, 8), native: "성도재일" },
+    { id: "dongji", rule: defineSolarTerm(12, KOREA_UTC_OFFSET_HOURS), native: "동지" },
+    { id: "bodhi-day", rule: defineLunarDay(12, 8), native: "성도재일" },
   ],
   retreats: [
     SUMMER_RETREAT,

@@ -1,7 +1,7 @@
 import type { IsoDate } from "../../civilDate";
 import { hasLeapMonth } from "../../engines/thai";
 import { THAI_DISPUTED_RANGES } from "../../proclamations";
-import { onGregorianDay, onLunarDay, spanDays, type YearlyRule } from "../dateRules";
+import { defineGregorianDay, defineLunarDay, spanDays, type YearlyRule } from "../dateRules";
 import type { ObservanceTable } from "../tableTypes";
 import { createUposathaRows, RAINS_RETREAT } from "./theravada";
 
@@ -10,9 +10,9 @@ export function isLeapDayDisputed(date: IsoDate): boolean {
 }
 
 /** Thailand alone keeps its festivals before the rains a month later in a leap-month year. */
-function deferInLeapYear(month: number, day: number): YearlyRule {
+function defineDeferredDay(month: number, day: number): YearlyRule {
   return (calendar, year) =>
-    onLunarDay(hasLeapMonth(year) ? month + 1 : month, day)(calendar, year);
+    defineLunarDay(hasLeapMonth(year) ? month + 1 : month, day)(calendar, year);
 }
 
 export const THAILAND = {
@@ -20,21 +20,21 @@ export const THAILAND = {
   monthlyDays: createUposathaRows({ name: "wan-phra", native: "วันพระ" }),
   defaultSets: ["four-uposathas"],
   festivals: [
-    { id: "magha-puja", rule: deferInLeapYear(3, 15), native: "วันมาฆบูชา" },
+    { id: "magha-puja", rule: defineDeferredDay(3, 15), native: "วันมาฆบูชา" },
     {
       id: "new-year",
       name: "songkran",
       about: "songkran",
-      rule: spanDays(onGregorianDay(4, 13), 3),
+      rule: spanDays(defineGregorianDay(4, 13), 3),
       native: "วันสงกรานต์",
     },
-    { id: "vesak", rule: deferInLeapYear(6, 15), native: "วันวิสาขบูชา" },
-    { id: "atthami-puja", rule: deferInLeapYear(6, 23), native: "วันอัฏฐมีบูชา" },
-    { id: "asalha-puja", rule: onLunarDay(8, 15, "last"), native: "วันอาสาฬหบูชา" },
-    { id: "rains-start", rule: onLunarDay(8, 16, "last"), native: "วันเข้าพรรษา" },
-    { id: "rains-end", rule: onLunarDay(11, 15), native: "วันออกพรรษา" },
-    { id: "kathina", rule: onLunarDay(11, 16), native: "กฐิน" },
-    { id: "loy-krathong", rule: onLunarDay(12, 15), native: "วันลอยกระทง" },
+    { id: "vesak", rule: defineDeferredDay(6, 15), native: "วันวิสาขบูชา" },
+    { id: "atthami-puja", rule: defineDeferredDay(6, 23), native: "วันอัฏฐมีบูชา" },
+    { id: "asalha-puja", rule: defineLunarDay(8, 15, "last"), native: "วันอาสาฬหบูชา" },
+    { id: "rains-start", rule: defineLunarDay(8, 16, "last"), native: "วันเข้าพรรษา" },
+    { id: "rains-end", rule: defineLunarDay(11, 15), native: "วันออกพรรษา" },
+    { id: "kathina", rule: defineLunarDay(11, 16), native: "กฐิน" },
+    { id: "loy-krathong", rule: defineLunarDay(12, 15), native: "วันลอยกระทง" },
   ],
   retreats: [RAINS_RETREAT],
   isProvisionalDate: isLeapDayDisputed,

@@ -9,7 +9,7 @@ export const RAINS_RETREAT: RetreatRow = {
 };
 
 /** The three or four days of the Khmer and Lao New Year. */
-export const onSolarNewYear: YearlyRule = (_calendar, year) => {
+export const findSolarNewYear: YearlyRule = (_calendar, year) => {
   const julianDay = getMohaSongkranDay(year);
   return { julianDay, dayCount: getLoengSakDay(year) - julianDay + 1 };
 };
