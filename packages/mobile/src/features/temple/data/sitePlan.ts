@@ -1,4 +1,4 @@
-// Where everything stands, in metres. The axis x = 0 runs north from the gate to the Buddha.
+// The position of every structure, in metres. The axis x = 0 runs north from gate to Buddha.
 import { createRectangle, type Point, type Rectangle } from "../lib/planGeometry";
 
 /** A rectangle with a flat top at `level` metres above the gate's ground. */

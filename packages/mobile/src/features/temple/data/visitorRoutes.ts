@@ -31,7 +31,7 @@ function createRoundTrip(waypoints: Waypoint[]): VisitorRoute {
   return [...waypoints, ...waypoints.slice(1, -1).reverse()];
 }
 
-/** From a spot in the courtyard, up the aisle and behind a row, to one cushion. */
+/** Leads from `start` in the courtyard, up the aisle and behind a row, to `cushion`. */
 function createHallVisit(
   start: Waypoint,
   cushion: Point,
@@ -51,7 +51,7 @@ function createHallVisit(
 
 /** Clockwise, with the right shoulder towards the pagoda. */
 function createPagodaCircuit(): VisitorRoute {
-  const reach = PAGODA.width / 2 + 0.8;
+  const radius = PAGODA.width / 2 + 0.8;
   const corners = [
     [-0.6, 1],
     [-1, 0.6],
@@ -63,7 +63,7 @@ function createPagodaCircuit(): VisitorRoute {
     [0.6, 1],
   ] as const;
   const [first, ...rest] = corners.map(([east, south]) =>
-    offsetPoint(PAGODA, east * reach, south * reach),
+    offsetPoint(PAGODA, east * radius, south * radius),
   );
   return [createGreeting(first!, PAGODA), ...rest];
 }

@@ -59,7 +59,7 @@ const BATCHES: Batch[] = [
   ],
 ];
 
-/** Builds everything that stands still, and adds a copy of it to `shadowCasters`. */
+/** Builds the static geometry, and adds meshes that share it to `shadowCasters`. */
 export function* buildScenery(
   uniforms: Uniforms,
   siteMap: SiteMap,

@@ -68,21 +68,21 @@ export function* buildWorld(): Generator<void, World> {
     createWalkMarker(solidMaterial),
   ];
   const scene = new Scene().add(...parts.map((part) => part.object));
-  let litHour = Infinity;
+  let lightingHour = Infinity;
 
   return {
     scene,
     update(frame) {
-      if (Math.abs(frame.localHour - litHour) >= RELIGHT_INTERVAL_HOURS) {
-        litHour = frame.localHour;
-        blendLighting(lighting, litHour);
+      if (Math.abs(frame.localHour - lightingHour) >= RELIGHT_INTERVAL_HOURS) {
+        lightingHour = frame.localHour;
+        blendLighting(lighting, lightingHour);
       }
       uniforms.time.value = frame.elapsedSeconds;
       uniforms.breeze.value = frame.isMotionReduced ? 0 : 1;
       uniforms.moonPhase.value = frame.moonPhase;
       for (let index = 0; index < parts.length; index++) parts[index]!.update(frame);
     },
-    bakeShadows: (renderer) => shadowBaker.bake(renderer, lighting.sunDirection.value),
+    bakeShadows: (renderer) => shadowBaker.bakeShadowMap(renderer, lighting.sunDirection.value),
     releaseGpuResources() {
       disposeMeshes(scene);
       disposeMeshes(shadowBaker.casters);

@@ -8,6 +8,8 @@ export const ORIGIN: Vector = [0, 0, 0];
 export const UP: Vector = [0, 1, 0];
 export const FULL_TURN = 2 * Math.PI;
 export const QUARTER_TURN = Math.PI / 2;
+/** Successive multiples of this fraction of a turn are spread evenly round a circle. */
+export const GOLDEN_ANGLE_TURNS = 0.382;
 
 export function addScaled(origin: Vector, direction: Vector, scale = 1): Vector {
   return [

@@ -8,8 +8,8 @@ import { createSurface, SURFACES } from "./surfaces";
 
 const SOFFIT = createSurface("plain", 0xb99a68);
 const SOFFIT_AT_WALL = createSurface("plain", 0x4a3a28);
-/** The share of the overhang that only the upper, square rafters reach. */
-const FLYING_SHARE = 0.3;
+/** The fraction of the overhang that only the upper, square rafters reach. */
+const FLYING_RAFTER_FRACTION = 0.3;
 
 /** Two tiers with painted ends: round rafters, and square flying rafters above them. */
 function addRafters(
@@ -31,10 +31,19 @@ function addRafters(
   for (const along of getCellCentres(span, Math.round(span / (1.15 * rowSpacing)))) {
     // Rafters fan out towards the corners.
     const fan = Math.sign(along) * Math.abs(along / slope.halfLength) ** 3;
-    const getPoint = (share: number, drop: number) =>
-      slope.getSoffitPoint(along - fan * share * overhang, share * overhang, boardDrop + drop);
-    addBeam(mesh, getPoint(FLYING_SHARE + 0.1, size / 2), getPoint(0.03, size / 2), flyingStyle);
-    const tip = getPoint(FLYING_SHARE, size + radius * 0.6);
+    const getPoint = (fraction: number, drop: number) =>
+      slope.getSoffitPoint(
+        along - fan * fraction * overhang,
+        fraction * overhang,
+        boardDrop + drop,
+      );
+    addBeam(
+      mesh,
+      getPoint(FLYING_RAFTER_FRACTION + 0.1, size / 2),
+      getPoint(0.03, size / 2),
+      flyingStyle,
+    );
+    const tip = getPoint(FLYING_RAFTER_FRACTION, size + radius * 0.6);
     const rows = [getPoint(1, radius), tip].map((point): Vector[] => [
       [point[0] - radius, point[1] + radius / 2, point[2]],
       [point[0], point[1] - radius, point[2]],
@@ -63,7 +72,7 @@ export function addEaves(
     mesh,
     [
       getRow(overhang + 0.15, boardDrop),
-      getRow(overhang * FLYING_SHARE, boardDrop),
+      getRow(overhang * FLYING_RAFTER_FRACTION, boardDrop),
       getRow(0.03, boardDrop),
     ],
     SOFFIT,

@@ -1,8 +1,8 @@
 import { GLYPH_CHARACTERS, GLYPH_GRID_SIZE } from "../../data/nameBoards";
-import { PIGMENTS } from "../color";
 import { addFace, getRectangleUvs } from "../geometry/faces";
 import type { MeshBuilder, Surface } from "../geometry/meshBuilder";
 import { getCellCentres, type Pair, type Vector } from "../geometry/vector";
+import { PIGMENTS } from "../pigments";
 import { createSurface, SURFACES } from "./surfaces";
 
 /** The board leans forwards, to be read from below. */

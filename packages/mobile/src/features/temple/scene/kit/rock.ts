@@ -6,7 +6,7 @@ import type { MeshBuilder } from "../geometry/meshBuilder";
 import { FULL_TURN, type Vector } from "../geometry/vector";
 import { createSurface } from "./surfaces";
 
-type Rock = { base: Vector; radius: number; height: number; mossiness: number };
+type Rock = { base: Vector; radius: number; height: number; mossFraction: number };
 
 const PROFILE = [
   [0.9, -0.25],
@@ -19,21 +19,21 @@ const MOSS = 0x6f9046;
 /** An irregular boulder, with moss where it faces the sky. */
 export function addRock(
   mesh: MeshBuilder,
-  { base, radius, height, mossiness }: Rock,
+  { base, radius, height, mossFraction }: Rock,
   random: Random,
 ): void {
   const sideCount = radius > 0.55 ? 7 : 5;
   const rotation = random(0, FULL_TURN);
   const stone = mixColors(0x8f918c, 0xbfb7a6, random());
-  const reaches = Array.from({ length: sideCount }, () => radius * random(0.78, 1.15));
+  const sideRadii = Array.from({ length: sideCount }, () => radius * random(0.78, 1.15));
   const rings = PROFILE.map((level) => {
-    const ring = reaches.map((reach, side): Vector => {
+    const ring = sideRadii.map((sideRadius, side): Vector => {
       const angle = rotation + ((side + random(-0.2, 0.2)) / sideCount) * FULL_TURN;
       const y = (level[1] + random(-0.14, 0.14) * level[0]) * height;
       return [
-        base[0] + Math.sin(angle) * reach * level[0],
+        base[0] + Math.sin(angle) * sideRadius * level[0],
         base[1] + y,
-        base[2] + Math.cos(angle) * reach * level[0],
+        base[2] + Math.cos(angle) * sideRadius * level[0],
       ];
     });
     return ring.concat([ring[0]!]);
@@ -44,7 +44,7 @@ export function addRock(
     getSurface: (_, normal) =>
       createSurface(
         "granite",
-        mixColors(stone, MOSS, mossiness * smoothstep(0.6, 0.95, normal[1])),
+        mixColors(stone, MOSS, mossFraction * smoothstep(0.6, 0.95, normal[1])),
       ),
   });
 }
@@ -55,7 +55,7 @@ export function addCairn(mesh: MeshBuilder, base: Vector, random: Random): void 
   for (const radius of [0.21, 0.16, 0.12, 0.07]) {
     addRock(
       mesh,
-      { base: [base[0], y, base[2]], radius, height: radius * 0.62, mossiness: 0 },
+      { base: [base[0], y, base[2]], radius, height: radius * 0.62, mossFraction: 0 },
       random,
     );
     y += radius * 0.66;

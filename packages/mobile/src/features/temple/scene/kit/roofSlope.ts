@@ -19,7 +19,7 @@ export type RoofSlope = ReturnType<typeof createRoofSlope>;
 
 export const SOFFIT_PITCH = 0.2;
 
-/** The share of the rise that is quadratic, which makes the roof sag. */
+/** The fraction of the rise that is quadratic, which makes the roof sag. */
 const SAG = 0.45;
 const CORNER_EXPONENT = 2.5;
 const FLARE_PER_LIFT = 0.35;

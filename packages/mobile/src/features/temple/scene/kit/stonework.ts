@@ -8,7 +8,7 @@ import { SURFACES } from "./surfaces";
 const CAPSTONE = { thickness: 0.18, overhang: 0.08 };
 const RISER = { ...SURFACES.granite, color: 0x9c9688 };
 const STEP_HEIGHT = 0.2;
-const RAIL_SHARE = 0.08;
+const RAIL_WIDTH_FRACTION = 0.08;
 
 /** A granite terrace with a projecting capstone and a paved top. */
 export function addTerrace(
@@ -28,7 +28,7 @@ export function addTerrace(
   addBox(mesh, [x, capY, z], [width, CAPSTONE.thickness, depth], SURFACES.granite, {
     top: SURFACES.terracePaving,
   });
-  siteMap.stamp("contactShade", platform, 1.3, 0.4);
+  siteMap.paintArea("contactShade", platform, 1.3, 0.4);
 }
 
 /** Granite steps between sloping side stones. */
@@ -37,7 +37,7 @@ export function addStairs({ mesh, siteMap }: Builders, stairs: Stairs): void {
   const width = isNorthward ? stairs.width : stairs.depth;
   const run = isNorthward ? stairs.depth : stairs.width;
   const height = stairs.level - stairs.baseLevel;
-  const railWidth = width * RAIL_SHARE;
+  const railWidth = width * RAIL_WIDTH_FRACTION;
   const postWidth = railWidth * 1.25;
   const stepCount = Math.round(height / STEP_HEIGHT);
   mesh.withPlacement(
@@ -78,5 +78,5 @@ export function addStairs({ mesh, siteMap }: Builders, stairs: Stairs): void {
       }
     },
   );
-  siteMap.stamp("contactShade", stairs, 0.9, 0.35);
+  siteMap.paintArea("contactShade", stairs, 0.9, 0.35);
 }

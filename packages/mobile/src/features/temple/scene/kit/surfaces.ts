@@ -1,5 +1,6 @@
-import { type HexColor, PIGMENTS } from "../color";
+import { type HexColor } from "../color";
 import type { Surface } from "../geometry/meshBuilder";
+import { PIGMENTS } from "../pigments";
 import type { PatternId } from "../textures/patterns";
 
 export function createSurface(

@@ -6,6 +6,7 @@ import { addTube } from "../geometry/curvedSurfaces";
 import {
   addScaled,
   FULL_TURN,
+  GOLDEN_ANGLE_TURNS,
   getRadial,
   lerpVectors,
   normalize,
@@ -16,7 +17,7 @@ import {
 import type { Builders } from "../kit/builders";
 import { createSurface } from "../kit/surfaces";
 
-/** `spread` is the crown's radius as a share of the tree's height. */
+/** `spread` is the crown's radius as a fraction of the tree's height. */
 export const BROADLEAF_SPECIES = {
   maple: { deepColor: 0xdc4830, brightColor: 0xff9444, spread: 0.42 },
   ginkgo: { deepColor: 0xe8b030, brightColor: 0xffe468, spread: 0.27 },
@@ -36,12 +37,12 @@ export function addBroadleaf(
     tree.species === "ginkgo" ? BROADLEAF_SPECIES.ginkgo : BROADLEAF_SPECIES.maple;
   const foot: Vector = [tree.x, groundY - 0.1, tree.z];
   const fork: Vector = [tree.x + lean.x * 0.25, groundY + height * 0.28, tree.z + lean.z * 0.25];
-  const girth = height * 0.024;
+  const trunkRadius = height * 0.024;
   addTube(
     mesh,
     {
       path: [foot, addScaled(foot, UP, height * 0.1), fork],
-      radii: [girth * 1.5, girth, girth * 0.9],
+      radii: [trunkRadius * 1.5, trunkRadius, trunkRadius * 0.9],
       sideCount: 6,
     },
     BARK,
@@ -50,7 +51,7 @@ export function addBroadleaf(
 
   for (let limb = 0; limb < LIMB_COUNT; limb++) {
     const rank = limb / (LIMB_COUNT - 1);
-    const outward = getRadial(limb * 0.382 * FULL_TURN + tree.x);
+    const outward = getRadial(limb * GOLDEN_ANGLE_TURNS * FULL_TURN + tree.x);
     const tip = addScaled(
       [tree.x + lean.x, groundY + height * lerp(0.52, 0.9, rank), tree.z + lean.z],
       outward,
@@ -61,7 +62,7 @@ export function addBroadleaf(
       mesh,
       {
         path: [addScaled(fork, UP, -0.15), elbow, tip],
-        radii: [girth * 0.7, girth * 0.36, girth * 0.1],
+        radii: [trunkRadius * 0.7, trunkRadius * 0.36, trunkRadius * 0.1],
         sideCount: 3,
       },
       BARK,
@@ -86,7 +87,7 @@ export function addBroadleaf(
       });
     }
   }
-  siteMap.stamp(
+  siteMap.paintArea(
     "leafLitter",
     { x: tree.x + lean.x, z: tree.z + lean.z },
     height * spread * 2.2,

@@ -37,9 +37,12 @@ function addFlagstone(mesh: MeshBuilder, centre: Point, width: number, random: R
   const rotation = random();
   const outline = sampleRange(7, (turn) => {
     const angle = (turn + rotation) * FULL_TURN;
-    const getReach = (component: number) =>
+    const getOutlineOffset = (component: number) =>
       Math.sign(component) * Math.abs(component) ** 0.5 * random(0.43, 0.5);
-    return { x: getReach(Math.sin(angle)) * width, z: getReach(Math.cos(angle)) * STONE_SPACING };
+    return {
+      x: getOutlineOffset(Math.sin(angle)) * width,
+      z: getOutlineOffset(Math.cos(angle)) * STONE_SPACING,
+    };
   }).slice(1);
   const y = getTerrainHeight(centre.x, centre.z);
   const getCorners = (scale: number, lift: number) =>
@@ -53,11 +56,11 @@ function addFlagstone(mesh: MeshBuilder, centre: Point, width: number, random: R
 
 export function addPaths({ mesh, siteMap }: Builders): void {
   const random = createRandom(17);
-  for (const area of SWEPT_AREAS) siteMap.stamp("bareEarth", area, 2, 1);
+  for (const area of SWEPT_AREAS) siteMap.paintArea("bareEarth", area, 2, 1);
   for (const path of [MAIN_PATH, ...Object.values(SIDE_PATHS)]) {
     samplePath(path).forEach((point, index) => {
       if (containsPoint(expandRectangle(BRIDGE, 0.2), point.x, point.z)) return;
-      siteMap.stamp("bareEarth", point, path.width * 0.95, 1.1 / path.width);
+      siteMap.paintArea("bareEarth", point, path.width * 0.95, 1.1 / path.width);
       const stoneCount = path === MAIN_PATH ? 2 + (index % 2) : 1;
       const rowWidth = path === MAIN_PATH ? FLAGGED_WIDTH : STONE_SPACING;
       const shift = random(-0.1, 0.1);

@@ -57,14 +57,14 @@ export function addPine(builders: Builders, tree: Tree, groundY: number, random:
   const crookDirection = getRadial(random(0, FULL_TURN));
   const crookFrequency = random(7, 10);
   const getTrunkPoint = (fraction: number): Vector => {
-    const leanShare = fraction ** 1.5;
+    const leanFraction = fraction ** 1.5;
     const crook =
       Math.sin(fraction * crookFrequency) * height * 0.045 * smoothstep(0, 0.4, fraction);
     return addScaled(
       [
-        tree.x + lean.x * leanShare,
+        tree.x + lean.x * leanFraction,
         groundY - 0.2 + fraction * height * 0.94,
-        tree.z + lean.z * leanShare,
+        tree.z + lean.z * leanFraction,
       ],
       crookDirection,
       crook,

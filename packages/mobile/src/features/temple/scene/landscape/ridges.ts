@@ -18,7 +18,7 @@ const RIDGES = [
 const NEAREST_FOOT_SLOPE = { north: 0, south: -0.5 };
 /** Each other ridge ends this far below the skyline in front of it, as a slope, to limit overdraw. */
 const SKYLINE_OVERLAP = 0.08;
-/** Mist hides a ridge this far below its crest, as a share of its radius. */
+/** Mist hides a ridge this far below its crest, as a fraction of its radius. */
 const VISIBLE_DEPTH = 0.17;
 
 /** Rings of mountain silhouettes. `haze` holds the layer's haze and the depth below its crest. */
@@ -31,21 +31,21 @@ export function createRidgeGeometry(): BufferGeometry {
     const phases = PEAK_FREQUENCIES.map(() => random(0, FULL_TURN));
     for (let segment = 0; segment <= SEGMENT_COUNT; segment++) {
       const angle = (segment / SEGMENT_COUNT) * FULL_TURN;
-      const northness = ((1 - Math.cos(angle)) / 2) ** 1.5;
+      const northWeight = ((1 - Math.cos(angle)) / 2) ** 1.5;
       const relief = PEAK_FREQUENCIES.reduce(
         (sum, frequency, index) =>
           sum + (0.66 - Math.hypot(Math.sin(angle * frequency + phases[index]!), 0.2)) / frequency,
         0,
       );
-      const peakHeight = relief * radius * lerp(0.18, 0.3, northness);
-      const crestY = lerp(southHeight, northHeight, northness) + peakHeight;
+      const peakHeight = relief * radius * lerp(0.18, 0.3, northWeight);
+      const crestY = lerp(southHeight, northHeight, northWeight) + peakHeight;
       const x = Math.sin(angle) * radius;
       const z = Math.cos(angle) * radius;
       const getDepth = (y: number) =>
-        (crestY - peakHeight * 0.6 - y) / (radius * VISIBLE_DEPTH * lerp(0.5, 1.2, northness));
+        (crestY - peakHeight * 0.6 - y) / (radius * VISIBLE_DEPTH * lerp(0.5, 1.2, northWeight));
       const skylineSlope =
         skylineSlopes[segment] ??
-        lerp(NEAREST_FOOT_SLOPE.south, NEAREST_FOOT_SLOPE.north, northness);
+        lerp(NEAREST_FOOT_SLOPE.south, NEAREST_FOOT_SLOPE.north, northWeight);
       const footY = Math.min((skylineSlope - SKYLINE_OVERLAP) * radius, crestY);
       skylineSlopes[segment] = Math.max(skylineSlope, crestY / radius);
       values.push(x, crestY, z, haze, getDepth(crestY), x, footY, z, haze, getDepth(footY));

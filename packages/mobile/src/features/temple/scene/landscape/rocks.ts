@@ -5,7 +5,7 @@ import type { Builders } from "../kit/builders";
 import { addCairn, addRock } from "../kit/rock";
 import { getTerrainHeight } from "./terrain";
 
-const STREAM_REACH = { west: -26, east: 20 };
+const STREAM_X_RANGE = { west: -26, east: 20 };
 
 export function addRocks({ mesh, siteMap }: Builders): void {
   const random = createRandom(23);
@@ -13,15 +13,15 @@ export function addRocks({ mesh, siteMap }: Builders): void {
     const { x, z, radius } = boulder;
     const y = getTerrainHeight(x, z);
     const height = radius * 0.85;
-    addRock(mesh, { base: [x, y, z], radius, height, mossiness: 0.7 }, random);
+    addRock(mesh, { base: [x, y, z], radius, height, mossFraction: 0.7 }, random);
     if (radius < 0.75) addCairn(mesh, [x, y + height, z], random);
-    siteMap.stamp("contactShade", boulder, radius * 2.2, 0.6);
+    siteMap.paintArea("contactShade", boulder, radius * 2.2, 0.6);
   }
 
   for (const side of SIDES) {
     for (
-      let x = STREAM_REACH.west;
-      x < STREAM_REACH.east;
+      let x = STREAM_X_RANGE.west;
+      x < STREAM_X_RANGE.east;
       x += random(0.5, 1.2) + Math.abs(x) * 0.06
     ) {
       if (Math.abs(x - BRIDGE.x) < BRIDGE.width / 2 + 0.5) continue;
@@ -31,7 +31,12 @@ export function addRocks({ mesh, siteMap }: Builders): void {
       const y = Math.max(getTerrainHeight(x, z) - 0.35, STREAM.waterLevel - 0.05);
       addRock(
         mesh,
-        { base: [x, y, z], radius, height: radius * random(0.7, 1.1), mossiness: random(0, 0.8) },
+        {
+          base: [x, y, z],
+          radius,
+          height: radius * random(0.7, 1.1),
+          mossFraction: random(0, 0.8),
+        },
         random,
       );
     }

@@ -35,7 +35,7 @@ function addShrub(
     color: SHRUB_COLORS[Math.floor(random(0, SHRUB_COLORS.length))]!,
     sway: 0.01,
   });
-  siteMap.stamp("contactShade", point, height * 1.1, 0.4);
+  siteMap.paintArea("contactShade", point, height * 1.1, 0.4);
 }
 
 function addTuft(
@@ -57,14 +57,17 @@ function addTuft(
 
 /** Plants a few tufts around `centre`, wherever the ground is open and not swept. */
 function addClump(builders: Builders, centre: Point, radius: number, random: Random): void {
-  const flowerShare = random() < 0.3 ? 0.6 : 0;
+  const flowerProbability = random() < 0.3 ? 0.6 : 0;
   for (let tuft = 0; tuft < 5; tuft++) {
     const point = offsetPoint(centre, random(-radius, radius), random(-radius, radius));
-    if (builders.siteMap.sample("bareEarth", point) > 0.4 || getClearance(point.x, point.z) <= 0)
+    if (
+      builders.siteMap.sampleChannel("bareEarth", point) > 0.4 ||
+      getClearance(point.x, point.z) <= 0
+    )
       continue;
     const isBuiltOver =
       getGroundHeight(point.x, point.z) > getTerrainHeight(point.x, point.z) + 0.01;
-    if (!isBuiltOver) addTuft(builders, point, random() < flowerShare, random);
+    if (!isBuiltOver) addTuft(builders, point, random() < flowerProbability, random);
   }
 }
 

@@ -48,7 +48,7 @@ export function createShadowBaker() {
   return {
     casters,
     uniforms: { shadowMap: new Uniform(depthTexture), shadowMatrix: new Uniform(shadowMatrix) },
-    bake(renderer: WebGLRenderer, sunDirection: Vector3): void {
+    bakeShadowMap(renderer: WebGLRenderer, sunDirection: Vector3): void {
       const isCurrent =
         renderer === bakedRenderer &&
         casters.children.length === bakedCasterCount &&

@@ -15,7 +15,7 @@ import {
 const BELL_OFFSET = -0.3;
 const LOG_REST_Z = BELL_OFFSET + BELL_RADIUS + LOG.gap + LOG.length / 2;
 const DRAW_BACK_METRES = 0.8;
-const SHIVER = {
+const VIBRATION = {
   decaySeconds: 5,
   durationSeconds: 28,
   radiansPerSecond: 44,
@@ -44,14 +44,14 @@ export function createBell(material: Material): ScenePart {
       log.position.set(0, -LOG.ropeLength * Math.cos(angle), LOG_REST_Z - travel);
 
       const seconds =
-        secondsSinceBellStrike < SHIVER.durationSeconds && !isMotionReduced
+        secondsSinceBellStrike < VIBRATION.durationSeconds && !isMotionReduced
           ? secondsSinceBellStrike
           : 0;
-      const amplitude = Math.exp(-seconds / SHIVER.decaySeconds);
-      const swell = SHIVER.swell * amplitude * Math.sin(seconds * SHIVER.radiansPerSecond);
+      const amplitude = Math.exp(-seconds / VIBRATION.decaySeconds);
+      const swell = VIBRATION.swell * amplitude * Math.sin(seconds * VIBRATION.radiansPerSecond);
       bell.scale.set(1 + swell, 1, 1 - swell);
       bell.rotation.x =
-        SHIVER.swayRadians * amplitude * Math.sin(seconds * SHIVER.swayRadiansPerSecond);
+        VIBRATION.swayRadians * amplitude * Math.sin(seconds * VIBRATION.swayRadiansPerSecond);
     },
   };
 }

@@ -40,8 +40,8 @@ vec3 getAmbientLight(vec3 facing) {
 
 // Lamplight replaces the blue of the night as it grows, because their sum would be grey.
 vec3 applyLamplight(vec3 light, float lamplight) {
-  float share = min(lamplight * lampLevel, 1.0);
-  return light * (1.0 - share) + vec3(1.22, 0.82, 0.44) * share;
+  float fraction = min(lamplight * lampLevel, 1.0);
+  return light * (1.0 - fraction) + vec3(1.22, 0.82, 0.44) * fraction;
 }
 
 // Warm and brightest before the altar, with a little of the sky from the doors.

@@ -23,7 +23,7 @@ export const GILT_PROGRAM: Program = {
   fragment: /* glsl */ `
     const vec3 RECESS = vec3(0.3, 0.14, 0.03);
     const vec3 GOLD = vec3(0.83, 0.57, 0.16);
-    const vec3 GLEAM = vec3(1.0, 0.9, 0.55);
+    const vec3 HIGHLIGHT = vec3(1.0, 0.9, 0.55);
     const vec3 KEY_LIGHT = vec3(-0.36, 0.52, 0.77);
     const vec3 CANDLE_LIGHT = vec3(0.62, -0.3, 0.72);
 
@@ -35,7 +35,7 @@ export const GILT_PROGRAM: Program = {
       float light = 0.2 + 0.46 * max(dot(facing, KEY_LIGHT), 0.0) + 0.17 * max(dot(facing, CANDLE_LIGHT), 0.0)
         + 0.24 * highlight + 0.4 * edge * edge;
       light *= mix(0.15, 1.0, vExposure);
-      vec3 color = mix(mix(RECESS, GOLD, min(2.0 * light, 1.0)), GLEAM, max(2.0 * light - 1.0, 0.0));
+      vec3 color = mix(mix(RECESS, GOLD, min(2.0 * light, 1.0)), HIGHLIGHT, max(2.0 * light - 1.0, 0.0));
       vec3 paint = texture(patterns, vec3(clamp(vFaceCoord, 0.0, 1.0), ${formatFloats(PATTERN_LAYERS.buddhaFace)}), -0.7).rgb;
       gl_FragColor = vec4(color * paint, 1.0);
     }

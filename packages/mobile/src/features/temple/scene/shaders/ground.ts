@@ -31,13 +31,13 @@ export const GROUND_PROGRAM: Program = {
       vec2 noise = texture(noiseMap, vPoint.xz * 0.055).rg - 0.5;
       vec2 grain = texture(patterns, vec3(vPoint.xz * 0.45, ${formatFloats(PATTERN_LAYERS.groundGrain)})).rg - 0.5;
 
-      float bareness = site.b + 0.5 * noise.g + 0.25 * grain.g + 0.55 * smoothstep(0.5, 1.5, -vPoint.y);
+      float earthWeight = site.b + 0.5 * noise.g + 0.25 * grain.g + 0.55 * smoothstep(0.5, 1.5, -vPoint.y);
       vec3 moss = mix(DEEP_MOSS, DRY_GRASS, 0.45 + noise.r + 0.6 * noise.g) * (1.0 + 0.45 * grain.g);
-      vec3 earth = mix(DAMP_EARTH, SWEPT_EARTH, smoothstep(0.35, 1.15, bareness + 0.3 * noise.r)) * (1.0 + 0.4 * grain.r);
+      vec3 earth = mix(DAMP_EARTH, SWEPT_EARTH, smoothstep(0.35, 1.15, earthWeight + 0.3 * noise.r)) * (1.0 + 0.4 * grain.r);
       // Broom marks, faded out before they would alias.
       float sweep = 26.0 * (vPoint.z + 0.25 * sin(1.3 * vPoint.x) + 1.2 * noise.r);
       earth *= 1.0 + 0.12 * noise.g + 0.035 * site.b * sin(sweep) * max(1.0 - 0.5 * fwidth(sweep), 0.0);
-      vec3 color = mix(moss, earth, smoothstep(0.3, 0.46, bareness));
+      vec3 color = mix(moss, earth, smoothstep(0.3, 0.46, earthWeight));
       color = mix(color, FALLEN_LEAVES + noise.g * vec3(0.1, 0.4, 0.1), smoothstep(0.03, 0.1, site.a * abs(grain.g)));
 
       float sunlit = texture(shadowMap, vShadowCoord + vec3(PENUMBRA, 0.5 * PENUMBRA, 0.0))

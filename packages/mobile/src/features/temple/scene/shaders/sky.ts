@@ -77,8 +77,8 @@ export const MOON_PROGRAM: Program = {
       float angle = 6.2832 * moonPhase;
       vec3 facing = vec3(offset, sqrt(max(1.0 - radius * radius, 0.0)));
       float lit = smoothstep(-0.02, 0.14, dot(facing, vec3(sin(angle), 0.0, -cos(angle))));
-      float seas = 1.0 - 0.2 * smoothstep(0.45, 0.62, texture(noiseMap, 0.2 * offset).r);
-      float disc = (1.0 - smoothstep(0.95, 1.0, radius)) * mix(0.05, seas, lit);
+      float albedo = 1.0 - 0.2 * smoothstep(0.45, 0.62, texture(noiseMap, 0.2 * offset).r);
+      float disc = (1.0 - smoothstep(0.95, 1.0, radius)) * mix(0.05, albedo, lit);
       float halo = 0.11 * (1.0 - cos(angle)) * pow(max(1.0 - radius / HALO_RADII, 0.0), 2.0);
       gl_FragColor = vec4(vColor * max(disc, halo), 1.0);
     }
@@ -100,8 +100,8 @@ export const RIDGE_PROGRAM: Program = {
   fragment: /* glsl */ `
     void main() {
       float drift = texture(noiseMap, vec2(0.3 * (vPoint.x + 0.6 * vPoint.z) + 0.001 * time, 1.3 * vPoint.y + 5.0 * vHaze.x)).r;
-      float veil = smoothstep(0.0, 1.0, vHaze.y + 0.7 * (drift - 0.5));
-      gl_FragColor = vec4(mix(ridgeColor, vMistColor, mix(vHaze.x, 0.92, veil)), 1.0);
+      float mistOpacity = smoothstep(0.0, 1.0, vHaze.y + 0.7 * (drift - 0.5));
+      gl_FragColor = vec4(mix(ridgeColor, vMistColor, mix(vHaze.x, 0.92, mistOpacity)), 1.0);
     }
   `,
   settings: { side: DoubleSide },

@@ -7,7 +7,7 @@ export const VISITOR_PROGRAM: Program = {
     uniform float postureBlend;
     attribute vec3 tint, finish, nextPosition, nextNormal;
 
-    float getSunlitShare(vec3 feet) {
+    float getSunlitFraction(vec3 feet) {
       float sum = 0.0;
       for (int index = 0; index < 4; index++) {
         vec3 offset = 0.3 * vec3(float(index & 1) - 0.5, float(index + 2), float(index >> 1) - 0.5);
@@ -21,7 +21,7 @@ export const VISITOR_PROGRAM: Program = {
       vec3 point = (modelMatrix * vec4(mix(position, nextPosition, postureBlend), 1.0)).xyz;
       vec3 facing = normalize(mat3(modelMatrix) * mix(normal, nextNormal, postureBlend));
       vec3 outdoorLight = applyLamplight(getAmbientLight(facing), 0.3 + textureLod(siteMap, getSiteCoord(point + facing), 0.0).g)
-        + sunLight * getSunlitShare(feet) * smoothstep(-0.2, 0.9, dot(facing, sunDirection));
+        + sunLight * getSunlitFraction(feet) * smoothstep(-0.2, 0.9, dot(facing, sunDirection));
       vec3 indoorLight = getIndoorLight(point, facing) + 0.2 * max(facing.z, 0.0);
       vec4 mist = getMist(point);
       vec3 light = mix(mix(outdoorLight, indoorLight, getIndoorWeight(point)), vec3(1.1), finish.x);
@@ -51,8 +51,8 @@ export const FOOTPRINT_PROGRAM: Program = {
     void main() {
       float radius = length(vOffset);
       float shade = 0.4 * (1.0 - smoothstep(0.12, 0.5, radius));
-      float ringGap = abs(radius - 0.56);
-      float ring = vIsLive * (0.55 * (1.0 - smoothstep(0.01, 0.045, ringGap)) + 0.3 * (1.0 - smoothstep(0.0, 0.18, ringGap)));
+      float ringDistance = abs(radius - 0.56);
+      float ring = vIsLive * (0.55 * (1.0 - smoothstep(0.01, 0.045, ringDistance)) + 0.3 * (1.0 - smoothstep(0.0, 0.18, ringDistance)));
       gl_FragColor = vec4(GOLD * ring, shade + 0.9 * ring);
     }
   `,

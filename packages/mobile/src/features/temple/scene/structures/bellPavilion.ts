@@ -66,5 +66,5 @@ export function addBellPavilion(builders: Builders): void {
     );
     addEaveLanterns(builders, FRAME);
   });
-  siteMap.stamp("lamplight", { ...BELL_PAVILION, width: FRAME.depth, depth: 2 }, 5, 0.65);
+  siteMap.paintArea("lamplight", { ...BELL_PAVILION, width: FRAME.depth, depth: 2 }, 5, 0.65);
 }

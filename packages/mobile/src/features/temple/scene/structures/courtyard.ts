@@ -43,7 +43,7 @@ function addBoundaryWalls({ mesh, siteMap }: Builders): void {
       addBox(mesh, [0, clayY, 0], [length, WALL.clayHeight, WALL.thickness], CLAY, { top: null });
       addCoping(mesh, clayY + WALL.clayHeight, length + 0.2, WALL.copingSpan);
     });
-    siteMap.stamp("contactShade", wall, 1.5, 0.45);
+    siteMap.paintArea("contactShade", wall, 1.5, 0.45);
   }
 }
 
@@ -56,7 +56,7 @@ function addPavedWay({ mesh, siteMap }: Builders): void {
     addBox(mesh, base, [width + 2 * KERB_WIDTH, 0.03, sectionDepth], SURFACES.weatheredGranite);
     addBox(mesh, base, [width, 0.04, sectionDepth], SURFACES.paving);
   }
-  siteMap.stamp("lamplight", { ...PAVED_WAY, width: 5, depth: depth - 3 }, 4.5, 0.42);
+  siteMap.paintArea("lamplight", { ...PAVED_WAY, width: 5, depth: depth - 3 }, 4.5, 0.42);
 }
 
 function addFlowerPots({ mesh, sprites, siteMap }: Builders): void {
@@ -75,7 +75,7 @@ function addFlowerPots({ mesh, sprites, siteMap }: Builders): void {
       pattern: "chrysanthemums",
       color: index % 3 === 1 ? 0xffd8e8 : 0xffe050,
     });
-    siteMap.stamp("contactShade", { x, z }, 0.6, 0.45);
+    siteMap.paintArea("contactShade", { x, z }, 0.6, 0.45);
   });
 }
 

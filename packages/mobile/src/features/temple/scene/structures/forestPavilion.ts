@@ -75,6 +75,6 @@ export function addForestPavilion(builders: Builders): void {
     );
     addEaveLanterns(builders, FRAME);
   });
-  siteMap.stamp("contactShade", FOREST_PAVILION, 1, 0.6);
-  siteMap.stamp("lamplight", { ...FOREST_PAVILION, width: SPAN, depth: 1 }, 4.5, 0.55);
+  siteMap.paintArea("contactShade", FOREST_PAVILION, 1, 0.6);
+  siteMap.paintArea("lamplight", { ...FOREST_PAVILION, width: SPAN, depth: 1 }, 4.5, 0.55);
 }

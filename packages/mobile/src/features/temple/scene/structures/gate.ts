@@ -61,7 +61,7 @@ export function addGate(builders: Builders): void {
       [x + side * 0.75, FRAME.pillarHeight - LINTEL_HEIGHT - 0.1, GATE.z],
       "lotus",
     );
-    siteMap.stamp("contactShade", { x, z: GATE.z }, 1.5, 0.55);
+    siteMap.paintArea("contactShade", { x, z: GATE.z }, 1.5, 0.55);
   }
-  siteMap.stamp("lamplight", { x: GATE.x, z: GATE.z + 1, width: GATE.pillarSpacing }, 4, 0.45);
+  siteMap.paintArea("lamplight", { x: GATE.x, z: GATE.z + 1, width: GATE.pillarSpacing }, 4, 0.45);
 }

@@ -35,7 +35,7 @@ function addCushions({ mesh, siteMap }: Builders): void {
     addBox(mesh, [x, FLOOR_Y + thickness / 2, z], [width, thickness / 2, depth], surface, {
       topSize: [width - bevel, depth - bevel],
     });
-    siteMap.stamp("contactShade", { x, z, width, depth }, 0.3, 0.22);
+    siteMap.paintArea("contactShade", { x, z, width, depth }, 0.3, 0.22);
   }
 }
 
@@ -53,5 +53,5 @@ export function addHallInterior(builders: Builders): void {
   addFloor(builders);
   addCushions(builders);
   addLanternCeiling(builders);
-  builders.siteMap.stamp("contactShade", ALTAR, 1, 0.25);
+  builders.siteMap.paintArea("contactShade", ALTAR, 1, 0.25);
 }

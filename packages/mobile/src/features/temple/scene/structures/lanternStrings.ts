@@ -36,7 +36,7 @@ export function addLanternStrings(builders: Builders): void {
         6,
         SURFACES.darkTimber,
       );
-      builders.siteMap.stamp("contactShade", post, 0.6, 0.4);
+      builders.siteMap.paintArea("contactShade", post, 0.6, 0.4);
       const next = posts[index + 1];
       if (next) addLanternString(builders, getPostTop(post), getPostTop(next), EVERYDAY_LANTERNS);
     });

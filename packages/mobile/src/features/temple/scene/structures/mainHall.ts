@@ -96,5 +96,5 @@ export function addMainHall(builders: Builders): void {
       0.9,
     );
   });
-  siteMap.stamp("lamplight", { ...HALL_DOOR, width: MAIN_HALL.width - 2 }, 7, 0.6);
+  siteMap.paintArea("lamplight", { ...HALL_DOOR, width: MAIN_HALL.width - 2 }, 7, 0.6);
 }

@@ -38,6 +38,6 @@ export function addNoticeBoard(builders: Builders): void {
     }
     addGlowingLantern(builders, mesh.toSitePoint([span / 2 + 0.36, POST_HEIGHT, 0.3]), "lotus");
   });
-  siteMap.stamp("contactShade", NOTICE_BOARD, 0.9, 0.35);
-  siteMap.stamp("lamplight", NOTICE_BOARD, 3, 0.5);
+  siteMap.paintArea("contactShade", NOTICE_BOARD, 0.9, 0.35);
+  siteMap.paintArea("lamplight", NOTICE_BOARD, 3, 0.5);
 }

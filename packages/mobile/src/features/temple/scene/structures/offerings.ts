@@ -102,7 +102,7 @@ function addIncenseTable(builders: Builders): void {
     addLathe(mesh, [0, TABLE_HEIGHT, 0], BURNER, 12, SURFACES.brass);
     addLathe(mesh, [0, TABLE_HEIGHT, 0], ASH, 12, createSurface("plain", 0x6c6860));
   });
-  siteMap.stamp("contactShade", INCENSE_TABLE, 0.5, 0.25);
+  siteMap.paintArea("contactShade", INCENSE_TABLE, 0.5, 0.25);
 }
 
 /** Incense, light, fruit and flowers. */
@@ -110,26 +110,32 @@ export function addOfferings(builders: Builders): void {
   const { mesh, sprites } = builders;
   addIncenseTable(builders);
   for (const side of SIDES) {
-    const getSpot = (offset: number): Vector => [
+    const getOfferingPosition = (offset: number): Vector => [
       side * offset,
       MAIN_HALL.level + ALTAR_HEIGHT,
       ALTAR_FRONT_Z - 0.28,
     ];
-    addCandle(builders, getSpot(1.25));
-    addCandle(builders, getSpot(3.1));
-    addLathe(mesh, getSpot(1.75), DISH, 8, SURFACES.brass);
+    addCandle(builders, getOfferingPosition(1.25));
+    addCandle(builders, getOfferingPosition(3.1));
+    addLathe(mesh, getOfferingPosition(1.75), DISH, 8, SURFACES.brass);
     for (const offset of FRUIT_PILE)
       addLathe(
         mesh,
-        addScaled(getSpot(1.75), offset),
+        addScaled(getOfferingPosition(1.75), offset),
         FRUIT,
         6,
         createSurface("plain", side < 0 ? 0xf08a2a : 0xd8452e),
       );
-    addLathe(mesh, getSpot(2.35), VASE, 8, createSurface("plain", 0x8fc0b0, { gloss: 0.7 }));
+    addLathe(
+      mesh,
+      getOfferingPosition(2.35),
+      VASE,
+      8,
+      createSurface("plain", 0x8fc0b0, { gloss: 0.7 }),
+    );
     for (const roll of [-0.35, 0.35]) {
       sprites.addSprite({
-        centre: addScaled(getSpot(2.35 - side * roll * 0.4), [0, 0.92, roll * 0.05]),
+        centre: addScaled(getOfferingPosition(2.35 - side * roll * 0.4), [0, 0.92, roll * 0.05]),
         width: Math.sign(roll) * 0.8,
         height: 0.9,
         roll,

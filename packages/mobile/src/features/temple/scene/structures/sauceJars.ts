@@ -59,8 +59,8 @@ export function addSauceJars({ mesh, siteMap }: Builders): void {
         11,
         createSurface("plain", mixColors(glaze, 0xa06a40, 0.3), { gloss: 0.5 }),
       );
-      siteMap.stamp("contactShade", { x, z }, height * 0.85, 0.6);
+      siteMap.paintArea("contactShade", { x, z }, height * 0.85, 0.6);
     }
   }
-  siteMap.stamp("lamplight", JAR_TERRACE, 4, 0.6);
+  siteMap.paintArea("lamplight", JAR_TERRACE, 4, 0.6);
 }

@@ -122,5 +122,5 @@ export function addStoneBridge({ mesh, siteMap }: Builders): void {
     );
     addGrid(mesh, deck, SURFACES.terracePaving, { repeat: [1, 3] });
   });
-  siteMap.stamp("lamplight", BRIDGE, 4.5, 0.5);
+  siteMap.paintArea("lamplight", BRIDGE, 4.5, 0.5);
 }

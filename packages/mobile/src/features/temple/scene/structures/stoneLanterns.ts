@@ -65,7 +65,7 @@ export function addStoneLanterns({ mesh, glows, siteMap }: Builders): void {
       color: 0xff9030,
       glow: 0.5,
     });
-    siteMap.stamp("contactShade", lantern, 1.2, 0.5);
-    siteMap.stamp("lamplight", lantern, 4.6, 0.5);
+    siteMap.paintArea("contactShade", lantern, 1.2, 0.5);
+    siteMap.paintArea("lamplight", lantern, 4.6, 0.5);
   }
 }

@@ -112,6 +112,6 @@ export function addStonePagoda({ mesh, siteMap }: Builders): void {
     addBox(mesh, [0, y, 0], [0.5, 0.24, 0.5], granite, { topSize: [0.58, 0.58] });
     addLathe(mesh, [0, y, 0], FINIAL, 8, granite);
   });
-  siteMap.stamp("contactShade", PAGODA, 1.2, 0.45);
-  siteMap.stamp("lamplight", PAGODA, 2.5, 0.42);
+  siteMap.paintArea("contactShade", PAGODA, 1.2, 0.45);
+  siteMap.paintArea("lamplight", PAGODA, 2.5, 0.42);
 }

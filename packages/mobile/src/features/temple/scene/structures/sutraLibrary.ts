@@ -104,7 +104,7 @@ export function addSutraLibrary(builders: Builders): void {
       0.46,
     );
   });
-  siteMap.stamp(
+  siteMap.paintArea(
     "lamplight",
     { x: SUTRA_LIBRARY.x - FRAME.depth / 2 - 1, z: SUTRA_LIBRARY.z, depth: FRAME.width - 2 },
     5.5,

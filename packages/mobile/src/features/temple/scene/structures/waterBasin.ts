@@ -39,5 +39,5 @@ export function addWaterBasin({ mesh, siteMap }: Builders): void {
     SIDE_COUNT,
     createSurface("plain", 0x3f7580, { gloss: 1 }),
   );
-  siteMap.stamp("contactShade", WATER_BASIN, radius * 1.9, 0.6);
+  siteMap.paintArea("contactShade", WATER_BASIN, radius * 1.9, 0.6);
 }

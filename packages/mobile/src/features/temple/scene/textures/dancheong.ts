@@ -1,5 +1,5 @@
 import { SIDES } from "../../data/sitePlan";
-import { PIGMENTS } from "../color";
+import { PIGMENTS } from "../pigments";
 import { paintArc, paintFlower, paintFrames, paintPetal } from "./motifs";
 import type { Painter } from "./painter";
 
@@ -19,9 +19,9 @@ const {
   ink,
 } = PIGMENTS;
 const BEAM_ASPECT = 6;
-const LOTUS_TONES = [white, peach, vermilion];
+const LOTUS_COLORS = [white, peach, vermilion];
 /** From the middle of the beam outwards. */
-const WAVE_TONES = [
+const WAVE_COLORS = [
   ink,
   white,
   lightBlue,
@@ -40,7 +40,7 @@ export function paintBeam(painter: Painter): void {
   painter.fillRectangle(0, 0.44, 1, 0.06, ink);
   painter.fillRectangle(0, 0.5, 1, 0.05, white);
   for (const side of SIDES) {
-    WAVE_TONES.forEach((tone, index) => {
+    WAVE_COLORS.forEach((tone, index) => {
       for (const y of [0.2, 0.8, 0.5]) {
         painter.fillEllipse(
           0.5 + side * (0.19 + index * 0.02 + Math.abs(y - 0.5) * 0.06),
@@ -56,8 +56,8 @@ export function paintBeam(painter: Painter): void {
       centre: [0.5 + side * 0.395, 0.5],
       radius: 0.38,
       petalCount: 8,
-      tones: LOTUS_TONES,
-      heart: yellow,
+      colors: LOTUS_COLORS,
+      centreColor: yellow,
       aspect: BEAM_ASPECT,
     });
     paintFrames(
@@ -88,8 +88,8 @@ export function paintCoffer(painter: Painter): void {
     centre: [0.5, 0.5],
     radius: 0.24,
     petalCount: 8,
-    tones: [ochre, ironRed, ochre, darkRed],
-    heart: yellow,
+    colors: [ochre, ironRed, ochre, darkRed],
+    centreColor: yellow,
   });
 }
 
@@ -100,8 +100,8 @@ export function paintRosette(painter: Painter): void {
     centre: [0.5, 0.5],
     radius: 0.42,
     petalCount: 6,
-    tones: LOTUS_TONES,
-    heart: yellow,
+    colors: LOTUS_COLORS,
+    centreColor: yellow,
   });
 }
 
@@ -134,8 +134,8 @@ export function paintCarvedPanel(painter: Painter): void {
     centre: [0.5, 0.5],
     radius: 0.27,
     petalCount: 6,
-    tones: [peach, vermilion],
-    heart: yellow,
+    colors: [peach, vermilion],
+    centreColor: yellow,
     aspect: 2,
   });
 }

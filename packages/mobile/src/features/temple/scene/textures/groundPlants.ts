@@ -59,8 +59,8 @@ export function paintWildflowers(painter: Painter, random: Random): void {
       centre,
       radius: random(0.06, 0.085),
       petalCount: 7,
-      tones: [mixColors(0xffffff, 0xf2b3d0, random() ** 2)],
-      heart: 0xf0c040,
+      colors: [mixColors(0xffffff, 0xf2b3d0, random() ** 2)],
+      centreColor: 0xf0c040,
     });
   }
   paintFan(

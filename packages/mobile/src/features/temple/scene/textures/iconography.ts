@@ -1,6 +1,7 @@
 import { SIDES } from "../../data/sitePlan";
-import { getGrey, type HexColor, mixColors, PIGMENTS } from "../color";
+import { getGrey, type HexColor, mixColors } from "../color";
 import { FULL_TURN, getCellCentres, type Pair } from "../geometry/vector";
+import { PIGMENTS } from "../pigments";
 import { getPolarPoint, paintArc, paintFlower, paintFrames, paintPetal } from "./motifs";
 import type { Painter } from "./painter";
 
@@ -167,8 +168,8 @@ export function paintBellRelief(painter: Painter): void {
         centre: [0.5 + x, y + 0.05],
         radius: 0.034,
         petalCount: 5,
-        tones: [raised],
-        heart: recessed,
+        colors: [raised],
+        centreColor: recessed,
         aspect,
       });
   }
@@ -187,8 +188,8 @@ export function paintBellRelief(painter: Painter): void {
     centre: [0, 0.3],
     radius: 0.1,
     petalCount: 8,
-    tones: [raised, recessed, raised],
-    heart: recessed,
+    colors: [raised, recessed, raised],
+    centreColor: recessed,
     aspect,
   });
   for (const y of [0.24, 0.3, 0.36]) {

@@ -1,5 +1,6 @@
-import { getGrey, mixColors, PIGMENTS } from "../color";
+import { getGrey, mixColors } from "../color";
 import { getCellCentres } from "../geometry/vector";
+import { PIGMENTS } from "../pigments";
 import { paintArc, paintPetal } from "./motifs";
 import type { Painter } from "./painter";
 

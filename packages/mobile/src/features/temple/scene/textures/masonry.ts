@@ -6,8 +6,8 @@ import type { Painter } from "./painter";
 const WARM_STONE = 0xfff1dc;
 const COOL_STONE = 0xe9eef0;
 
-function pickStoneTone(random: Random, darkest: number): HexColor {
-  return dimColor(mixColors(WARM_STONE, COOL_STONE, random()), random(darkest, 1));
+function getRandomStoneColor(random: Random, minBrightness: number): HexColor {
+  return dimColor(mixColors(WARM_STONE, COOL_STONE, random()), random(minBrightness, 1));
 }
 
 function paintSpeckles(painter: Painter, random: Random, count: number): void {
@@ -66,7 +66,7 @@ export function paintAshlar(painter: Painter, random: Random): void {
   const joint = 0.007;
   painter.fillAll(0x84846c);
   forEachStone(random, 6, 3, ([x, y], [width, height]) => {
-    const tone = pickStoneTone(random, 0.84);
+    const tone = getRandomStoneColor(random, 0.84);
     painter.fillRectangle(x, y, width - joint, height - joint, tone);
     painter.fillRectangle(
       x + joint,
@@ -92,7 +92,7 @@ export function paintAshlar(painter: Painter, random: Random): void {
 export function paintRubble(painter: Painter, random: Random): void {
   painter.fillAll(0x8f7a5c);
   forEachStone(random, 7, 5, ([x, y], [width, height]) => {
-    const tone = pickStoneTone(random, 0.68);
+    const tone = getRandomStoneColor(random, 0.68);
     const lift = random(-0.12, 0.12);
     const outline = sampleRange(9, (turn): Pair => {
       const squareness = random(0.44, 0.52) + 0.1 * Math.abs(Math.sin(2 * turn * FULL_TURN));

@@ -12,17 +12,17 @@ type Flower = {
   centre: Pair;
   radius: number;
   petalCount: number;
-  tones: HexColor[];
-  heart: HexColor;
+  colors: HexColor[];
+  centreColor: HexColor;
   aspect?: number;
 };
 
-/** Petals are banded through `tones` from the rim inwards, as dancheong grades each colour. */
+/** Petals are banded through `colors` from the rim inwards, as dancheong grades each colour. */
 export function paintFlower(
   painter: Painter,
-  { centre, radius, petalCount, tones, heart, aspect = 1 }: Flower,
+  { centre, radius, petalCount, colors, centreColor, aspect = 1 }: Flower,
 ): void {
-  tones.forEach((tone, band) => {
+  colors.forEach((tone, band) => {
     const bandRadius = radius * (1 - 0.16 * band);
     const petalRadius = bandRadius * 0.34;
     for (let petal = 0; petal < petalCount; petal++) {
@@ -35,7 +35,7 @@ export function paintFlower(
       painter.fillEllipse(point[0], point[1], petalRadius / aspect, petalRadius, tone);
     }
   });
-  painter.fillEllipse(centre[0], centre[1], (radius * 0.3) / aspect, radius * 0.3, heart);
+  painter.fillEllipse(centre[0], centre[1], (radius * 0.3) / aspect, radius * 0.3, centreColor);
 }
 
 /** Nested rectangles, each `step` inside the last. */
@@ -44,9 +44,9 @@ export function paintFrames(
   corner: Pair,
   size: Pair,
   step: Pair,
-  tones: HexColor[],
+  colors: HexColor[],
 ): void {
-  tones.forEach((tone, index) => {
+  colors.forEach((tone, index) => {
     const insetX = step[0] * index;
     const insetY = step[1] * index;
     painter.fillRectangle(

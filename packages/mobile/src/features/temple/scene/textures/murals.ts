@@ -1,5 +1,5 @@
-import { PIGMENTS } from "../color";
 import { type Pair, sampleRange } from "../geometry/vector";
+import { PIGMENTS } from "../pigments";
 import { paintArc, paintFrames, paintPetal } from "./motifs";
 import type { Painter } from "./painter";
 

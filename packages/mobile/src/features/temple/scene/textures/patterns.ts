@@ -20,19 +20,13 @@ import {
   paintHalo,
   paintLotusPetals,
 } from "./iconography";
-import {
-  paintGlyphs,
-  paintLatticeDoor,
-  paintNotice,
-  paintPlanks,
-  paintRoofTiles,
-  paintTileCourses,
-  paintTileEnd,
-} from "./joinery";
+import { paintGlyphs, paintNotice } from "./inscriptions";
+import { paintLatticeDoor, paintPlanks } from "./joinery";
 import { paintLotusLantern, paintRoundLantern } from "./lanterns";
 import { paintAshlar, paintBark, paintGranite, paintGroundGrain, paintRubble } from "./masonry";
 import { paintLotusMural, paintMountainMural } from "./murals";
 import { createPainter, type Painter, PATTERN_SIZE } from "./painter";
+import { paintRoofTiles, paintTileCourses, paintTileEnd } from "./roofTiles";
 
 const PATTERNS = {
   plain: (painter) => painter.fillAll(0xffffff),

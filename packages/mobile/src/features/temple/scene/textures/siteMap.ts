@@ -16,8 +16,8 @@ export function createSiteMap() {
   const { west, north } = getEdges(SITE_MAP_AREA);
 
   return {
-    /** Adds `strength` over a point or rectangle, fading to nothing `falloffMetres` outside it. */
-    stamp(
+    /** Adds `strength` to `channel` over `area`, falling to 0 at `falloffMetres` outside it. */
+    paintArea(
       channel: keyof typeof CHANNELS,
       area: Point & Partial<Rectangle>,
       falloffMetres: number,
@@ -31,28 +31,28 @@ export function createSiteMap() {
       const firstColumn = Math.max(Math.ceil(centreColumn - halfWidth - falloff), 0);
       const lastColumn = Math.min(Math.floor(centreColumn + halfWidth + falloff), SIZE - 1);
       const lastRow = Math.min(Math.floor(centreRow + halfDepth + falloff), SIZE - 1);
-      const getSquaredGap = (offset: number, halfSize: number) =>
+      const getSquaredDistance = (offset: number, halfSize: number) =>
         (Math.max(Math.abs(offset) - halfSize, 0) / falloff) ** 2;
-      const columnGaps: number[] = [];
+      const columnSquaredDistances: number[] = [];
       for (let column = firstColumn; column <= lastColumn; column++)
-        columnGaps.push(getSquaredGap(column - centreColumn, halfWidth));
+        columnSquaredDistances.push(getSquaredDistance(column - centreColumn, halfWidth));
 
       for (
         let row = Math.max(Math.ceil(centreRow - halfDepth - falloff), 0);
         row <= lastRow;
         row++
       ) {
-        const rowWeight = 1 - getSquaredGap(row - centreRow, halfDepth);
+        const rowWeight = 1 - getSquaredDistance(row - centreRow, halfDepth);
         let offset = 4 * (row * SIZE + firstColumn) + CHANNELS[channel];
-        for (let index = 0; index < columnGaps.length; index++, offset += 4) {
-          const weight = rowWeight - columnGaps[index]!;
+        for (let index = 0; index < columnSquaredDistances.length; index++, offset += 4) {
+          const weight = rowWeight - columnSquaredDistances[index]!;
           if (weight > 0) texels[offset]! += 255 * strength * weight * weight * weight;
         }
       }
     },
 
     /** Returns 0 to 1, and 0 outside the map. */
-    sample(channel: keyof typeof CHANNELS, { x, z }: Point): number {
+    sampleChannel(channel: keyof typeof CHANNELS, { x, z }: Point): number {
       const column = Math.floor((x - west) / TEXEL_METRES);
       const row = Math.floor((z - north) / TEXEL_METRES);
       return column < 0 || column >= SIZE

@@ -36,9 +36,9 @@ const LAY_OUTFITS: Outfit[] = [
 ];
 const FOOTPRINT_SIZE = 1.5;
 /** Feet clear the paving outdoors and the cushions indoors. */
-const FOOT_LIFT = { outdoors: 0.055, indoors: 0.07 };
+const FOOT_OFFSET = { outdoors: 0.055, indoors: 0.07 };
 /** Spreads the live visitors evenly round their loops, however many there are. */
-const GOLDEN_RATIO = 0.618;
+const LOOP_OFFSET_FRACTION = 0.618;
 
 function createVisitor(
   route: VisitorRoute,
@@ -76,7 +76,7 @@ export function* buildVisitors(
       createVisitor(
         route,
         figures[1 + (index % LAY_OUTFITS.length)]!,
-        (index + 1) * GOLDEN_RATIO,
+        (index + 1) * LOOP_OFFSET_FRACTION,
         uniforms,
       ),
     ),
@@ -107,7 +107,7 @@ export function* buildVisitors(
         sampleTimeline(timeline, startSeconds + frame.elapsedSeconds, pose);
         const y =
           getGroundHeight(pose.x, pose.z) +
-          (containsPoint(MAIN_HALL, pose.x, pose.z) ? FOOT_LIFT.indoors : FOOT_LIFT.outdoors);
+          (containsPoint(MAIN_HALL, pose.x, pose.z) ? FOOT_OFFSET.indoors : FOOT_OFFSET.outdoors);
         mesh.position.set(pose.x, y, pose.z);
         // The figure is modelled facing +z, and yaw 0 faces -z.
         mesh.rotation.y = pose.yaw + Math.PI;
