@@ -1,19 +1,18 @@
 import { execFileSync } from "node:child_process";
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 
 import { buildSync } from "esbuild";
+
+import { withTemporaryDirectory } from "./withTemporaryDirectory";
 
 /**
  * Bundles `entryUrl`, runs it with `node --jitless` (an interpreter, like Hermes) and parses its
  * standard output as JSON.
  */
 export function runJitless<Result>(entryUrl: URL, args: string[] = []): Result {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), "pinegate-bench-"));
-  const outfile = path.join(outputDirectory, "entry.mjs");
-  try {
+  return withTemporaryDirectory((outputDirectory) => {
+    const outfile = path.join(outputDirectory, "entry.mjs");
     buildSync({
       entryPoints: [fileURLToPath(entryUrl)],
       outfile,
@@ -26,7 +25,5 @@ export function runJitless<Result>(entryUrl: URL, args: string[] = []): Result {
       encoding: "utf8",
     });
     return JSON.parse(output) as Result;
-  } finally {
-    rmSync(outputDirectory, { recursive: true });
-  }
+  });
 }

@@ -17,19 +17,19 @@ const statue = blendFields(0.008, BODY, HEAD);
 
 /** Ambient occlusion: 1 in the open, and less where other surfaces are near. */
 function getExposure(point: Vector, normal: Vector): number {
-  const shares = OCCLUSION_RANGES.map((range) =>
+  const fractions = OCCLUSION_RANGES.map((range) =>
     clamp(statue(...addScaled(point, normal, range)) / range, 0, 1),
   );
-  return shares.reduce((sum, share) => sum + share) / shares.length;
+  return fractions.reduce((sum, fraction) => sum + fraction) / fractions.length;
 }
 
-/** The face keeps the most triangles and the back, which nobody sees, the fewest. */
+/** The simplification weight: highest for the face, and lowest for the hidden back. */
 function getImportance([, y, z]: Vector): number {
   if (z < -0.04) return 0.05;
   return y > 0.66 && y < 0.89 ? 2 : 1;
 }
 
-function roundAll(values: number[], digitCount: number): number[] {
+function roundValues(values: number[], digitCount: number): number[] {
   return values.map((value) => Number(value.toFixed(digitCount)));
 }
 
@@ -59,15 +59,15 @@ const [simplified] = MeshoptSimplifier.simplifyWithAttributes(
 const keptVertices = [...new Set(simplified)];
 
 const model = {
-  positions: roundAll(
+  positions: roundValues(
     keptVertices.flatMap((vertex) => points[vertex]!),
     4,
   ),
-  normals: roundAll(
+  normals: roundValues(
     keptVertices.flatMap((vertex) => normals[vertex]!),
     2,
   ),
-  exposures: roundAll(
+  exposures: roundValues(
     keptVertices.map((vertex) => getExposure(points[vertex]!, normals[vertex]!)),
     2,
   ),

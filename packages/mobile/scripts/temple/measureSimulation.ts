@@ -1,4 +1,5 @@
 // Runs under `node --jitless` and prints CPU times as JSON.
+import { getCpuTimeMs } from "../../../../scripts/cpuTime";
 import { VIEWPOINTS } from "../../src/features/temple/data/places";
 import { createWalker } from "../../src/features/temple/lib/navigation/createWalker";
 import { findPath } from "../../src/features/temple/lib/navigation/findPath";
@@ -8,11 +9,10 @@ import { createBusiestFrame } from "../../test/support/templeLoad";
 const STEP_COUNT = 10_000;
 const STEP_SECONDS = 1 / 60;
 
-function measureCpu<Result>(work: () => Result): { result: Result; milliseconds: number } {
-  const start = process.cpuUsage();
-  const result = work();
-  const { user, system } = process.cpuUsage(start);
-  return { result, milliseconds: (user + system) / 1000 };
+function measureCpu<Result>(operation: () => Result): { result: Result; milliseconds: number } {
+  const startMs = getCpuTimeMs();
+  const result = operation();
+  return { result, milliseconds: getCpuTimeMs() - startMs };
 }
 
 function getRetainedBytes(): number {

@@ -4,8 +4,8 @@ import { WOODEN_FISH } from "../instruments/instruments";
 import { renderStrike } from "../instruments/renderStrike";
 import { applyFilterGraph, writeAac } from "../programs/ffmpeg";
 import { applyReverb, type Room } from "../signal/applyReverb";
-import { normaliseLoudness } from "../signal/loudness";
-import { createRandom } from "../signal/noise";
+import { normalizeLoudness } from "../signal/loudness";
+import { createWhiteNoise } from "../signal/noise";
 import { applyGain, mixClips, SAMPLE_RATE_HZ, type Clip } from "../signal/samples";
 import { BEAT_SEC, BEATS_PER_STRIKE, createScore, OPENING_BEATS, type ScoreLine } from "./score";
 import { ASSEMBLY, LEADER } from "./singers";
@@ -21,11 +21,11 @@ const ROLL_STEP_DB = -1.4;
 const AAC_FRAME_SEC = 1024 / SAMPLE_RATE_HZ;
 
 function renderVoices(lines: readonly ScoreLine[]): Clip[] {
-  const getRandom = createRandom(1);
+  const sampleNoise = createWhiteNoise(1);
   return lines.flatMap(({ syllables, startBeat, isSolo }) => {
     const spokenLine = speakLine(syllables);
     const singers = isSolo ? [LEADER] : ASSEMBLY;
-    return singers.map((singer) => singLine(spokenLine, startBeat * BEAT_SEC, singer, getRandom));
+    return singers.map((singer) => singLine(spokenLine, startBeat * BEAT_SEC, singer, sampleNoise));
   });
 }
 
@@ -48,11 +48,11 @@ export function generateChant(outputDirectory: string): void {
   const durationSec = Math.ceil((beatCount * BEAT_SEC) / AAC_FRAME_SEC) * AAC_FRAME_SEC;
 
   const rawVoices = mixClips(renderVoices(lines), durationSec);
-  const voices = normaliseLoudness(applyFilterGraph(rawVoices, VOICE_FILTERS), LOUDNESS_LUFS);
+  const voices = normalizeLoudness(applyFilterGraph(rawVoices, VOICE_FILTERS), LOUDNESS_LUFS);
   const dryMix = mixClips(
     [{ samples: voices, startSec: 0 }, ...renderWoodenFish(beatCount)],
     durationSec,
   );
   const loop = mixClips([{ samples: applyReverb(dryMix, HALL), startSec: 0 }], durationSec);
-  writeAac(join(outputDirectory, "chant.m4a"), normaliseLoudness(loop, LOUDNESS_LUFS));
+  writeAac(join(outputDirectory, "chant.m4a"), normalizeLoudness(loop, LOUDNESS_LUFS));
 }

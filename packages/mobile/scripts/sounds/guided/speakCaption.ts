@@ -1,7 +1,7 @@
 import { speakText } from "../programs/festival";
 import { applyFilterGraph } from "../programs/ffmpeg";
 import { applyReverb, type Room } from "../signal/applyReverb";
-import { normaliseLoudness } from "../signal/loudness";
+import { normalizeLoudness } from "../signal/loudness";
 import { applyFades, getDurationSec, mixClips, SAMPLE_RATE_HZ, type Clip } from "../signal/samples";
 
 const SPEED = 0.9;
@@ -28,7 +28,7 @@ const VOICE_FILTERS = [
 
 function speakSentence(sentence: string): Float32Array {
   const voice = applyFilterGraph(speakText(sentence, SPEED), VOICE_FILTERS);
-  return normaliseLoudness(applyReverb(applyFades(voice, 0.05, 0.05), ROOM), LOUDNESS_LUFS);
+  return normalizeLoudness(applyReverb(applyFades(voice, 0.05, 0.05), ROOM), LOUDNESS_LUFS);
 }
 
 export function speakCaption(text: string): Float32Array {

@@ -1,5 +1,6 @@
 import { join } from "node:path";
 
+import { SILENCE_DURATIONS_SEC } from "../../../src/services/audio/playlist";
 import { writeWav } from "../programs/ffmpeg";
 import { createSilence, getDurationSec, mixClips } from "../signal/samples";
 import { BEAD, BOWL, GREAT_BELL, SMALL_BELL, WOODEN_FISH } from "./instruments";
@@ -10,7 +11,6 @@ const TIMER_BELLS = [
   { name: "small_bell", instrument: SMALL_BELL, intervalSec: 2.8 },
   { name: "wooden_fish", instrument: WOODEN_FISH, intervalSec: 0.9 },
 ];
-const SILENCE_DURATIONS_SEC = [60, 10, 1];
 
 function repeatStrike(
   strike: Float32Array,

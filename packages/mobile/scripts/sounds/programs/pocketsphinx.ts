@@ -1,8 +1,8 @@
 import { execFileSync } from "node:child_process";
 import { join } from "node:path";
 
+import { withTemporaryDirectory } from "../../../../../scripts/withTemporaryDirectory";
 import { writeWav } from "./ffmpeg";
-import { withTemporaryDirectory } from "./withTemporaryDirectory";
 
 const MODEL_SAMPLE_RATE_HZ = 16_000;
 

@@ -2,9 +2,9 @@ import { execFileSync } from "node:child_process";
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { withTemporaryDirectory } from "../../../../../scripts/withTemporaryDirectory";
 import { SAMPLE_RATE_HZ } from "../signal/samples";
 import { readAudio, writeWav } from "./ffmpeg";
-import { withTemporaryDirectory } from "./withTemporaryDirectory";
 
 /** `timeSec` is a time in the input. Praat interpolates linearly between points. */
 export type TierPoint = { timeSec: number; value: number };
@@ -40,7 +40,7 @@ function createScript({ stretchFactors, pitchesHz, formantRatio }: Manipulation)
   `;
 }
 
-export function resynthesiseVoice(samples: Float32Array, manipulation: Manipulation): Float32Array {
+export function resynthesizeVoice(samples: Float32Array, manipulation: Manipulation): Float32Array {
   return withTemporaryDirectory((directory) => {
     const scriptPath = join(directory, "resynthesise.praat");
     writeFileSync(scriptPath, createScript(manipulation));

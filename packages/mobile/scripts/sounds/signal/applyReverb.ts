@@ -1,7 +1,7 @@
 import { join } from "node:path";
 
+import { withTemporaryDirectory } from "../../../../../scripts/withTemporaryDirectory";
 import { applyFilterGraph, writeWav } from "../programs/ffmpeg";
-import { withTemporaryDirectory } from "../programs/withTemporaryDirectory";
 import { getEnergy } from "./loudness";
 import { createNoiseBurst } from "./noise";
 import { applyGain, mixClips } from "./samples";

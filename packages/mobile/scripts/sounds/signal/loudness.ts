@@ -27,7 +27,7 @@ export function getMaxMomentaryLufs(samples: Float32Array): number {
 }
 
 /** Sets the ungated loudness of `samples`, which suits continuous voice. */
-export function normaliseLoudness(samples: Float32Array, targetLufs: number): Float32Array {
+export function normalizeLoudness(samples: Float32Array, targetLufs: number): Float32Array {
   const loudnessLufs = toLufs(getEnergy(applyKWeighting(samples)) / samples.length);
   return applyGain(samples, targetLufs - loudnessLufs);
 }

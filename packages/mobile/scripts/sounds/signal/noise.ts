@@ -2,7 +2,7 @@ import { applyBandPass } from "./filters";
 import { createSilence, SAMPLE_RATE_HZ, toGain } from "./samples";
 
 /** A seeded linear congruential generator over [-1, 1), so that output is reproducible. */
-export function createRandom(seed: number): () => number {
+export function createWhiteNoise(seed: number): () => number {
   let state = Math.imul(seed, 0x9e3779b1);
   return () => {
     state = (Math.imul(state, 1_664_525) + 1_013_904_223) | 0;
@@ -19,9 +19,9 @@ export function getResonanceGain({ levelDb, decaySec }: Resonance, timeSec: numb
 
 /** Decaying noise, one octave wide around `band.frequencyHz`. */
 export function createNoiseBurst(band: Resonance): Float32Array {
-  const getRandom = createRandom(band.frequencyHz);
+  const sampleNoise = createWhiteNoise(band.frequencyHz);
   const noise = createSilence(band.decaySec).map(
-    (_, index) => getRandom() * getResonanceGain(band, index / SAMPLE_RATE_HZ),
+    (_, index) => sampleNoise() * getResonanceGain(band, index / SAMPLE_RATE_HZ),
   );
   return applyBandPass(noise, band.frequencyHz, Math.SQRT2);
 }

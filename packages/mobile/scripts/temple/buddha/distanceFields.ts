@@ -49,7 +49,8 @@ export function blendFields(blendRadius: number, ...fields: Field[]): Field {
     for (const field of fields) {
       const distance = field(x, y, z);
       const overlap = Math.max(blendRadius - Math.abs(nearest - distance), 0);
-      nearest = Math.min(nearest, distance) - (overlap && (overlap * overlap) / (4 * blendRadius));
+      const fillet = overlap > 0 ? (overlap * overlap) / (4 * blendRadius) : 0;
+      nearest = Math.min(nearest, distance) - fillet;
     }
     return nearest;
   };

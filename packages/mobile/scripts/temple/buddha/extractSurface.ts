@@ -31,17 +31,16 @@ export function extractSurface(field: Field, minimum: Vector, maximum: Vector, c
     if (!vertexByCell.has(key)) {
       const centre = addScaled(minimum, addScaled(cell, [0.5, 0.5, 0.5]), cellSize);
       const distance = Math.max(Math.min(field(...centre), cellSize), -cellSize);
-      vertexByCell.set(
-        key,
-        points.push(addScaled(centre, getFieldNormal(field, centre, cellSize / 2), -distance)) - 1,
-      );
+      vertexByCell.set(key, points.length);
+      points.push(addScaled(centre, getFieldNormal(field, centre, cellSize / 2), -distance));
     }
     return vertexByCell.get(key)!;
   }
 
   function addCrossings(node: Vector, isInside: boolean): void {
     AXES.forEach((axis, index) => {
-      if (sampleField(addScaled(node, axis)) < 0 === isInside) return;
+      const isNeighbourInside = sampleField(addScaled(node, axis)) < 0;
+      if (isNeighbourInside === isInside) return;
       const uAxis = AXES[(index + 1) % 3]!;
       const vAxis = AXES[(index + 2) % 3]!;
       const quad = [
