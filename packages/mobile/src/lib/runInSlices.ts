@@ -1,12 +1,15 @@
-const SLICE_MILLISECONDS = 16;
+const SLICE_MS = 16;
 
-/** Runs a generator to its end, and lets the event loop run between slices of its work. */
+/** Runs `steps` to completion, and yields to the event loop after each `SLICE_MS` of work. */
 export async function runInSlices<Result>(steps: Generator<void, Result>): Promise<Result> {
-  let sliceStart = performance.now();
-  for (let step = steps.next(); ; step = steps.next()) {
-    if (step.done) return step.value;
-    if (performance.now() - sliceStart < SLICE_MILLISECONDS) continue;
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    sliceStart = performance.now();
+  let sliceStartMs = performance.now();
+  let step = steps.next();
+  while (!step.done) {
+    if (performance.now() - sliceStartMs >= SLICE_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStartMs = performance.now();
+    }
+    step = steps.next();
   }
+  return step.value;
 }

@@ -5,14 +5,12 @@ import {
   type StatusListener,
 } from "@/services/audio/audioDriver";
 import { RHYTHM_LOOP_SEC } from "@/services/audio/mixRhythm";
-import { getTrackOffsetsSec } from "@/services/audio/playlist";
+import { getPlaylistDurationSec, getTrackStartsSec } from "@/services/audio/playlist";
 import { SOUND_DURATIONS_SEC, type SoundId } from "@/services/audio/sounds";
 
 import { createFakePlayer, type FakeMedia, type FakePlayer } from "./fakePlayer";
 
 const BACKGROUND_LIMIT_WITHOUT_LOCK_SCREEN_MS = 180_000;
-
-export type FakeAudioDriver = ReturnType<typeof createFakeAudioDriver>;
 
 /** Models expo-audio on a phone. Playback follows `Date.now` and timers, so use fake timers. */
 export function createFakeAudioDriver() {
@@ -49,7 +47,9 @@ export function createFakeAudioDriver() {
     const player = createFakePlayer(media, onStatus, {
       device,
       canPlay,
-      onStrike: (soundId, atMs) => void (isMuted() || audibleStrikes.push({ soundId, atMs })),
+      onStrike(soundId, atMs) {
+        if (!isMuted()) audibleStrikes.push({ soundId, atMs });
+      },
       onRelease: () => void players.delete(player),
     });
     players.add(player);
@@ -84,12 +84,12 @@ export function createFakeAudioDriver() {
     createRhythmPlayer: async (_bpm, onStatus) =>
       addPlayer({ name: "rhythm", durationSec: RHYTHM_LOOP_SEC, isLooping: true }, onStatus),
     createPlaylistPlayer(tracks, onStatus) {
-      const offsetsSec = getTrackOffsetsSec(tracks);
+      const startsSec = getTrackStartsSec(tracks);
       const strikes = tracks.flatMap((track, index) =>
-        track.kind === "silence" ? [] : [{ soundId: track.soundId, atSec: offsetsSec[index]! }],
+        track.kind === "silence" ? [] : [{ soundId: track.soundId, atSec: startsSec[index]! }],
       );
       return addPlayer(
-        { name: "playlist", durationSec: Math.max(...offsetsSec), strikes },
+        { name: "playlist", durationSec: getPlaylistDurationSec(tracks), strikes },
         onStatus,
       );
     },

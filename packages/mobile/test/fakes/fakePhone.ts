@@ -29,19 +29,25 @@ export function createFakePhone(notifierState?: Parameters<typeof createFakeNoti
   const fakeSetInterval = setInterval;
   // JavaScript intervals do not fire on a locked Android phone.
   vi.stubGlobal("setInterval", (callback: () => void, intervalMs: number) =>
-    fakeSetInterval(() => notifier.device.isForeground && callback(), intervalMs),
+    fakeSetInterval(() => {
+      if (notifier.device.isForeground) callback();
+    }, intervalMs),
   );
 
   const getElapsedSec = (atMs = Date.now()) => (atMs - startMs) / 1000;
+
+  function deliverNotifications(): void {
+    for (const { sound } of notifier.deliverDue()) {
+      if (sound) notifiedBells.push({ atSec: getElapsedSec(), sound, channel: "notification" });
+    }
+  }
 
   async function advanceTime(durationSec: number): Promise<void> {
     const endMs = Date.now() + Math.round(durationSec * 1000);
     // Notifications are delivered on whole seconds.
     do {
       await vi.advanceTimersByTimeAsync(Math.min(1000 - (Date.now() % 1000), endMs - Date.now()));
-      for (const { sound } of Date.now() % 1000 === 0 ? notifier.deliverDue() : []) {
-        if (sound) notifiedBells.push({ atSec: getElapsedSec(), sound, channel: "notification" });
-      }
+      if (Date.now() % 1000 === 0) deliverNotifications();
     } while (Date.now() < endMs);
   }
 

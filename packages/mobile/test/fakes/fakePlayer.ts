@@ -70,7 +70,9 @@ export function createFakePlayer(
 
   function emitStatus(playbackState: PlaybackState): void {
     const status = { state: playbackState, positionSec: state.positionSec };
-    void Promise.resolve().then(() => isReleased || onStatus(status));
+    void Promise.resolve().then(() => {
+      if (!isReleased) onStatus(status);
+    });
   }
 
   function stopPlayback(playbackState: PlaybackState): void {

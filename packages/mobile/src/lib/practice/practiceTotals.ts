@@ -2,7 +2,7 @@ import type { IsoDate } from "@pinegate/calendar/civilDate";
 
 import { PRACTICE_TYPES, type PracticeSession, type PracticeType } from "./practiceSession";
 
-export type TypeTotals = { sessionCount: number; count: number; durationSec: number };
+type TypeTotals = { sessionCount: number; count: number; durationSec: number };
 
 export type PracticeTotals = {
   byType: Partial<Record<PracticeType, TypeTotals>>;

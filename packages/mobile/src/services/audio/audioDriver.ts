@@ -31,9 +31,9 @@ export type BackgroundPlayer = Player & {
 };
 
 export type StreamId = "chant" | NarrationId;
-export type StreamSource = { id: StreamId } | { uri: string };
+type StreamSource = { id: StreamId } | { uri: string };
 
-/** The platform's players. It makes no decisions; `createAudioService` does. */
+/** Adapts the platform's players. Playback policy is in `createAudioService`. */
 export type AudioDriver = {
   setMode: (mode: AudioMode) => Promise<void>;
   /** The system media volume from 0 to 1, or null where it cannot be read. */

@@ -11,7 +11,7 @@ export type ChantRequest = {
 };
 
 /** "suspended" means that a higher-priority usage, such as a sit, holds the audio mode. */
-export type ChantState = PlaybackState | "off" | "suspended";
+type ChantState = PlaybackState | "off" | "suspended";
 
 export type ChantPlayer = {
   store: StoreApi<{ state: ChantState }>;
@@ -37,14 +37,14 @@ export function createChantPlayer(driver: AudioDriver, modeManager: AudioModeMan
     store.setState({ state });
   }
 
-  function isOutranked({ privateListening }: ChantRequest): boolean {
+  function isPreempted({ privateListening }: ChantRequest): boolean {
     return modeManager.getActiveUsage() !== (privateListening ? "privateListening" : "temple");
   }
 
   async function startPlayback(): Promise<void> {
     await modeManager.synchronizeMode();
     if (!request) return;
-    if (isOutranked(request)) return releasePlayer("suspended");
+    if (isPreempted(request)) return releasePlayer("suspended");
 
     player ??= driver.createStreamPlayer(
       request.uri === null ? { id: "chant" } : { uri: request.uri },
@@ -72,7 +72,7 @@ export function createChantPlayer(driver: AudioDriver, modeManager: AudioModeMan
 
   modeManager.addLeaseListener(() => {
     if (!request) return;
-    if (isOutranked(request)) releasePlayer("suspended");
+    if (isPreempted(request)) releasePlayer("suspended");
     else if (!player) void startPlayback();
   });
 

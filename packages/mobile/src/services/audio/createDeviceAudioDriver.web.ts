@@ -2,7 +2,7 @@ import { Asset } from "expo-asset";
 
 import type { AudioDriver, BackgroundPlayer, LockScreenInfo, Player } from "./audioDriver";
 import { mixRhythm, RHYTHM_LOOP_SEC } from "./mixRhythm";
-import { getTrackOffsetsSec, type Track } from "./playlist";
+import { getPlaylistDurationSec, getTrackStartsSec, type Track } from "./playlist";
 import { STREAM_FILES } from "./soundFiles";
 import { SOUND_DURATIONS_SEC, type SoundId } from "./sounds";
 import { getRunningContext } from "./web/audioContext";
@@ -18,14 +18,14 @@ async function loadClip(soundId: SoundId, startSec = 0): Promise<Clip> {
 }
 
 function buildPlaylistTimeline(tracks: readonly Track[]) {
-  const offsetsSec = getTrackOffsetsSec(tracks);
+  const startsSec = getTrackStartsSec(tracks);
   const loadClips = () =>
     Promise.all(
       tracks.flatMap((track, index) =>
-        track.kind === "silence" ? [] : [loadClip(track.soundId, offsetsSec[index])],
+        track.kind === "silence" ? [] : [loadClip(track.soundId, startsSec[index])],
       ),
     );
-  return { loadClips, durationSec: Math.max(...offsetsSec) };
+  return { loadClips, durationSec: getPlaylistDurationSec(tracks) };
 }
 
 async function buildRhythmTimeline(bpm: number) {

@@ -8,13 +8,21 @@ export type Track =
   | { kind: "bellMinute"; soundId: BellSound }
   | { kind: "bell"; soundId: BellSoundId };
 
-export function getTrackDurationSec(track: Track): number {
+function getTrackDurationSec(track: Track): number {
   if (track.kind === "silence") return track.durationSec;
   return track.kind === "bellMinute" ? 60 : SOUND_DURATIONS_SEC[track.soundId];
 }
 
-/** Returns the start of each track, followed by the end of the last one. */
-export function getTrackOffsetsSec(tracks: readonly Track[]): number[] {
-  let offsetSec = 0;
-  return [0, ...tracks.map((track) => (offsetSec += getTrackDurationSec(track)))];
+export function getTrackStartsSec(tracks: readonly Track[]): number[] {
+  const startsSec: number[] = [];
+  let startSec = 0;
+  for (const track of tracks) {
+    startsSec.push(startSec);
+    startSec += getTrackDurationSec(track);
+  }
+  return startsSec;
+}
+
+export function getPlaylistDurationSec(tracks: readonly Track[]): number {
+  return tracks.reduce((sum, track) => sum + getTrackDurationSec(track), 0);
 }

@@ -1,4 +1,4 @@
 export type NetworkMonitor = {
-  /** Calls `listener` with the current state and after each change. Returns the unsubscriber. */
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
   subscribe: (listener: (isOnline: boolean) => void) => () => void;
 };

@@ -1,14 +1,14 @@
 import * as fc from "fast-check";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 
+import { MS_PER_DAY, MS_PER_MINUTE } from "@/lib/timeUnits";
+
 import { createFakeNotifier, type FakeNotifier } from "../../../test/fakes/fakeNotifier";
 import { RENEWAL_ID } from "./allocateSlots";
 import { createNotificationPlanner, type NotificationPlanner } from "./createNotificationPlanner";
 import { NOTIFICATION_SOURCES, type PlannedNotification } from "./scheduledNotification";
 
 const NOW_MS = Date.parse("2027-01-08T00:00:00Z");
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 function buildNotification(id: string, delayMs: number, isPinned = false): PlannedNotification {
   const content = { title: id, body: "", sound: null, channelName: "Channel", route: "/" };
@@ -26,12 +26,12 @@ function getIds(notifications: PlannedNotification[]): string[] {
 }
 
 const REMINDERS = [
-  ...buildSeries("reminder", 60, DAY_MS),
-  buildNotification(RENEWAL_ID, 61 * DAY_MS, true),
+  ...buildSeries("reminder", 60, MS_PER_DAY),
+  buildNotification(RENEWAL_ID, 61 * MS_PER_DAY, true),
 ];
 const BELLS = [
-  ...buildSeries("bell", 47, MINUTE_MS),
-  buildNotification("ending", 240 * MINUTE_MS, true),
+  ...buildSeries("bell", 47, MS_PER_MINUTE),
+  buildNotification("ending", 240 * MS_PER_MINUTE, true),
 ];
 
 let notifier: FakeNotifier;
@@ -46,13 +46,13 @@ beforeEach(() => {
 afterEach(() => vi.useRealTimers());
 
 test("drops the farthest notifications beyond 64", async () => {
-  await planner.replacePlan("reminders", buildSeries("reminder", 100, DAY_MS).reverse());
-  expect(getIds(notifier.listPending())).toEqual(getIds(buildSeries("reminder", 64, DAY_MS)));
+  await planner.replacePlan("reminders", buildSeries("reminder", 100, MS_PER_DAY).reverse());
+  expect(getIds(notifier.listPending())).toEqual(getIds(buildSeries("reminder", 64, MS_PER_DAY)));
 });
 
 test("keeps the ending bell and the renewal when nearer bells fill every slot", async () => {
   await planner.replacePlan("reminders", REMINDERS);
-  await planner.replacePlan("timer", [...BELLS, ...buildSeries("bell", 239, MINUTE_MS)]);
+  await planner.replacePlan("timer", [...BELLS, ...buildSeries("bell", 239, MS_PER_MINUTE)]);
   expect(getIds(notifier.listPending()).slice(-3)).toEqual(["bell-62", "ending", RENEWAL_ID]);
 });
 
@@ -61,7 +61,7 @@ test("moves the renewal to the time of the first dropped reminder", async () => 
   await planner.replacePlan("timer", BELLS);
   expect(notifier.listPending().slice(-2)).toMatchObject([
     { id: "reminder-15" },
-    { id: RENEWAL_ID, fireAtMs: NOW_MS + 16 * DAY_MS },
+    { id: RENEWAL_ID, fireAtMs: NOW_MS + 16 * MS_PER_DAY },
   ]);
 });
 
@@ -121,7 +121,7 @@ test("skips a new notification that is due within 2 seconds", async () => {
 
 test("keeps an overdue notification that the OS has not delivered yet", async () => {
   await planner.replacePlan("reminders", REMINDERS);
-  vi.setSystemTime(NOW_MS + DAY_MS + MINUTE_MS);
+  vi.setSystemTime(NOW_MS + MS_PER_DAY + MS_PER_MINUTE);
   await planner.replacePlan("reminders", REMINDERS);
   expect(getIds(notifier.deliverDue())).toEqual(["reminder-1"]);
 });
@@ -133,9 +133,17 @@ test("cancels everything when the permission is revoked", async () => {
   expect(notifier.listPending()).toEqual([]);
 });
 
-test("reports a refused notification and still schedules the others", async () => {
+test("resolves to false when the OS refuses a notification", async () => {
   vi.spyOn(notifier, "schedule").mockRejectedValueOnce(new Error("refused"));
+
   expect(await planner.replacePlan("reminders", REMINDERS)).toBe(false);
+});
+
+test("schedules the other notifications when the OS refuses one", async () => {
+  vi.spyOn(notifier, "schedule").mockRejectedValueOnce(new Error("refused"));
+
+  await planner.replacePlan("reminders", REMINDERS);
+
   expect(notifier.listPending()).toHaveLength(REMINDERS.length - 1);
 });
 
@@ -143,7 +151,7 @@ test("concurrent replacements settle on the nearest 64 of each source's last pla
   const replacement = fc.record({
     source: fc.constantFrom(...NOTIFICATION_SOURCES),
     count: fc.nat(90),
-    intervalMs: fc.integer({ min: MINUTE_MS, max: DAY_MS }),
+    intervalMs: fc.integer({ min: MS_PER_MINUTE, max: MS_PER_DAY }),
   });
   const property = fc.asyncProperty(fc.array(replacement), async (replacements) => {
     notifier = createFakeNotifier();

@@ -14,13 +14,22 @@ test("keeps the id across a restart on the same day", async () => {
   expect(await createDailyIdProvider(storage, randomUUID)()).toBe(firstId);
 });
 
-test("replaces the id at local midnight and keeps no copy of the previous one", async () => {
-  const storage = createFakeStorage();
-  const getDailyId = createDailyIdProvider(storage, randomUUID);
+test("replaces the id at local midnight", async () => {
+  const getDailyId = createDailyIdProvider(createFakeStorage(), randomUUID);
   const firstId = await getDailyId();
 
   vi.setSystemTime(new Date(2027, 0, 9, 0, 0));
 
   expect(await getDailyId()).not.toBe(firstId);
+});
+
+test("keeps no copy of the previous day's id", async () => {
+  const storage = createFakeStorage();
+  const getDailyId = createDailyIdProvider(storage, randomUUID);
+  const firstId = await getDailyId();
+
+  vi.setSystemTime(new Date(2027, 0, 9, 0, 0));
+  await getDailyId();
+
   expect(JSON.stringify([...storage.entries])).not.toContain(firstId);
 });

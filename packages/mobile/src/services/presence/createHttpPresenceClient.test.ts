@@ -15,10 +15,17 @@ afterEach(() => {
   vi.useRealTimers();
 });
 
+test("resolves to the server's count", async () => {
+  const { client } = createClient(async () => Response.json({ liveCount: 4 }));
+
+  expect(await client.heartbeat("bench")).toEqual({ liveCount: 4 });
+});
+
 test("sends only the install id and the zone", async () => {
   const { client, fetchMock } = createClient(async () => Response.json({ liveCount: 4 }));
 
-  expect(await client.heartbeat("bench")).toEqual({ liveCount: 4 });
+  await client.heartbeat("bench");
+
   expect(fetchMock.mock.lastCall?.[1]).toMatchObject({
     body: JSON.stringify({ installId: INSTALL_ID, zone: "bench" }),
     credentials: "omit",

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { expect, it } from "vitest";
 
-import { getTrackOffsetsSec } from "@/services/audio/playlist";
+import { getTrackStartsSec } from "@/services/audio/playlist";
 import { DURATION_MIN_RANGE, INTERVAL_MIN_RANGE, SETTLE_SEC_RANGE } from "@/store/timerPresets";
 
 import { buildConfig } from "../../../../test/fakes/buildSit";
@@ -31,9 +31,9 @@ it("builds a playlist that strikes exactly the listed bells", () => {
 
   const property = fc.property(configArbitrary, (config) => {
     const tracks = buildPlaylist(config);
-    const offsetsSec = getTrackOffsetsSec(tracks);
+    const startsSec = getTrackStartsSec(tracks);
     const strikes = tracks.flatMap((track, index) =>
-      track.kind === "silence" ? [] : [{ soundId: track.soundId, positionSec: offsetsSec[index] }],
+      track.kind === "silence" ? [] : [{ soundId: track.soundId, positionSec: startsSec[index] }],
     );
     expect(listBells(config)).toMatchObject(strikes);
   });

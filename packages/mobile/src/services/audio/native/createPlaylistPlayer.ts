@@ -8,7 +8,7 @@ import smallBell from "@/assets/sounds/sit/small_bell_minute.wav";
 import woodenFish from "@/assets/sounds/sit/wooden_fish_minute.wav";
 
 import { STATUS_INTERVAL_MS, type BackgroundPlayer, type StatusListener } from "../audioDriver";
-import { getTrackOffsetsSec, type Track } from "../playlist";
+import { getTrackStartsSec, type Track } from "../playlist";
 import { SOUND_FILES } from "../soundFiles";
 import { adaptControls, getPlaybackState } from "./playableAdapter";
 
@@ -26,7 +26,7 @@ export function createPlaylistPlayer(
   tracks: readonly Track[],
   onStatus: StatusListener,
 ): BackgroundPlayer {
-  const startsSec = getTrackOffsetsSec(tracks).slice(0, -1);
+  const startsSec = getTrackStartsSec(tracks);
   const playlist = createAudioPlaylist({
     sources: tracks.map(getTrackFile),
     updateInterval: STATUS_INTERVAL_MS,

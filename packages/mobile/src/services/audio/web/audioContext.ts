@@ -5,16 +5,16 @@ let contextPromise: Promise<AudioContext> | undefined;
 /** Browsers refuse playback, and log a warning, until the user has interacted with the page. */
 function waitForUserActivation(): Promise<void> {
   return new Promise((resolve) => {
-    const listeners = new AbortController();
+    const abortController = new AbortController();
     function checkActivation(): void {
       if (!navigator.userActivation.hasBeenActive) return;
-      listeners.abort();
+      abortController.abort();
       resolve();
     }
     for (const eventName of GESTURE_EVENTS) {
       window.addEventListener(eventName, checkActivation, {
         capture: true,
-        signal: listeners.signal,
+        signal: abortController.signal,
       });
     }
     checkActivation();

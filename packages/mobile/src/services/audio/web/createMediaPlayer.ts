@@ -19,7 +19,7 @@ export function createMediaPlayer(
 ): Player {
   const media = new Audio(uri);
   media.loop = isLooping;
-  const listeners = new AbortController();
+  const abortController = new AbortController();
   let output: GainNode | null = null;
   let shouldPlay = false;
   let volume = 1;
@@ -44,7 +44,7 @@ export function createMediaPlayer(
   }
 
   for (const eventName of STATUS_EVENTS) {
-    media.addEventListener(eventName, reportStatus, { signal: listeners.signal });
+    media.addEventListener(eventName, reportStatus, { signal: abortController.signal });
   }
 
   return {
@@ -63,7 +63,7 @@ export function createMediaPlayer(
       output?.gain.setTargetAtTime(volume, output.context.currentTime, GAIN_SMOOTHING_SEC);
     },
     release() {
-      listeners.abort();
+      abortController.abort();
       pause();
       output?.disconnect();
       media.removeAttribute("src");

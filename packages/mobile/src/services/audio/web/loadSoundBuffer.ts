@@ -1,11 +1,11 @@
 import { Asset } from "expo-asset";
 
+import { memoizeAsync } from "@/lib/memoizeAsync";
+
 import { SOUND_FILES } from "../soundFiles";
 import type { SoundId } from "../sounds";
 
 const SAMPLE_RATE_HZ = 48_000;
-
-const buffersBySoundId = new Map<SoundId, Promise<AudioBuffer>>();
 
 async function decodeSound(soundId: SoundId): Promise<AudioBuffer> {
   const response = await fetch(Asset.fromModule(SOUND_FILES[soundId]).uri);
@@ -14,10 +14,4 @@ async function decodeSound(soundId: SoundId): Promise<AudioBuffer> {
   return decoder.decodeAudioData(await response.arrayBuffer());
 }
 
-/** Caches the result. A failed load is retried by the next call. */
-export function loadSoundBuffer(soundId: SoundId): Promise<AudioBuffer> {
-  const buffer = buffersBySoundId.get(soundId) ?? decodeSound(soundId);
-  buffersBySoundId.set(soundId, buffer);
-  buffer.catch(() => buffersBySoundId.delete(soundId));
-  return buffer;
-}
+export const loadSoundBuffer = memoizeAsync(decodeSound);
