@@ -1,16 +1,11 @@
 import { describe, expect, it } from "vitest";
 
 import { lunar, observances } from "../../mobile/src/i18n/locales/en/messages.json";
+import { flattenMessages } from "../../mobile/test/support/flattenMessages";
 import { describeLunarDate, TRADITION_IDS } from "../src";
 import { findObservance, listAllObservances } from "./helpers";
 
-function flattenStrings(tree: object, prefix = ""): [string, string][] {
-  return Object.entries(tree).flatMap(([key, value]): [string, string][] =>
-    typeof value === "string" ? [[prefix + key, value]] : flattenStrings(value, `${prefix}${key}.`),
-  );
-}
-
-const STRINGS = new Map(flattenStrings({ lunar, observances }));
+const STRINGS = new Map(flattenMessages({ lunar, observances }));
 
 function translate(key: string, values: Record<string, string | number> = {}): string {
   return STRINGS.get(key)!.replace(/{{(\w+)(?:, digits)?}}/g, (_, name: string) =>
@@ -24,7 +19,7 @@ describe("the English observance strings", () => {
       nameKey,
       aboutKey,
     ]);
-    const definedKeys = flattenStrings({ observances }).map(([key]) => key);
+    const definedKeys = flattenMessages({ observances }).map(([key]) => key);
     expect([...new Set(usedKeys)].toSorted()).toEqual(definedKeys.toSorted());
   });
 

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { MS_PER_DAY } from "@/lib/timeUnits";
 import {
   type BillingService,
   type Entitlement,
@@ -11,7 +12,7 @@ export const PURCHASE_OUTCOMES = ["active", "pending", "expired", "cancelled"] a
 export type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
 
 const STORAGE_KEY = "simulated-billing";
-const PERIOD_MS = 30 * 86_400_000;
+const PERIOD_MS = 30 * MS_PER_DAY;
 
 export function createSimulatedBilling(
   network: NetworkMonitor,

@@ -3,8 +3,8 @@ import { writeFileSync } from "node:fs";
 
 import { MeshoptSimplifier } from "meshoptimizer";
 
-import { clamp } from "../../src/features/temple/lib/interpolation";
 import { addScaled, type Vector } from "../../src/features/temple/scene/geometry/vector";
+import { clamp } from "../../src/lib/clamp";
 import { BODY } from "./buddha/body";
 import { blendFields } from "./buddha/distanceFields";
 import { extractSurface, getFieldNormal } from "./buddha/extractSurface";

@@ -1,12 +1,12 @@
-import { AppState } from "react-native";
+import { subscribeToAppState } from "./subscribeToAppState";
 
 const POLL_INTERVAL_MS = 30_000;
 
 export function subscribeToClock(onChange: () => void): () => void {
   const interval = setInterval(onChange, POLL_INTERVAL_MS);
-  const subscription = AppState.addEventListener("change", onChange);
+  const unsubscribe = subscribeToAppState(onChange);
   return () => {
     clearInterval(interval);
-    subscription.remove();
+    unsubscribe();
   };
 }

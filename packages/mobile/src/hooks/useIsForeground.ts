@@ -1,10 +1,7 @@
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener("change", onChange);
-  return () => subscription.remove();
-}
+import { subscribeToAppState } from "./subscribeToAppState";
 
 export function useIsForeground(): boolean {
   return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== "background");

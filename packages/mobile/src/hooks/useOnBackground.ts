@@ -1,12 +1,12 @@
 import { useEffect } from "react";
-import { AppState } from "react-native";
+
+import { subscribeToAppState } from "./subscribeToAppState";
 
 /** Calls `onBackground` when the screen locks or the user switches to another app. */
 export function useOnBackground(onBackground: () => void): void {
   useEffect(() => {
-    const subscription = AppState.addEventListener("change", (state) => {
+    return subscribeToAppState((state) => {
       if (state === "background") onBackground();
     });
-    return () => subscription.remove();
   }, [onBackground]);
 }

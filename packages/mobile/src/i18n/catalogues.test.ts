@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 
 import { describe, expect, test } from "vitest";
 
+import { flattenMessages } from "../../test/support/flattenMessages";
 import { LANGUAGE_CODES } from "./languages";
 import { getScript } from "./scripts";
 
@@ -10,14 +11,6 @@ const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
 const PROPER_NAME_PATTERN =
   /Pinegate|Insight Timer|Meditation Assistant|SuttaCentral|Mahāsaṅgīti|\.ics/g;
 const CYRILLIC_LANGUAGES = ["mn", "ru", "uk"];
-
-function flattenMessages(messages, prefix = "") {
-  return Object.entries(messages).flatMap(([name, value]) =>
-    typeof value === "string"
-      ? [[prefix + name, value]]
-      : flattenMessages(value, `${prefix}${name}.`),
-  );
-}
 
 function readCatalogue(language) {
   const json = readFileSync(

@@ -2,7 +2,13 @@ import { createStore } from "zustand/vanilla";
 
 import { defineRuntimeSingleton } from "./appRuntime";
 
-/** Whether a sit or a guided meditation is in progress. A paused one counts. */
+/** A paused sit or guided meditation is also active. */
+type ActiveMeditations = { isSitActive: boolean; isGuidedActive: boolean };
+
 export const getActiveMeditations = defineRuntimeSingleton(() =>
-  createStore(() => ({ isSitActive: false, isGuidedActive: false })),
+  createStore<ActiveMeditations>(() => ({ isSitActive: false, isGuidedActive: false })),
 );
+
+export function hasActiveMeditation({ isSitActive, isGuidedActive }: ActiveMeditations): boolean {
+  return isSitActive || isGuidedActive;
+}

@@ -1,5 +1,6 @@
-import { clamp, lerp } from "../../../src/features/temple/lib/interpolation";
+import { lerp } from "../../../src/features/temple/lib/interpolation";
 import type { Vector } from "../../../src/features/temple/scene/geometry/vector";
+import { clamp } from "../../../src/lib/clamp";
 
 /** A signed distance field: negative inside the solid. */
 export type Field = (x: number, y: number, z: number) => number;

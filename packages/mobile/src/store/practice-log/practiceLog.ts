@@ -5,6 +5,7 @@ import { groupBy } from "@/lib/groupBy";
 import { getIsoMonth, type IsoMonth } from "@/lib/isoMonth";
 import type { PracticeSession } from "@/lib/practice/practiceSession";
 import { sumSessionsByDate, type TotalsByDate } from "@/lib/practice/practiceTotals";
+import type { ProgressListener } from "@/lib/progress";
 import type { KeyValueStorage } from "@/services/storage/keyValueStorage";
 
 import type { StorageHealth } from "../storageHealth";
@@ -19,7 +20,6 @@ import { createShardRepository, type MonthReadResult } from "./shardRepository";
 import { createTotalsCache } from "./totalsCache";
 
 export type SessionReference = Pick<PracticeSession, "id" | "localDate">;
-type ProgressListener = (completedFraction: number) => void;
 
 export type PracticeLog = ReturnType<typeof createPracticeLog>;
 

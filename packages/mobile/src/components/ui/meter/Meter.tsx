@@ -1,11 +1,12 @@
 import { View } from "react-native";
 
+import { clamp } from "@/lib/clamp";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS } from "@/theme/tokens";
 
 export function Meter({ fraction, label }: { fraction: number; label: string }) {
   const styles = useStyles();
-  const percent = Math.min(100, Math.max(0, fraction * 100));
+  const percent = clamp(fraction * 100, 0, 100);
   return (
     <View
       accessible

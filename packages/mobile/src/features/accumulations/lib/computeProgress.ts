@@ -1,5 +1,6 @@
 import { addDays, type IsoDate, toDayNumber } from "@pinegate/calendar/civilDate";
 
+import { clamp } from "@/lib/clamp";
 import type { PracticeTotals, TotalsByDate } from "@/lib/practice/practiceTotals";
 import type { Accumulation } from "@/store/accumulations";
 
@@ -26,7 +27,7 @@ export function computeProgress(
   // Today joins the average once it has a count, so that the forecast does not slip each morning.
   const windowEnd = getDayCount(totalsByDate[today], phraseId) > 0 ? today : addDays(today, -1);
   const elapsedDayCount = toDayNumber(windowEnd) - toDayNumber(startDate) + 1;
-  const windowDayCount = Math.max(1, Math.min(elapsedDayCount, AVERAGE_WINDOW_DAYS));
+  const windowDayCount = clamp(elapsedDayCount, 1, AVERAGE_WINDOW_DAYS);
   const windowStart = addDays(windowEnd, 1 - windowDayCount);
 
   let count = openingCount;

@@ -1,8 +1,7 @@
+import type { ProgressListener } from "@/lib/progress";
 import { runInSlices } from "@/lib/runInSlices";
 
 const BATCH_SIZE = 250;
-
-export type ProgressListener = (completedFraction: number) => void;
 
 /** Visits `items` in order, and lets the UI render between batches. */
 export function forEachBatch<Item>(
@@ -19,13 +18,4 @@ export function forEachBatch<Item>(
     }
   }
   return runInSlices(visitBatches());
-}
-
-/** Maps the progress of one step onto the range from `start` to `end` of the whole operation. */
-export function scaleProgress(
-  onProgress: ProgressListener | undefined,
-  start: number,
-  end: number,
-): ProgressListener {
-  return (fraction) => onProgress?.(start + (end - start) * fraction);
 }

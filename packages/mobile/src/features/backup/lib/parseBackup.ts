@@ -1,8 +1,10 @@
 import * as v from "valibot";
 
+import type { ProgressListener } from "@/lib/progress";
+
 import { BackupError } from "./backupError";
 import { backupHeaderSchema, backupSchema, RECORD_SCHEMAS } from "./backupSchema";
-import { forEachBatch, type ProgressListener } from "./forEachBatch";
+import { forEachBatch } from "./forEachBatch";
 import type { ParsedFile, SkippedEntry } from "./parsedFile";
 import { buildRecords, type RecordByKind, type RecordKind } from "./records";
 import { BACKUP_FORMAT, BACKUP_VERSION } from "./serializeBackup";

@@ -1,6 +1,7 @@
+import type { ProgressListener } from "@/lib/progress";
+
 import { BackupError } from "./backupError";
 import { parseCsv } from "./csv/parseCsv";
-import type { ProgressListener } from "./forEachBatch";
 import { parseBackup } from "./parseBackup";
 import type { ParsedFile, ParseOptions } from "./parsedFile";
 

@@ -1,6 +1,7 @@
+import type { ProgressListener } from "@/lib/progress";
 import { encodeSession } from "@/store/practice-log/sessionRows";
 
-import { forEachBatch, type ProgressListener } from "./forEachBatch";
+import { forEachBatch } from "./forEachBatch";
 import type { Snapshot } from "./records";
 
 export const BACKUP_FORMAT = "pinegate-backup";

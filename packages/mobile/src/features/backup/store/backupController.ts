@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { PickedFile } from "@/services/files/files";
 import { classifyWriteError } from "@/services/storage/classifyWriteError";
-import { getActiveMeditations } from "@/store/activeMeditations";
+import { getActiveMeditations, hasActiveMeditation } from "@/store/activeMeditations";
 import { type AppRuntime, defineRuntimeSingleton } from "@/store/appRuntime";
 
 import { BackupError } from "../lib/backupError";
@@ -105,8 +105,8 @@ function createBackupController(runtime: AppRuntime) {
   function resetRecords(): Promise<boolean> {
     return runOperation(async () => {
       // A meditation in progress would be logged after the reset.
-      const { isSitActive, isGuidedActive } = getActiveMeditations(runtime).getState();
-      if (isSitActive || isGuidedActive) throw new BackupError("meditating");
+      const isMeditating = hasActiveMeditation(getActiveMeditations(runtime).getState());
+      if (isMeditating) throw new BackupError("meditating");
       store.setState({ preview: null, lastImport: null });
       await deleteAllRecords(runtime);
     });

@@ -2,13 +2,13 @@ import { getLocalDate } from "@pinegate/calendar/civilDate";
 
 // Loaded on demand, which keeps the parsers out of the browser's first download.
 import { listPhrases } from "@/lib/phrases/listPhrases";
+import { scaleProgress, type ProgressListener } from "@/lib/progress";
 import type { PickedFile, TextFile } from "@/services/files/files";
 import type { AppRuntime } from "@/store/appRuntime";
 
 import { BackupError } from "../lib/backupError";
 import { serializeCsv } from "../lib/csv/serializeCsv";
 import { findNewRecords } from "../lib/findNewRecords";
-import { type ProgressListener, scaleProgress } from "../lib/forEachBatch";
 import type { ImportPreview } from "../lib/importPreview";
 import { MAX_FILE_BYTES, type ParseChoices } from "../lib/parsedFile";
 import { parseFile } from "../lib/parseFile";

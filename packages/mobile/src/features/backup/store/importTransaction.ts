@@ -1,8 +1,8 @@
+import { scaleProgress, type ProgressListener } from "@/lib/progress";
 import type { AppRuntime } from "@/store/appRuntime";
 import { REMINDER_SETTINGS_DOCUMENT } from "@/store/reminderSettings";
 import { SETTINGS_DOCUMENT } from "@/store/settings";
 
-import { type ProgressListener, scaleProgress } from "../lib/forEachBatch";
 import {
   LIST_KINDS,
   type ListKind,

@@ -1,10 +1,10 @@
+import type { ProgressListener } from "@/lib/progress";
 import type { AppRuntime } from "@/store/appRuntime";
 import { REMINDER_SETTINGS_DOCUMENT } from "@/store/reminderSettings";
 import { SETTINGS_DOCUMENT } from "@/store/settings";
 import type { DocumentDefinition } from "@/store/storedDocument";
 
 import { BackupError } from "../lib/backupError";
-import type { ProgressListener } from "../lib/forEachBatch";
 import type { Snapshot } from "../lib/records";
 import { LIST_DOCUMENTS } from "./recordDocuments";
 

@@ -6,11 +6,10 @@ import {
   type PracticeSession,
   type PracticeType,
 } from "@/lib/practice/practiceSession";
+import { MS_PER_DAY } from "@/lib/timeUnits";
 
 export const COUNT_RANGE: IntegerRange = { min: 1, max: 1_000_000 };
 export const MINUTES_RANGE: IntegerRange = { min: 1, max: 1440 };
-
-const MS_PER_DAY = 86_400_000;
 
 export type SessionForm = {
   type: PracticeType;

@@ -1,6 +1,8 @@
 import { useMemo } from "react";
 import Svg, { Circle } from "react-native-svg";
 
+import { clamp } from "@/lib/clamp";
+
 import { buildRingGeometry, RING_CENTRE, RING_HEIGHT, RING_WIDTH } from "../lib/ringGeometry";
 import { BeadGradients } from "./BeadGradients";
 import { BeadSection } from "./BeadSection";
@@ -29,7 +31,7 @@ export function BeadRing({
         <BeadSection
           key={startIndex}
           beads={beads}
-          countedBeadCount={Math.min(Math.max(countedBeadCount - startIndex, 0), beads.length)}
+          countedBeadCount={clamp(countedBeadCount - startIndex, 0, beads.length)}
         />
       ))}
       <GuruBead centreY={RING_CENTRE + radius} radius={guruRadius} />

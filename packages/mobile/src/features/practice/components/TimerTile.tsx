@@ -5,8 +5,7 @@ import Svg, { Circle, Path } from "react-native-svg";
 
 import { AppText } from "@/components/ui/app-text/AppText";
 import { Glyph } from "@/components/ui/glyph/Glyph";
-import { getDirection } from "@/i18n/scripts";
-import { useLanguage } from "@/i18n/useLanguage";
+import { useIsRightToLeft } from "@/i18n/useIsRightToLeft";
 import { LIGHT_PALETTE } from "@/theme/palettes";
 import { PRESSED_TRANSFORM, RADIUS, SPACE, THEMES } from "@/theme/tokens";
 import { ThemeContext } from "@/theme/useTheme";
@@ -20,7 +19,7 @@ const RIDGE_PATHS = [
 /** A night landscape, which keeps the light palette's pine green in both themes. */
 export function TimerTile() {
   const { t } = useTranslation();
-  const isRightToLeft = getDirection(useLanguage()) === "rtl";
+  const isRightToLeft = useIsRightToLeft();
   return (
     <ThemeContext value={THEMES.light}>
       <Pressable

@@ -5,13 +5,12 @@ import { subscribeToClock } from "@/hooks/subscribeToClock";
 import { useDocument } from "@/hooks/useDocument";
 import { useIsForeground } from "@/hooks/useIsForeground";
 import { useServices } from "@/hooks/useRuntime";
+import { MS_PER_MINUTE } from "@/lib/timeUnits";
 import type { Entitlement } from "@/services/billing/billingService";
 
 import { applyGracePeriod } from "../lib/applyGracePeriod";
 import { ENTITLEMENT_DOCUMENT } from "../store/entitlementDocument";
 import { useIsOnline } from "./useIsOnline";
-
-const MS_PER_MINUTE = 60_000;
 
 /** Returns the cached entitlement, or null while it loads, and refreshes it from the store. */
 export function useEntitlement(): Entitlement | null {

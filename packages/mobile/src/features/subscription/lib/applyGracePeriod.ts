@@ -1,6 +1,7 @@
+import { MS_PER_DAY } from "@/lib/timeUnits";
 import type { Entitlement } from "@/services/billing/billingService";
 
-const GRACE_PERIOD_MS = 3 * 86_400_000;
+const GRACE_PERIOD_MS = 3 * MS_PER_DAY;
 
 /** A cached subscription stays active for three days past `expiresAt`, in case it renewed. */
 export function applyGracePeriod(cached: Entitlement, nowMs: number): Entitlement {

@@ -1,6 +1,8 @@
 import { type ExpoWebGLRenderingContext, GLView } from "expo-gl";
 import { AppState, PixelRatio, Platform, StyleSheet, View } from "react-native";
 
+import { subscribeToAppState } from "@/hooks/subscribeToAppState";
+
 import type { GlSurfaceProps } from "./glSurfaceProps";
 
 /** iOS suspends expo-gl's command queue whenever the app is not active. */
@@ -11,9 +13,9 @@ function isQueueSuspended(): boolean {
 function waitUntilResumed(): Promise<void> {
   return new Promise((resolve) => {
     if (!isQueueSuspended()) return resolve();
-    const subscription = AppState.addEventListener("change", (state) => {
+    const unsubscribe = subscribeToAppState((state) => {
       if (state !== "active") return;
-      subscription.remove();
+      unsubscribe();
       resolve();
     });
   });

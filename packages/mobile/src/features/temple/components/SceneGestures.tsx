@@ -8,7 +8,8 @@ import {
 } from "react-native-gesture-handler";
 import type { SharedValue } from "react-native-reanimated";
 
-import { useIsRightToLeft } from "../hooks/useIsRightToLeft";
+import { useIsRightToLeft } from "@/i18n/useIsRightToLeft";
+
 import { DRAG_THRESHOLD, useJoystickGesture } from "../hooks/useJoystickGesture";
 import { useKeyboardWalking } from "../hooks/useKeyboardWalking";
 import { useVisit } from "../hooks/useVisit";
@@ -29,6 +30,7 @@ export function SceneGestures({
   onTap,
 }: SceneGesturesProps) {
   const { look } = useVisit();
+  // The joystick stays under the left thumb in every language, so this cancels mirroring.
   const leftEdge = useIsRightToLeft() ? styles.atEnd : styles.atStart;
   const joystick = useJoystickGesture(joystickActivation);
   const lookGesture = usePanGesture({

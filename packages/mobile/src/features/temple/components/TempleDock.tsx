@@ -3,10 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
 import { useLayout } from "@/hooks/useLayout";
+import { useIsRightToLeft } from "@/i18n/useIsRightToLeft";
 import type { ZoneId } from "@/lib/zones";
 import { SPACE } from "@/theme/tokens";
 
-import { useIsRightToLeft } from "../hooks/useIsRightToLeft";
 import { useVisitState } from "../hooks/useVisit";
 import { ActionCard } from "./ActionCard";
 import { Joystick } from "./Joystick";

@@ -1,4 +1,4 @@
-import { clamp } from "./interpolation";
+import { clamp } from "@/lib/clamp";
 
 export const DAY_PHASES = ["dawn", "day", "dusk", "night"] as const;
 

@@ -1,6 +1,4 @@
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
+import { clamp } from "@/lib/clamp";
 
 export function lerp(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;

@@ -1,3 +1,4 @@
+import { memoizeAsync } from "@/lib/memoizeAsync";
 import type { TextFiles } from "@/services/text-files/textFiles";
 import { loadCatalogue, loadText } from "@/services/text-files/textLibrary";
 import { defineRuntimeSingleton } from "@/store/appRuntime";
@@ -16,13 +17,6 @@ export async function buildSearchIndex(
 }
 
 /** Returns a loader that builds each language's index once, and again after a failure. */
-export const getSearchIndexLoader = defineRuntimeSingleton(({ services }) => {
-  const indexesByLanguage = new Map<string, Promise<SearchRecord[]>>();
-
-  return function loadSearchIndex(language: string): Promise<SearchRecord[]> {
-    const index = indexesByLanguage.get(language) ?? buildSearchIndex(services.textFiles, language);
-    indexesByLanguage.set(language, index);
-    index.catch(() => indexesByLanguage.delete(language));
-    return index;
-  };
-});
+export const getSearchIndexLoader = defineRuntimeSingleton(({ services }) =>
+  memoizeAsync((language: string) => buildSearchIndex(services.textFiles, language)),
+);

@@ -2,12 +2,11 @@ import { useSyncExternalStore } from "react";
 
 import { useServices } from "@/hooks/useRuntime";
 
+import { createPollingSubscription } from "./createPollingSubscription";
+
 const POLL_INTERVAL_MS = 1000;
 
-function subscribeToVolume(onPoll: () => void): () => void {
-  const timer = setInterval(onPoll, POLL_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
+const subscribeToVolume = createPollingSubscription(POLL_INTERVAL_MS);
 
 export function useIsVolumeZero(): boolean {
   return useSyncExternalStore(subscribeToVolume, useServices().audio.isVolumeZero);

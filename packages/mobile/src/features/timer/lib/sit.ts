@@ -1,5 +1,6 @@
 import type { IsoDate } from "@pinegate/calendar/civilDate";
 
+import { clamp } from "@/lib/clamp";
 import type { PracticeSession } from "@/lib/practice/practiceSession";
 import { DURATION_MIN_RANGE, type TimerConfig } from "@/store/timerPresets";
 
@@ -38,7 +39,7 @@ export function getInstantMs(sit: Sit, positionSec: number): number {
 function getLastRunningMs(sit: Sit, nowMs: number): number {
   const scheduledEndMs = getInstantMs(sit, getEndPositionSec(sit.config));
   const instantMs = sit.endedAtMs ?? sit.pausedAtMs ?? nowMs;
-  return Math.max(sit.originMs, Math.min(instantMs, scheduledEndMs));
+  return clamp(instantMs, sit.originMs, scheduledEndMs);
 }
 
 export function getPositionSec(sit: Sit, nowMs: number): number {

@@ -1,3 +1,4 @@
+import { clamp } from "@/lib/clamp";
 import { parseInteger, parseIntegerInRange } from "@/lib/parseInteger";
 import {
   DURATION_MIN_RANGE,
@@ -61,5 +62,5 @@ export function stepDuration(durationText: string, direction: 1 | -1): number {
   const stepMin = currentMin + direction < DURATION_STEP_MIN ? 1 : DURATION_STEP_MIN;
   const round = direction === 1 ? Math.floor : Math.ceil;
   const nextMin = (round(currentMin / stepMin) + direction) * stepMin;
-  return Math.min(DURATION_MIN_RANGE.max, Math.max(DURATION_MIN_RANGE.min, nextMin));
+  return clamp(nextMin, DURATION_MIN_RANGE.min, DURATION_MIN_RANGE.max);
 }

@@ -1,6 +1,7 @@
+import { scaleProgress, type ProgressListener } from "@/lib/progress";
 import type { CustomPhrase } from "@/store/customPhrases";
 
-import { forEachBatch, type ProgressListener, scaleProgress } from "../forEachBatch";
+import { forEachBatch } from "../forEachBatch";
 import type { ParsedFile, ParseOptions, SkippedEntry } from "../parsedFile";
 import { EMPTY_RECORDS } from "../records";
 import type { RowContext } from "./csvFormat";

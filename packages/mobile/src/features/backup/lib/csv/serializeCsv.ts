@@ -2,8 +2,9 @@ import Papa from "papaparse";
 
 import type { Phrase } from "@/lib/phrases/listPhrases";
 import type { PracticeSession } from "@/lib/practice/practiceSession";
+import type { ProgressListener } from "@/lib/progress";
 
-import { forEachBatch, type ProgressListener } from "../forEachBatch";
+import { forEachBatch } from "../forEachBatch";
 import { PINEGATE_FORMAT } from "./pinegateFormat";
 import { escapeText } from "./spreadsheetText";
 import { formatLocalTimestamp } from "./timestamp";

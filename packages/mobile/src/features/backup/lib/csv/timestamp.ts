@@ -1,5 +1,7 @@
 import { addDays, type IsoDate, parseIsoDate } from "@pinegate/calendar/civilDate";
 
+import { MS_PER_MINUTE } from "@/lib/timeUnits";
+
 import type { DateOrder, FileTimeZone } from "../parsedFile";
 import { getTotalSeconds, parseClockValue } from "./cellValues";
 import { parseDate } from "./parseDate";
@@ -7,7 +9,6 @@ import { parseDate } from "./parseDate";
 /** A date and time as a file writes them. `offsetMin` is null if it names no time zone. */
 export type Timestamp = { date: IsoDate; timeOfDayMs: number; offsetMin: number | null };
 
-const MS_PER_MINUTE = 60_000;
 const SECONDS_PER_DAY = 86_400;
 const NOON_MS = 12 * 60 * MS_PER_MINUTE;
 

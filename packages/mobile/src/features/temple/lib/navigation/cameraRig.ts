@@ -1,5 +1,7 @@
+import { clamp } from "@/lib/clamp";
+
 import { BENCH_SEAT, type Viewpoint } from "../../data/places";
-import { clamp, lerp, smoothstep } from "../interpolation";
+import { lerp, smoothstep } from "../interpolation";
 import { getYawDifference } from "../planGeometry";
 import { getGroundHeight } from "./ground";
 

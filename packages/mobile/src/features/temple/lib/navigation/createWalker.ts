@@ -1,8 +1,8 @@
+import { clamp } from "@/lib/clamp";
 import type { ZoneId } from "@/lib/zones";
 
 import { VIEWPOINTS } from "../../data/places";
 import { HALL_DOOR } from "../../data/sitePlan";
-import { clamp } from "../interpolation";
 import { getDistance, type Point } from "../planGeometry";
 import { type CameraPose, createCameraRig } from "./cameraRig";
 import { moveWithSliding } from "./collision";

@@ -1,5 +1,6 @@
+import { clamp } from "@/lib/clamp";
+
 import { COURTYARD, FOREST } from "../../data/sitePlan";
-import { clamp } from "../interpolation";
 import { getDistance, getEdges, type Point } from "../planGeometry";
 import { BODY_RADIUS, getClearance } from "./collision";
 

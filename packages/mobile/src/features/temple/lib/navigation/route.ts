@@ -1,5 +1,7 @@
+import { clamp } from "@/lib/clamp";
+
 import type { Viewpoint } from "../../data/places";
-import { clamp, getDampingFraction, lerp } from "../interpolation";
+import { getDampingFraction, lerp } from "../interpolation";
 import { getDistance, getYawDifference, getYawTowards, type Point } from "../planGeometry";
 import { findPath } from "./findPath";
 
