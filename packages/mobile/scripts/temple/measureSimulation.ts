@@ -38,7 +38,7 @@ const frame = createBusiestFrame(walker.camera);
 function simulateSteps(): void {
   walker.setJoystick(0, 1);
   for (let step = 0; step < STEP_COUNT; step++) {
-    walker.look(0.002, 0);
+    walker.rotateView(0.002, 0);
     walker.step(STEP_SECONDS);
     walker.getZone();
     frame.elapsedSeconds += STEP_SECONDS;

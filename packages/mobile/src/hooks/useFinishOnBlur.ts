@@ -6,7 +6,7 @@ import { showSnack } from "@/store/snackStore";
 
 type Counter = { finishCounting: () => Promise<boolean> };
 
-async function finishAndConfirm(counter: Counter): Promise<void> {
+async function logOpenCount(counter: Counter): Promise<void> {
   const isLogged = await counter.finishCounting();
   if (isLogged) showSnack({ text: i18n.t("common.counter.logged") });
 }
@@ -16,6 +16,6 @@ async function finishAndConfirm(counter: Counter): Promise<void> {
  * Returns a function that does the same on request.
  */
 export function useFinishOnBlur(counter: Counter): () => void {
-  useFocusEffect(useCallback(() => () => void finishAndConfirm(counter), [counter]));
-  return () => void finishAndConfirm(counter);
+  useFocusEffect(useCallback(() => () => void logOpenCount(counter), [counter]));
+  return () => void logOpenCount(counter);
 }

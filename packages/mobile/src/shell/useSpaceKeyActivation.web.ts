@@ -2,7 +2,7 @@ import { useEffect } from "react";
 
 const CHECKABLE_SELECTOR = "[role=switch], [role=radio], [role=checkbox], [role=tab]";
 
-function activateOnSpace(event: KeyboardEvent): void {
+function handleKeyDown(event: KeyboardEvent): void {
   const target = event.target as HTMLElement;
   if (event.key !== " " || !target.matches(CHECKABLE_SELECTOR)) return;
   event.preventDefault();
@@ -12,7 +12,7 @@ function activateOnSpace(event: KeyboardEvent): void {
 /** react-native-web handles the space key for buttons only, but ARIA requires it for these roles. */
 export function useSpaceKeyActivation(): void {
   useEffect(() => {
-    document.addEventListener("keydown", activateOnSpace);
-    return () => document.removeEventListener("keydown", activateOnSpace);
+    document.addEventListener("keydown", handleKeyDown);
+    return () => document.removeEventListener("keydown", handleKeyDown);
   }, []);
 }

@@ -61,7 +61,7 @@ export function createStoredDocument<Value>(
     if (!isUnchanged || !store.getState().isLoaded) store.setState({ value, isLoaded: true });
   }
 
-  async function readAndWrite(): Promise<boolean> {
+  async function synchronizeValue(): Promise<boolean> {
     const { key, result } = await readCurrentGeneration();
     if (result.status === "unreadable") {
       health.reportFailure({ key, kind: "unreadable", retry: synchronize });
@@ -83,7 +83,7 @@ export function createStoredDocument<Value>(
   }
 
   function synchronize(): Promise<boolean> {
-    return enqueue(readAndWrite);
+    return enqueue(synchronizeValue);
   }
 
   function update(updater: Updater<Value>): Promise<boolean> {

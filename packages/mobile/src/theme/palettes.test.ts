@@ -16,12 +16,12 @@ function getContrastRatio(...colors) {
   return Math.max(...luminances) / Math.min(...luminances);
 }
 
-const SURFACES = ["page", "panel", "lifted", "well", "brandWash", "highlightWash", "criticalWash"];
+const SURFACES = ["page", "panel", "raised", "well", "brandWash", "highlightWash", "criticalWash"];
 const TEXT_ROLES = ["text", "muted", "brand", "highlightText", "critical"];
 const TEXT_PAIRS = [
   ...TEXT_ROLES.flatMap((role) => SURFACES.map((surface) => [role, surface])),
   ["brandLabel", "brand"],
-  ["brandLabel", "brandHeld"],
+  ["brandLabel", "brandPressed"],
 ];
 
 describe.each([
@@ -32,7 +32,10 @@ describe.each([
     expect(getContrastRatio(palette[role], palette[surface])).toBeGreaterThanOrEqual(4.5);
   });
 
-  test.each([...PRACTICE_TYPES, "edge"])("%s graphics on a panel have a contrast of 3", (role) => {
-    expect(getContrastRatio(palette[role], palette.panel)).toBeGreaterThanOrEqual(3);
-  });
+  test.each([...PRACTICE_TYPES, "outline"])(
+    "%s graphics on a panel have a contrast of 3",
+    (role) => {
+      expect(getContrastRatio(palette[role], palette.panel)).toBeGreaterThanOrEqual(3);
+    },
+  );
 });

@@ -8,7 +8,7 @@ export async function launchTimer(phone: FakePhone) {
   const runtime = phone.launchApp();
   const controller = getSitController(runtime);
   await runtime.recorder.recoverDrafts();
-  await controller.restore();
+  await controller.restoreSit();
   return { runtime, controller };
 }
 
@@ -18,7 +18,7 @@ export async function startSit(
   options = { keepOtherAudio: false },
 ) {
   const app = await launchTimer(phone);
-  await app.controller.start(buildConfig(overrides), options);
+  await app.controller.startSit(buildConfig(overrides), options);
   await phone.advanceTime(0);
   return app;
 }

@@ -4,7 +4,7 @@ const { captions } = messages;
 
 type Captions = typeof captions;
 
-export type ScheduledCue = { captionKey: string; text: string; startSec: number };
+type ScheduledCue = { captionKey: string; text: string; startSec: number };
 export type Schedule = { id: string; fileName: string; durationSec: number; cues: ScheduledCue[] };
 
 function createSchedule<Id extends keyof Captions>(

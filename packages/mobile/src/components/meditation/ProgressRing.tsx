@@ -44,7 +44,7 @@ export function ProgressRing({ size, color, fraction, markerFractions = [] }: Pr
       <Circle r={84} fill={colors.panel} />
       <Path
         d={TICKS_PATH}
-        stroke={colors.edge}
+        stroke={colors.outline}
         strokeOpacity={0.5}
         strokeWidth={0.8}
         strokeLinecap="round"

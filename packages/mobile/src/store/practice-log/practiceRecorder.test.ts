@@ -35,10 +35,10 @@ test.each([0, 1, 2, 3, 4, 5])(
   },
 );
 
-test("a discarded draft is not logged", async () => {
+test("a deleted session's draft is not logged", async () => {
   const { storage, recorder, session } = createRecorder();
   await recorder.saveDraft(session);
-  await recorder.discardDraft(session.id);
+  await recorder.deleteSession(session);
   expect(await relaunchAndReadSessions(storage)).toEqual([]);
 });
 

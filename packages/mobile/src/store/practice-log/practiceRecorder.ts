@@ -119,7 +119,6 @@ export function createPracticeRecorder(
       scheduleWrite(session.id, { action: "draft", session }),
     commitSession: (session: PracticeSession) =>
       scheduleWrite(session.id, { action: "commit", session }),
-    discardDraft: (sessionId: string) => scheduleWrite(sessionId, { action: "discard" }),
     /** Removes a session's draft and its log entry, whichever exist. */
     deleteSession: (session: PracticeSession) =>
       scheduleWrite(session.id, { action: "delete", session }),

@@ -14,18 +14,15 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import Clock from "lucide-react-native/icons/clock";
 import Copy from "lucide-react-native/icons/copy";
 import DoorOpen from "lucide-react-native/icons/door-open";
 import Download from "lucide-react-native/icons/download";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Flame from "lucide-react-native/icons/flame";
-import Flower2 from "lucide-react-native/icons/flower-2";
 import Footprints from "lucide-react-native/icons/footprints";
 import Headphones from "lucide-react-native/icons/headphones";
 import Heart from "lucide-react-native/icons/heart";
 import Info from "lucide-react-native/icons/info";
-import Landmark from "lucide-react-native/icons/landmark";
 import Languages from "lucide-react-native/icons/languages";
 import Layers from "lucide-react-native/icons/layers";
 import MapIcon from "lucide-react-native/icons/map";
@@ -72,18 +69,15 @@ export const GLYPHS = {
   "chevron-left": ChevronLeft,
   "chevron-right": ChevronRight,
   "circle-alert": CircleAlert,
-  clock: Clock,
   copy: Copy,
   "door-open": DoorOpen,
   download: Download,
   ellipsis: Ellipsis,
   flame: Flame,
-  "flower-2": Flower2,
   footprints: Footprints,
   headphones: Headphones,
   heart: Heart,
   info: Info,
-  landmark: Landmark,
   languages: Languages,
   layers: Layers,
   lotus: LotusGlyph,

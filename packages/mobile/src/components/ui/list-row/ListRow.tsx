@@ -36,7 +36,7 @@ export function ListRow({
       <RowContent {...content} />
       {trailing}
       {isSelected && <Glyph name="check" color="brand" />}
-      {!isOption && <Glyph name="chevron-right" size={18} color="edge" />}
+      {!isOption && <Glyph name="chevron-right" size={18} color="outline" />}
     </Pressable>
   );
 }

@@ -32,7 +32,7 @@ export function ToggleRow({ isOn, onChange, testID, ...content }: ToggleRowProps
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { width: 44, padding: 3, borderRadius: RADIUS.pill, backgroundColor: colors.edge },
+  track: { width: 44, padding: 3, borderRadius: RADIUS.pill, backgroundColor: colors.outline },
   trackOn: { alignItems: "flex-end", backgroundColor: colors.brand },
   thumb: { width: 20, height: 20, borderRadius: RADIUS.pill, backgroundColor: colors.panel },
 }));

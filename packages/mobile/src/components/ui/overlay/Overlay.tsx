@@ -47,6 +47,6 @@ export function Overlay({ isOpen, label, onClose, onDismiss, children }: Overlay
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  backdrop: { backgroundColor: colors.veil },
+  backdrop: { backgroundColor: colors.scrim },
   content: { flex: 1, pointerEvents: "box-none" },
 }));

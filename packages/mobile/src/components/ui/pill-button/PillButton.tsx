@@ -12,7 +12,7 @@ import type { GlyphName } from "../glyph/glyphRegistry";
 type ButtonColors = { label: ColorRole; fill: ColorRole | null; pressedFill: ColorRole };
 
 const VARIANT_COLORS = {
-  solid: { label: "brandLabel", fill: "brand", pressedFill: "brandHeld" },
+  solid: { label: "brandLabel", fill: "brand", pressedFill: "brandPressed" },
   washed: { label: "brand", fill: "brandWash", pressedFill: "rule" },
   outlined: { label: "text", fill: null, pressedFill: "rule" },
   bare: { label: "brand", fill: null, pressedFill: "brandWash" },
@@ -60,7 +60,7 @@ export function PillButton({
         isCompact && styles.compactButton,
         { minHeight: CONTROL_SIZE[size] },
         roles.fill && { backgroundColor: colors[roles.fill] },
-        variant === "outlined" && { borderWidth: 1.5, borderColor: colors.edge },
+        variant === "outlined" && { borderWidth: 1.5, borderColor: colors.outline },
         variant === "floating" && { boxShadow: shadows.floating },
         pressed && { backgroundColor: colors[roles.pressedFill], transform: PRESSED_TRANSFORM },
         style,

@@ -28,7 +28,7 @@ export function RangeTrack({
       onValueChange={onChange}
       onSlidingComplete={onCommit}
       minimumTrackTintColor={colors.brand}
-      maximumTrackTintColor={colors.edge}
+      maximumTrackTintColor={colors.outline}
       thumbTintColor={colors.brand}
       tapToSeek
       style={{ height: CONTROL_SIZE.regular }}

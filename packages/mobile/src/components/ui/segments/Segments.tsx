@@ -80,7 +80,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderColor: colors.well,
     backgroundColor: colors.well,
   },
-  wrappedSelected: { borderColor: colors.brand, backgroundColor: colors.lifted },
-  selected: { backgroundColor: colors.lifted, boxShadow: shadows.card },
+  wrappedSelected: { borderColor: colors.brand, backgroundColor: colors.raised },
+  selected: { backgroundColor: colors.raised, boxShadow: shadows.card },
   pressed: { backgroundColor: colors.rule, transform: PRESSED_TRANSFORM },
 }));

@@ -20,7 +20,7 @@ export function PreviewContent({ preview }: { preview: ImportPreview }) {
     <>
       {warning && (
         <InfoNote
-          text={t(warning === "garbled" ? "backup.preview.garbled" : "backup.incomplete")}
+          text={t(warning === "invalidEncoding" ? "backup.preview.garbled" : "backup.incomplete")}
         />
       )}
       <PreviewChoices

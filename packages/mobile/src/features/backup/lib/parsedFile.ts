@@ -8,7 +8,7 @@ export const MAX_FILE_BYTES = 64 * 1024 * 1024;
 export type DateOrder = "monthFirst" | "dayFirst";
 export type FileTimeZone = "utc" | "local";
 
-/** The answers to what a CSV file can leave ambiguous. */
+/** Resolves what a CSV file can leave ambiguous. */
 export type ParseChoices = { dateOrder?: DateOrder; timeZone?: FileTimeZone };
 
 export type ParseOptions = { choices: ParseChoices; dayEndHour: number; phrases: Phrase[] };
@@ -26,7 +26,7 @@ export type ParsedFile = {
   records: Records;
   preferences: Preferences | null;
   skippedEntries: SkippedEntry[];
-  /** Has the applied answer for each point that this file leaves ambiguous, and no others. */
+  /** Has the applied value of each option that this file leaves ambiguous, and no others. */
   choices: ParseChoices;
-  warning: "incomplete" | "garbled" | null;
+  warning: "incomplete" | "invalidEncoding" | null;
 };

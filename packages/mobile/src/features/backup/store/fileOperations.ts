@@ -53,7 +53,7 @@ async function readFileText(file: PickedFile): Promise<string> {
   }
 }
 
-/** Works out what importing `file` would add. Writes nothing. */
+/** Computes what importing `file` would add. Writes nothing. */
 export async function buildImportPreview(
   runtime: AppRuntime,
   file: PickedFile,

@@ -30,7 +30,7 @@ export function useBowCounter({ soundUsage, leadInSec, getPaceSec, onBow }: BowC
   const auto = useStore(autoBow.store);
 
   useFocusEffect(useCallback(() => autoBow.stopBowing, [autoBow]));
-  // Auto makes no sound in the background, so it would count bows that nobody made.
+  // Auto has no audible cue in the background, so it must not keep counting.
   useOnBackground(autoBow.pauseBowing);
 
   function playFeedback({ isRoundComplete }: { isRoundComplete: boolean }): void {

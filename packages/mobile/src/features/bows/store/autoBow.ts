@@ -14,8 +14,6 @@ type AutoBowOptions = {
   onBow: (result: { isRoundComplete: boolean }) => void;
 };
 
-export type AutoBow = ReturnType<typeof createAutoBow>;
-
 /** Counts bows at a steady pace until the round is complete. */
 export function createAutoBow(counter: RoundCounter) {
   const store = createStore<AutoBowState>(() => ({ status: "off", leadInSec: 0 }));
@@ -46,7 +44,9 @@ export function createAutoBow(counter: RoundCounter) {
       if (nextBowAtMs <= nowMs) countDueBows(nowMs);
       if (store.getState().status !== "running") return;
       store.setState({ leadInSec: Math.max(0, Math.ceil((firstBowAtMs - nowMs) / 1000)) });
-      timeout = setTimeout(handleTick, (nextBowAtMs - nowMs) % 1000 || 1000);
+      // Ticks fall a whole number of seconds before `nextBowAtMs`.
+      const remainderMs = (nextBowAtMs - nowMs) % 1000;
+      timeout = setTimeout(handleTick, remainderMs === 0 ? 1000 : remainderMs);
     }
 
     clearTimeout(timeout);

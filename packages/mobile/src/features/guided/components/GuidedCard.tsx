@@ -53,7 +53,7 @@ export function GuidedCard({ meditationId, disabled, onPress }: GuidedCardProps)
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   card: { borderRadius: RADIUS.card, backgroundColor: colors.panel, boxShadow: shadows.card },
-  pressed: { backgroundColor: colors.lifted, transform: PRESSED_TRANSFORM },
+  pressed: { backgroundColor: colors.raised, transform: PRESSED_TRANSFORM },
   disabled: { opacity: 0.5 },
   artwork: {
     overflow: "hidden",

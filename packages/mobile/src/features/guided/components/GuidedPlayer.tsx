@@ -27,19 +27,19 @@ export function GuidedPlayer({ playback }: { playback: GuidedPlayback }) {
       controls={
         <MeditationControls
           isPaused={isPaused}
-          onPause={controller.pause}
-          onResume={controller.resume}
-          onEnd={controller.end}
+          onPause={controller.pauseMeditation}
+          onResume={controller.resumeMeditation}
+          onEnd={controller.endMeditation}
         />
       }
       testID="guided-player"
     >
-      {/* Captions are useless on a screen that has dimmed. */}
+      {/* Keeps the captions visible during playback. */}
       {!isPaused && <KeepAwake />}
       <MeditationDial
         valueSec={positionSec}
         label={t(isPaused ? "timer.paused" : "timer.elapsed")}
-        color={isPaused ? "edge" : "guided"}
+        color={isPaused ? "outline" : "guided"}
         fraction={positionSec / GUIDED_MEDITATIONS[meditationId].durationSec}
       />
       {state === "failed" ? (

@@ -43,7 +43,7 @@ export function GuidedScreen({ otherMeditation }: { otherMeditation: ReactNode }
           key={id}
           meditationId={id}
           disabled={isMeditating}
-          onPress={() => controller.start(id)}
+          onPress={() => controller.startMeditation(id)}
         />
       ))}
       <AppText variant="caption" color="muted" align="center">

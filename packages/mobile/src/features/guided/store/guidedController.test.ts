@@ -6,7 +6,7 @@ import { getGuidedController } from "./guidedController";
 function startBodyScan() {
   const phone = createFakePhone();
   const controller = getGuidedController(phone.launchApp());
-  controller.start("bodyScan");
+  controller.startMeditation("bodyScan");
   return { phone, controller };
 }
 
@@ -54,11 +54,11 @@ it("shows as paused when the system does not resume it", async () => {
 it("excludes pauses from the logged time", async () => {
   const { phone, controller } = startBodyScan();
   await phone.advanceTime(40);
-  controller.pause();
+  controller.pauseMeditation();
   await phone.advanceTime(300);
-  controller.resume();
+  controller.resumeMeditation();
   await phone.advanceTime(20);
-  await controller.end();
+  await controller.endMeditation();
 
   expect(await phone.readSessions()).toMatchObject([{ durationSec: 60 }]);
 });
@@ -66,7 +66,7 @@ it("excludes pauses from the logged time", async () => {
 it("logs nothing at 59 s", async () => {
   const { phone, controller } = startBodyScan();
   await phone.advanceTime(59);
-  await controller.end();
+  await controller.endMeditation();
 
   expect(controller.store.getState().result?.outcome).toBe("tooShort");
   expect(await phone.readSessions()).toEqual([]);

@@ -63,7 +63,7 @@ function createGuidedController(runtime: AppRuntime) {
 
   return {
     store,
-    start(meditationId: NarrationId): void {
+    startMeditation(meditationId: NarrationId): void {
       if (store.getState().playback) return;
       const startedAtMs = Date.now();
       const playback: GuidedPlayback = {
@@ -78,16 +78,16 @@ function createGuidedController(runtime: AppRuntime) {
       store.setState({ playback, result: null });
       openPlayer(playback);
     },
-    pause(): void {
+    pauseMeditation(): void {
       player?.pause();
       setPlaybackState("paused");
     },
-    resume(): void {
+    resumeMeditation(): void {
       const { playback } = store.getState();
       if (playback?.state === "failed") openPlayer(playback);
       else player?.resume();
     },
-    end: endMeditation,
+    endMeditation,
     dismissResult: () => store.setState({ result: null }),
   };
 }

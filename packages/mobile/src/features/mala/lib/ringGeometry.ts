@@ -11,7 +11,7 @@ const MARKER_INTERVAL = 27;
 const BEADS_PER_SECTION = 9;
 
 /** SVG path data for one bead in one position. */
-export type BeadShape = { outline: string; grain: string };
+type BeadShape = { outline: string; grain: string };
 export type Bead = { isMarker: boolean; counted: BeadShape; uncounted: BeadShape };
 type RingGeometry = {
   radius: number;

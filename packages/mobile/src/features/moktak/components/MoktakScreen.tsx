@@ -26,7 +26,7 @@ export function MoktakScreen() {
   const bpm = useSetting("moktakBpm");
   const updateSettings = useUpdateSettings();
   const { progress, playAnimation } = useStrikeAnimation(STRIKE_DURATION_MS);
-  const { counter, autoStatus, strikeByHand, startAuto, stopAuto } = useMoktak(playAnimation);
+  const { counter, autoStatus, playStrike, startAuto, stopAuto } = useMoktak(playAnimation);
   const isAutoOn = autoStatus === "playing";
 
   return (
@@ -36,7 +36,7 @@ export function MoktakScreen() {
         <TapPad
           label={t("moktak.strike")}
           hint={t("moktak.hint")}
-          onTap={strikeByHand}
+          onTap={playStrike}
           aspectRatio={1}
           renderContent={() => <MoktakDrawing progress={progress} />}
           testID="moktak-pad"

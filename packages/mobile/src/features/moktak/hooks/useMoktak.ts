@@ -24,7 +24,7 @@ export function useMoktak(onStrike: () => void) {
   useFocusEffect(useCallback(() => autoRhythm.stopRhythm, [autoRhythm]));
   useOnBackground(autoRhythm.stopRhythm);
 
-  function strikeByHand(): void {
+  function playStrike(): void {
     playSound("woodenFish");
     runtime.services.haptics.playTap();
     counter.addStrikes(1, Date.now());
@@ -34,7 +34,7 @@ export function useMoktak(onStrike: () => void) {
   return {
     counter,
     autoStatus,
-    strikeByHand,
+    playStrike,
     startAuto: (bpm: number) => autoRhythm.startRhythm(bpm, onStrike),
     stopAuto: autoRhythm.stopRhythm,
   };

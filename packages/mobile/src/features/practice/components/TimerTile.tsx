@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     backgroundColor: LIGHT_PALETTE.brand,
   },
-  pressed: { backgroundColor: LIGHT_PALETTE.brandHeld, transform: PRESSED_TRANSFORM },
+  pressed: { backgroundColor: LIGHT_PALETTE.brandPressed, transform: PRESSED_TRANSFORM },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

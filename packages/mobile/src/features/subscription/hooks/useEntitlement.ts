@@ -26,7 +26,7 @@ export function useEntitlement(): Entitlement | null {
 
   useEffect(() => {
     if (!shouldRefresh) return;
-    // A failed refresh leaves the cache in force.
+    // A failed refresh keeps the cached value.
     billing?.getEntitlement().then(
       (entitlement) => update(() => entitlement),
       () => undefined,

@@ -10,8 +10,8 @@ export function GlSurface({ bufferWidth, bufferHeight, onContextChange }: GlSurf
 
   useEffect(() => {
     const canvas = canvasRef.current!;
-    const listeners = new AbortController();
-    const { signal } = listeners;
+    const abortController = new AbortController();
+    const { signal } = abortController;
 
     function publishContext(): void {
       const gl = canvas.getContext("webgl2", { alpha: false });
@@ -28,7 +28,7 @@ export function GlSurface({ bufferWidth, bufferHeight, onContextChange }: GlSurf
     canvas.addEventListener("webglcontextlost", handleContextLost, { signal });
     canvas.addEventListener("webglcontextrestored", publishContext, { signal });
     publishContext();
-    return () => listeners.abort();
+    return () => abortController.abort();
   }, [onContextChange]);
 
   return <canvas ref={canvasRef} width={bufferWidth} height={bufferHeight} style={CANVAS_STYLE} />;

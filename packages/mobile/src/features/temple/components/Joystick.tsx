@@ -9,7 +9,7 @@ export const JOYSTICK_RADIUS = 46;
 type AnimatedViewStyle = ComponentProps<typeof Animated.View>["style"];
 type JoystickProps = { style?: AnimatedViewStyle; knobStyle?: AnimatedViewStyle; testID?: string };
 
-/** Only the picture. `SceneGestures` handles the touches. */
+/** Presentational. `SceneGestures` handles the touch input. */
 export function Joystick({ style, knobStyle, testID }: JoystickProps) {
   return (
     <Animated.View style={[styles.ring, style]} testID={testID}>

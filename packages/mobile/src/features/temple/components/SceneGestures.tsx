@@ -29,7 +29,7 @@ export function SceneGestures({
   minJoystickZoneHeight,
   onTap,
 }: SceneGesturesProps) {
-  const { look } = useVisit();
+  const { rotateView } = useVisit();
   // The joystick stays under the left thumb in every language, so this cancels mirroring.
   const leftEdge = useIsRightToLeft() ? styles.atEnd : styles.atStart;
   const joystick = useJoystickGesture(joystickActivation);
@@ -38,7 +38,7 @@ export function SceneGestures({
     minDistance: DRAG_THRESHOLD,
     simultaneousWith: joystick.gesture,
     onUpdate: ({ changeX, changeY }) =>
-      look(-changeX * LOOK_RADIANS_PER_POINT, -changeY * LOOK_RADIANS_PER_POINT),
+      rotateView(-changeX * LOOK_RADIANS_PER_POINT, -changeY * LOOK_RADIANS_PER_POINT),
   });
   const tapConfig: TapGestureConfig = {
     disableReanimated: true,

@@ -39,7 +39,10 @@ export function SceneView({
   }, [scene, bufferWidth, bufferHeight]);
 
   useEffect(() => {
-    if (!scene || !isVisible) return visit.finishRoute();
+    if (!scene || !isVisible) {
+      visit.finishRoute();
+      return;
+    }
     return startFrameLoop({
       visit,
       resolution,

@@ -22,8 +22,8 @@ export function useKeyboardWalking(): void {
 
   useEffect(() => {
     const pressedCodes = new Set<string>();
-    const listeners = new AbortController();
-    const { signal } = listeners;
+    const abortController = new AbortController();
+    const { signal } = abortController;
 
     function getInput(action: keyof typeof KEY_CODES): number {
       return Number(KEY_CODES[action].some((code) => pressedCodes.has(code)));
@@ -48,7 +48,7 @@ export function useKeyboardWalking(): void {
     window.addEventListener("keyup", handleKey, { signal });
     window.addEventListener("blur", releaseKeys, { signal });
     return () => {
-      listeners.abort();
+      abortController.abort();
       releaseKeys();
     };
   }, [setAxes]);

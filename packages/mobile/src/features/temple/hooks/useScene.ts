@@ -39,7 +39,9 @@ export function useScene() {
       console.warn("The temple scene failed to load", error);
       return null;
     });
-    void scenePromise.then((scene) => isCurrent && setResult({ context, scene }));
+    void scenePromise.then((scene) => {
+      if (isCurrent) setResult({ context, scene });
+    });
     return () => {
       isCurrent = false;
       void scenePromise.then((scene) => scene?.dispose());

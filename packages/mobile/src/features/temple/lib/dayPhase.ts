@@ -16,7 +16,7 @@ function getBlendProgress(localHour: number, boundaryHour: number): number {
   return clamp((localHour - boundaryHour) / BLEND_HOURS + 0.5, 0, 1);
 }
 
-/** The share of the light that `phase` has. Each blend is centred on its boundary hour. */
+/** Returns the weight of `phase`, 0 to 1. Each blend is centred on its boundary hour. */
 export function getPhaseWeight(phase: DayPhase, localHour: number): number {
   const { start, end } = PHASE_HOURS[phase];
   const weightAtMidnight = start > end ? 1 : 0;

@@ -35,9 +35,9 @@ export function containsPoint(rectangle: Rectangle, x: number, z: number): boole
 
 /** Returns 0 inside the rectangle. */
 export function getDistanceToRectangle(rectangle: Rectangle, x: number, z: number): number {
-  const gapX = Math.max(Math.abs(x - rectangle.x) - rectangle.width / 2, 0);
-  const gapZ = Math.max(Math.abs(z - rectangle.z) - rectangle.depth / 2, 0);
-  return Math.sqrt(gapX * gapX + gapZ * gapZ);
+  const distanceX = Math.max(Math.abs(x - rectangle.x) - rectangle.width / 2, 0);
+  const distanceZ = Math.max(Math.abs(z - rectangle.z) - rectangle.depth / 2, 0);
+  return Math.sqrt(distanceX * distanceX + distanceZ * distanceZ);
 }
 
 export function getDistance(from: Point, to: Point): number {

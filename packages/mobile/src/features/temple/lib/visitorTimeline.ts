@@ -42,7 +42,7 @@ const FULL_BOW: Movement[] = [
 ];
 const THREE_BOWS = [...HALF_BOW, ...FULL_BOW, ...FULL_BOW, ...FULL_BOW];
 
-function getSitting(seconds: number): Movement[] {
+function listSittingMovements(seconds: number): Movement[] {
   return [
     ["kneel", 1.5],
     ["sit", 1.5],
@@ -54,8 +54,8 @@ function getSitting(seconds: number): Movement[] {
 
 const ACTIVITIES = {
   greet: [...HALF_BOW, ["palms", 14], ...HALF_BOW],
-  prostrate: [...THREE_BOWS, ...getSitting(30), ...THREE_BOWS],
-  meditate: [...getSitting(600), ...THREE_BOWS],
+  prostrate: [...THREE_BOWS, ...listSittingMovements(30), ...THREE_BOWS],
+  meditate: [...listSittingMovements(600), ...THREE_BOWS],
 } satisfies Record<string, Movement[]>;
 
 export function createVisitorTimeline(route: VisitorRoute): VisitorTimeline {

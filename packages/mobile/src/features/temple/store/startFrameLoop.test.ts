@@ -27,7 +27,7 @@ function simulateDevice(frameCostMs: number, refreshRateHz = 60) {
   });
 
   /** Returns the frames drawn for each second. */
-  function runFor(seconds: number): number {
+  function simulateSeconds(seconds: number): number {
     const endIndex = refreshIndex + seconds * refreshRateHz;
     device.frameCount = 0;
     while (refreshIndex < endIndex) {
@@ -37,60 +37,60 @@ function simulateDevice(frameCostMs: number, refreshRateHz = 60) {
     return device.frameCount / seconds;
   }
 
-  return { device, visit, runFor };
+  return { device, visit, simulateSeconds };
 }
 
 afterEach(() => void vi.unstubAllGlobals());
 
 test.each([5, 60, 190])("walking follows real time when a frame takes %i ms", (frameCostMs) => {
-  const { visit, runFor } = simulateDevice(frameCostMs);
+  const { visit, simulateSeconds } = simulateDevice(frameCostMs);
   const startZ = visit.frame.camera.z;
   visit.setAxes(0, 1);
-  runFor(10);
+  simulateSeconds(10);
   expect((startZ - visit.frame.camera.z) / (10 * WALK_METRES_PER_SECOND)).toBeCloseTo(1, 1);
 });
 
 test.each([60, 120])(
   "a %i Hz display draws 60 frames a second moving, 30 still, 20 idle",
   (rate) => {
-    const { visit, runFor } = simulateDevice(4, rate);
+    const { visit, simulateSeconds } = simulateDevice(4, rate);
     visit.setAxes(0, 0, 1);
-    expect(runFor(10)).toBeCloseTo(60, 0);
+    expect(simulateSeconds(10)).toBeCloseTo(60, 0);
     visit.setAxes(0, 0);
-    expect(runFor(30)).toBeCloseTo(30, 0);
-    expect(runFor(10)).toBeCloseTo(20, 0);
+    expect(simulateSeconds(30)).toBeCloseTo(30, 0);
+    expect(simulateSeconds(10)).toBeCloseTo(20, 0);
   },
 );
 
 test("a still view on a slow device spends under a quarter of the time drawing", () => {
-  const { device, runFor } = simulateDevice(200);
-  expect(runFor(20) * device.frameCostMs).toBeLessThan(250);
+  const { device, simulateSeconds } = simulateDevice(200);
+  expect(simulateSeconds(20) * device.frameCostMs).toBeLessThan(250);
 });
 
 test("resolution drops while a slow device moves, and sharpens when it stops", () => {
-  const { device, visit, runFor } = simulateDevice(100);
+  const { device, visit, simulateSeconds } = simulateDevice(100);
   visit.setAxes(0, 1);
-  runFor(3);
+  simulateSeconds(3);
   expect(device.pixelRatio).toBe(0.6);
   visit.setAxes(0, 0);
-  runFor(2);
+  simulateSeconds(2);
   expect(device.pixelRatio).toBe(1.5);
 });
 
 test("resolution recovers when frames become fast", () => {
-  const { device, visit, runFor } = simulateDevice(100);
+  const { device, visit, simulateSeconds } = simulateDevice(100);
   visit.setAxes(0, 0, 1);
-  runFor(3);
+  simulateSeconds(3);
   device.frameCostMs = 4;
-  runFor(60);
+  simulateSeconds(60);
   expect(device.pixelRatio).toBe(2);
 });
 
 test("a single stall does not lower the resolution", () => {
-  const { device, visit, runFor } = simulateDevice(2000);
+  const { device, visit, simulateSeconds } = simulateDevice(2000);
   visit.setAxes(0, 1);
-  runFor(1);
+  simulateSeconds(1);
   device.frameCostMs = 4;
-  runFor(1);
+  simulateSeconds(1);
   expect(device.pixelRatio).toBe(2);
 });

@@ -38,7 +38,7 @@ export function startFrameLoop(options: FrameLoopOptions): () => void {
     const deltaMs = nowMs - previousMs;
     if (hasDrawn) {
       pacer.recordFrame(previousMs, deltaMs);
-      visit.setDrawingSmoothly(!pacer.areFramesSlow());
+      visit.setFramesFast(!pacer.areFramesSlow());
       if (!pacer.hasSettled(previousMs)) resolution.recordMovingFrame(deltaMs);
     }
     previousMs = nowMs;

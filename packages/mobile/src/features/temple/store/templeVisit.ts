@@ -39,7 +39,7 @@ export function createTempleVisit() {
   let destination: ZoneId | null = null;
   let turnAxis = 0;
   let incenseEndsAtMs = 0;
-  let isDrawingSmoothly = false;
+  let areFramesFast = false;
 
   function getHallDistance(zone: ZoneId): number {
     if (zone === "main-hall") return 0;
@@ -74,13 +74,13 @@ export function createTempleVisit() {
   return {
     store,
     frame: frame as Readonly<FrameState>,
-    look: walker.look,
-    setDrawingSmoothly(isSmooth: boolean): void {
-      isDrawingSmoothly = isSmooth;
+    rotateView: walker.rotateView,
+    setFramesFast(areFast: boolean): void {
+      areFramesFast = areFast;
     },
     /** Skipped on a slow device, where the camera's dip would delay the next tap. */
     startBow(): void {
-      if (isDrawingSmoothly && !frame.isMotionReduced) walker.startBow();
+      if (areFramesFast && !frame.isMotionReduced) walker.startBow();
     },
     updateFrame(changes: Partial<FrameState>): void {
       Object.assign(frame, changes);
@@ -91,7 +91,7 @@ export function createTempleVisit() {
       turnAxis = turn;
     },
     step(deltaSeconds: number, bellLogSwing: number): void {
-      if (turnAxis !== 0) walker.look(turnAxis * TURN_RADIANS_PER_SECOND * deltaSeconds, 0);
+      if (turnAxis !== 0) walker.rotateView(turnAxis * TURN_RADIANS_PER_SECOND * deltaSeconds, 0);
       walker.step(deltaSeconds);
       frame.elapsedSeconds += deltaSeconds;
       frame.secondsSinceBellStrike += deltaSeconds;

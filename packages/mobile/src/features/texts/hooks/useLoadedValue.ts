@@ -13,8 +13,12 @@ export function useLoadedValue<Value>(load: () => Promise<Value>): Loadable<Valu
     if (isSettled) return;
     let isCurrent = true;
     load().then(
-      (value) => isCurrent && setOutcome({ load, value, hasFailed: false }),
-      () => isCurrent && setOutcome({ load, hasFailed: true }),
+      (value) => {
+        if (isCurrent) setOutcome({ load, value, hasFailed: false });
+      },
+      () => {
+        if (isCurrent) setOutcome({ load, hasFailed: true });
+      },
     );
     return () => {
       isCurrent = false;

@@ -26,9 +26,9 @@ export function RunningSit({ sit }: { sit: Sit }) {
       controls={
         <MeditationControls
           isPaused={label === "paused"}
-          onPause={controller.pause}
-          onResume={controller.resume}
-          onEnd={controller.end}
+          onPause={controller.pauseSit}
+          onResume={controller.resumeSit}
+          onEnd={controller.endSit}
         />
       }
       testID="timer-running"
@@ -36,7 +36,7 @@ export function RunningSit({ sit }: { sit: Sit }) {
       <MeditationDial
         valueSec={valueSec}
         label={t(`timer.${label}`)}
-        color={label === "paused" || label === "settling" ? "edge" : "meditation"}
+        color={label === "paused" || label === "settling" ? "outline" : "meditation"}
         {...getRingProgress(sit, nowMs)}
       />
       <SitFigures sit={sit} nowMs={nowMs} />
@@ -46,7 +46,7 @@ export function RunningSit({ sit }: { sit: Sit }) {
           <PillButton
             glyph="volume-2"
             label={t("timer.restoreSound")}
-            onPress={controller.restore}
+            onPress={controller.restoreSit}
           />
         </Panel>
       )}

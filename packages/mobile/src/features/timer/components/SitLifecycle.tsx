@@ -13,7 +13,7 @@ export function SitLifecycle() {
   const isForeground = useIsForeground();
 
   useEffect(() => {
-    if (isForeground) void controller.restore();
+    if (isForeground) void controller.restoreSit();
   }, [controller, isForeground]);
 
   // Browsers release a wake lock when the page is hidden, so it remounts in the foreground.

@@ -37,7 +37,7 @@ export function StartButton({ config }: { config: TimerConfig | null }) {
         glyph="play"
         label={t("common.start")}
         disabled={isMeditating || !config}
-        onPress={() => config && controller.start(config, { keepOtherAudio })}
+        onPress={() => config && controller.startSit(config, { keepOtherAudio })}
         testID="timer-start"
       />
     </>

@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { buildSit } from "../../../../test/fakes/buildSit";
 import { getSitReading } from "./getSitReading";
-import { endSit, getMeditatedSec, getPhase, pauseSit, resumeSit } from "./sit";
+import { applyEnd, applyPause, applyResume, getMeditatedSec, getPhase } from "./sit";
 
 const sit = buildSit({ settleSec: 10, durationMin: 2 });
 
@@ -17,15 +17,15 @@ describe("the sit state machine", () => {
   });
 
   it("ignores a second pause", () => {
-    expect(pauseSit(pauseSit(sit, 20_000), 50_000).pausedAtMs).toBe(20_000);
+    expect(applyPause(applyPause(sit, 20_000), 50_000).pausedAtMs).toBe(20_000);
   });
 
   it("ignores a resume while running", () => {
-    expect(resumeSit(sit, 20_000)).toBe(sit);
+    expect(applyResume(sit, 20_000)).toBe(sit);
   });
 
   it("ignores a second end", () => {
-    expect(endSit(endSit(sit, 20_000), 50_000).endedAtMs).toBe(20_000);
+    expect(applyEnd(applyEnd(sit, 20_000), 50_000).endedAtMs).toBe(20_000);
   });
 
   it("stops a sit with no set end after four hours", () => {
@@ -52,7 +52,7 @@ describe("getSitReading", () => {
   });
 
   it("holds its value during a pause", () => {
-    expect(getSitReading(pauseSit(sit, 40_000), 900_000)).toEqual({
+    expect(getSitReading(applyPause(sit, 40_000), 900_000)).toEqual({
       label: "paused",
       valueSec: 90,
     });

@@ -62,17 +62,17 @@ export function isRunning(sit: Sit, nowMs: number): boolean {
   return phase === "settling" || phase === "sitting";
 }
 
-export function pauseSit(sit: Sit, nowMs: number): Sit {
+export function applyPause(sit: Sit, nowMs: number): Sit {
   return isRunning(sit, nowMs) ? { ...sit, pausedAtMs: nowMs } : sit;
 }
 
-export function resumeSit(sit: Sit, nowMs: number): Sit {
+export function applyResume(sit: Sit, nowMs: number): Sit {
   if (getPhase(sit, nowMs) !== "paused") return sit;
   const pauseDurationMs = nowMs - getLastRunningMs(sit, nowMs);
   return { ...sit, originMs: sit.originMs + pauseDurationMs, pausedAtMs: null };
 }
 
-export function endSit(sit: Sit, nowMs: number): Sit {
+export function applyEnd(sit: Sit, nowMs: number): Sit {
   return { ...sit, endedAtMs: getLastRunningMs(sit, nowMs) };
 }
 

@@ -76,7 +76,7 @@ describe("on a locked phone", () => {
     phone.lockScreen();
     await phone.advanceTime(62);
     phone.unlockScreen();
-    await controller.restore();
+    await controller.restoreSit();
 
     expect(phone.audioDriver.listAudiblePlayers()).toHaveLength(1);
   });
@@ -113,7 +113,7 @@ describe("fallback notifications", () => {
   it("are cancelled by Pause", async () => {
     const phone = createFakePhone();
     const { controller } = await startSit(phone);
-    controller.pause();
+    controller.pauseSit();
     await phone.advanceTime(0);
 
     expect(phone.notifier.listPending()).toEqual([]);
@@ -122,9 +122,9 @@ describe("fallback notifications", () => {
   it("are rescheduled by Resume", async () => {
     const phone = createFakePhone();
     const { controller } = await startSit(phone, { startBell: false });
-    controller.pause();
+    controller.pauseSit();
     await phone.advanceTime(100);
-    controller.resume();
+    controller.resumeSit();
     await phone.advanceTime(0);
 
     expect(
@@ -140,8 +140,8 @@ describe("fallback notifications", () => {
       await schedule(notification);
     };
     const { controller } = await startSit(phone, { durationMin: 19, startBell: false });
-    await controller.end();
-    await controller.start(buildConfig({ durationMin: 30, startBell: false }));
+    await controller.endSit();
+    await controller.startSit(buildConfig({ durationMin: 30, startBell: false }));
     await phone.advanceTime(31 * 60);
 
     expect(listBellTimesSec(phone)).toEqual([1800]);
@@ -152,7 +152,7 @@ describe("fallback notifications", () => {
     const { runtime, controller } = await startSit(phone, { durationMin: 60, intervalMin: 1 });
     const reminders = buildReminders(60);
     await getNotificationPlanner(runtime).replacePlan("reminders", reminders);
-    await controller.end();
+    await controller.endSit();
     await phone.advanceTime(0);
 
     expect(phone.notifier.listPending()).toMatchObject(reminders);
@@ -207,7 +207,7 @@ describe("an interruption", () => {
     phone.audioDriver.beginInterruption();
     await phone.advanceTime(90);
     phone.audioDriver.endInterruption({ shouldResume: false });
-    await controller.restore();
+    await controller.restoreSit();
     await phone.advanceTime(600);
 
     expect(listBellTimesSec(phone)).toEqual([600]);

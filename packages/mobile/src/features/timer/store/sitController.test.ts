@@ -10,11 +10,11 @@ it("logs a shortened sit without its settling time and pauses", async () => {
   const phone = createFakePhone();
   const { controller } = await startSit(phone, { settleSec: 30, durationMin: 30 });
   await phone.advanceTime(30 + 600);
-  controller.pause();
+  controller.pauseSit();
   await phone.advanceTime(200);
-  controller.resume();
+  controller.resumeSit();
   await phone.advanceTime(780);
-  await controller.end();
+  await controller.endSit();
 
   expect(await phone.readSessions()).toMatchObject([{ type: "meditation", durationSec: 1380 }]);
 });
@@ -28,7 +28,7 @@ it.each([
     const phone = createFakePhone();
     const { controller } = await startSit(phone);
     await phone.advanceTime(durationSec);
-    await controller.end();
+    await controller.endSit();
 
     expect(controller.store.getState().result).toEqual({ durationSec, outcome });
     expect(await phone.readSessions()).toHaveLength(sessionCount);
@@ -76,12 +76,12 @@ it("stays paused across a relaunch", async () => {
   const phone = createFakePhone();
   const firstLaunch = await startSit(phone);
   await phone.advanceTime(90);
-  firstLaunch.controller.pause();
+  firstLaunch.controller.pauseSit();
   await phone.advanceTime(1);
   phone.killApp();
   await phone.advanceTime(3600);
   const secondLaunch = await launchTimer(phone);
-  await secondLaunch.controller.end();
+  await secondLaunch.controller.endSit();
 
   expect(await phone.readSessions()).toMatchObject([{ durationSec: 90 }]);
 });
@@ -105,7 +105,7 @@ it("starts one sit for a double tap on Start", async () => {
   const phone = createFakePhone();
   const { controller } = await launchTimer(phone);
   const config = buildConfig({ durationMin: 1 });
-  await Promise.all([controller.start(config), controller.start(config)]);
+  await Promise.all([controller.startSit(config), controller.startSit(config)]);
   await phone.advanceTime(90);
 
   expect(listBellTimesSec(phone)).toEqual([0, 60]);
@@ -116,7 +116,7 @@ it("does not extend a sit that another tab has ended", async () => {
   await startSit(phone, { durationMin: 3 });
   const otherTab = await launchTimer(phone);
   await phone.advanceTime(100);
-  await otherTab.controller.end();
+  await otherTab.controller.endSit();
   await phone.advanceTime(200);
 
   expect(await phone.readSessions()).toMatchObject([{ durationSec: 100 }]);
@@ -127,7 +127,7 @@ it("does not replace a sit that another tab has started", async () => {
   const staleTab = await launchTimer(phone);
   await startSit(phone, { durationMin: 5 });
   await phone.advanceTime(100);
-  await staleTab.controller.start(buildConfig({ durationMin: 1 }));
+  await staleTab.controller.startSit(buildConfig({ durationMin: 1 }));
   await phone.advanceTime(300);
 
   expect(await phone.readSessions()).toMatchObject([{ durationSec: 300 }]);

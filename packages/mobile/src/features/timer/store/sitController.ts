@@ -9,13 +9,13 @@ import { logMeditation } from "@/store/logMeditation";
 import type { TimerConfig } from "@/store/timerPresets";
 
 import {
+  applyEnd,
+  applyPause,
+  applyResume,
   buildSitSession,
-  endSit,
   getPhase,
   getPositionSec,
   isRunning,
-  pauseSit,
-  resumeSit,
   type Sit,
 } from "../lib/sit";
 import { findMissingPermission } from "./bellPermissions";
@@ -90,15 +90,18 @@ function createSitController(runtime: AppRuntime) {
     if (!sit || !isRunning(sit, Date.now())) {
       // A sit that has just been logged may still be ringing its ending bell.
       if (!store.getState().result) stopBells();
-    } else if (bells?.originMs === sit.originMs) bells.scheduler.recoverAudio();
-    else startBells(sit, null);
+    } else if (bells?.originMs === sit.originMs) {
+      bells.scheduler.recoverAudio();
+    } else {
+      startBells(sit, null);
+    }
   }
 
   sitDocument.store.subscribe(publishActivity);
 
   return {
     store,
-    async start(config: TimerConfig, { keepOtherAudio = false } = {}): Promise<void> {
+    async startSit(config: TimerConfig, { keepOtherAudio = false } = {}): Promise<void> {
       const { notifier, createId } = runtime.services;
       // Without permission no notification would ring, so the playlist takes over.
       const usesNotifications = keepOtherAudio && (await findMissingPermission(notifier)) === null;
@@ -124,24 +127,24 @@ function createSitController(runtime: AppRuntime) {
         await restoreSit();
       }
     },
-    pause(): void {
-      applyTransition(pauseSit);
+    pauseSit(): void {
+      applyTransition(applyPause);
       if (sitDocument.getValue()?.pausedAtMs) stopBells();
     },
-    resume(): void {
+    resumeSit(): void {
       const nowMs = Date.now();
       const sit = sitDocument.getValue();
       if (!sit || getPhase(sit, nowMs) !== "paused") return;
-      applyTransition(resumeSit, nowMs);
-      startBells(resumeSit(sit, nowMs), getPositionSec(sit, nowMs));
+      applyTransition(applyResume, nowMs);
+      startBells(applyResume(sit, nowMs), getPositionSec(sit, nowMs));
     },
-    end(): Promise<void> {
+    endSit(): Promise<void> {
       stopBells();
-      applyTransition(endSit);
+      applyTransition(applyEnd);
       return logEndedSit();
     },
-    /** Catches up with storage and the clock. Call at launch and on each return to the foreground. */
-    restore: restoreSit,
+    /** Syncs with storage and the clock. Call at launch and on each return to the foreground. */
+    restoreSit,
     dismissResult(): void {
       if (!store.getState().result) return;
       const unsavedSit = sitDocument.getValue();

@@ -51,9 +51,9 @@ async function runScenario({ settleSec, playbackRate, statusPattern, events }: S
     await phone.advanceTime(delaySec);
     if (action === "pause") {
       pauses.push({ atSec: phone.getElapsedSec(), durationSec });
-      controller.pause();
+      controller.pauseSit();
       await phone.advanceTime(durationSec);
-      controller.resume();
+      controller.resumeSit();
     } else if (action === "kill") {
       killTimesSec.push(phone.getElapsedSec());
       phone.killApp();
@@ -67,7 +67,7 @@ async function runScenario({ settleSec, playbackRate, statusPattern, events }: S
       phone.lockScreen();
       await phone.advanceTime(durationSec);
       phone.unlockScreen();
-      await controller.restore();
+      await controller.restoreSit();
     }
   }
   await phone.advanceTime(settleSec + DURATION_MIN * 60);

@@ -5,13 +5,13 @@ import type { PresenceClient } from "@/services/presence/presenceClient";
 import { defineRuntimeSingleton } from "@/store/appRuntime";
 
 const HEARTBEAT_INTERVAL_MS = 30_000;
-const COUNT_LIFETIME_MS = 90_000;
+const COUNT_TTL_MS = 90_000;
 
 export function createPresenceMonitor() {
   /** `liveCount` is null until a heartbeat succeeds, and again after 90 s without a success. */
   const store = createStore<{ liveCount: number | null }>(() => ({ liveCount: null }));
   let lastSentAtMs = -Infinity;
-  let lastOkAtMs = -Infinity;
+  let lastSuccessAtMs = -Infinity;
   let expiryTimeout: ReturnType<typeof setTimeout> | undefined;
 
   function expireCount(): void {
@@ -22,9 +22,9 @@ export function createPresenceMonitor() {
     lastSentAtMs = Date.now();
     try {
       store.setState(await client.heartbeat(zone));
-      lastOkAtMs = Date.now();
+      lastSuccessAtMs = Date.now();
       clearTimeout(expiryTimeout);
-      expiryTimeout = setTimeout(expireCount, COUNT_LIFETIME_MS);
+      expiryTimeout = setTimeout(expireCount, COUNT_TTL_MS);
     } catch {
       // The last count stays until it expires, and the next heartbeat is the retry.
     }
@@ -33,15 +33,15 @@ export function createPresenceMonitor() {
   /** Returns a function that stops the heartbeats. A restart keeps the 30 s cadence. */
   function startHeartbeats(client: PresenceClient, zone: ZoneId): () => void {
     // Timers are suspended in the background, so expiry is also checked against the clock.
-    if (Date.now() - lastOkAtMs >= COUNT_LIFETIME_MS) expireCount();
+    if (Date.now() - lastSuccessAtMs >= COUNT_TTL_MS) expireCount();
 
-    function sendAndReschedule(): void {
-      timeout = setTimeout(sendAndReschedule, HEARTBEAT_INTERVAL_MS);
+    function runHeartbeatCycle(): void {
+      timeout = setTimeout(runHeartbeatCycle, HEARTBEAT_INTERVAL_MS);
       void sendHeartbeat(client, zone);
     }
 
     const elapsedMs = Math.abs(Date.now() - lastSentAtMs);
-    let timeout = setTimeout(sendAndReschedule, Math.max(HEARTBEAT_INTERVAL_MS - elapsedMs, 0));
+    let timeout = setTimeout(runHeartbeatCycle, Math.max(HEARTBEAT_INTERVAL_MS - elapsedMs, 0));
     return () => clearTimeout(timeout);
   }
 

@@ -72,6 +72,6 @@ export async function parseCsv(
       ...(detected.isAmbiguous && { dateOrder }),
       ...(format.isTimeZoneAmbiguous && { timeZone }),
     },
-    warning: text.includes(REPLACEMENT_CHARACTER) ? "garbled" : null,
+    warning: text.includes(REPLACEMENT_CHARACTER) ? "invalidEncoding" : null,
   };
 }

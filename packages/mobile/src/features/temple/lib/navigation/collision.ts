@@ -15,11 +15,11 @@ const MIN_TRACE_STEP = 0.04;
 const buckets = new Map<number, Obstacle[]>();
 
 function findBucketObstacles(column: number, row: number): Obstacle[] {
-  const reach = BUCKET_SIZE * Math.SQRT1_2 + MAX_CLEARANCE;
+  const searchRadius = BUCKET_SIZE * Math.SQRT1_2 + MAX_CLEARANCE;
   return OBSTACLES.filter(
     (obstacle) =>
       getDistanceToRectangle(obstacle, column * BUCKET_SIZE, row * BUCKET_SIZE) <
-      reach + obstacle.radius,
+      searchRadius + obstacle.radius,
   );
 }
 
@@ -59,7 +59,7 @@ export function isSegmentWalkable(from: Point, to: Point): boolean {
   return isWalkable(to.x, to.z);
 }
 
-/** Moves to (x, z), pushed out of the nearest obstacle. Stays put where two obstacles wedge it. */
+/** Moves `position` to (x, z), pushed out of the nearest obstacle, unless that is also blocked. */
 function slideTo(position: Point, x: number, z: number): void {
   const clearance = getClearance(x, z);
   if (clearance < BODY_RADIUS) {

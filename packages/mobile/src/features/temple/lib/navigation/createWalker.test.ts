@@ -28,14 +28,14 @@ function createWalkerAt(zone: ZoneId): Walker {
 }
 
 /** Returns the camera pose after each step. */
-function simulate(walker: Walker, seconds: number) {
+function simulateSteps(walker: Walker, seconds: number) {
   return Array.from({ length: Math.round(seconds / STEP_SECONDS) }, () => {
     walker.step(STEP_SECONDS);
     return { ...walker.camera };
   });
 }
 
-function isForbidden({ x, z }: Point): boolean {
+function isBlocked({ x, z }: Point): boolean {
   const isInStream =
     Math.abs(z - getStreamZ(x)) < STREAM.bankHalfWidth - 0.2 && !containsPoint(BRIDGE, x, z);
   return isInStream || getClearance(x, z) < BODY_RADIUS - 0.01;
@@ -54,7 +54,7 @@ describe("the way in", () => {
   it("climbs into the main hall when pushed straight forward", () => {
     const walker = createWalker();
     walker.setJoystick(0, 1);
-    simulate(walker, 30);
+    simulateSteps(walker, 30);
     expect(walker.getZone()).toBe("main-hall");
     expect(walker.camera.y).toBeCloseTo(MAIN_HALL.level + EYE_HEIGHT);
   });
@@ -62,7 +62,7 @@ describe("the way in", () => {
   it("gets nearer to the hall door with every step", () => {
     const walker = createWalker();
     walker.setJoystick(0, 1);
-    const distances = simulate(walker, 15).map((pose) => getDistance(pose, HALL_DOOR));
+    const distances = simulateSteps(walker, 15).map((pose) => getDistance(pose, HALL_DOOR));
     expect(
       distances.filter((distance, index) => distance >= (distances[index - 1] ?? Infinity)),
     ).toEqual([]);
@@ -73,9 +73,9 @@ describe("the joystick", () => {
   it("slides along a wall that it meets at an angle", () => {
     const walker = createWalker();
     walker.setJoystick(0.5, -1);
-    simulate(walker, 2);
+    simulateSteps(walker, 2);
     const contact = { ...walker.camera };
-    simulate(walker, 1);
+    simulateSteps(walker, 1);
     expect(walker.camera.z).toBeCloseTo(contact.z);
     expect(walker.camera.x).toBeGreaterThan(contact.x + 1);
   });
@@ -94,10 +94,10 @@ describe.each(ZONE_IDS)("from %s", (origin) => {
     const random = createRandom(ZONE_IDS.indexOf(origin));
     return Array.from({ length: 60 }).flatMap(() => {
       walker.setJoystick(0, 0);
-      walker.look(random(-3, 3), 0);
+      walker.rotateView(random(-3, 3), 0);
       if (random() < 0.25) walker.walkTo({ x: random(-40, 40), z: random(-40, 50) });
       else walker.setJoystick(random(-1, 1), 1);
-      return simulate(walker, random(1, 6));
+      return simulateSteps(walker, random(1, 6));
     });
   }
 
@@ -106,7 +106,7 @@ describe.each(ZONE_IDS)("from %s", (origin) => {
   });
 
   it("a random walk stays out of walls and the stream, and inside the grounds", () => {
-    expect(walkRandomly(createWalkerAt(origin)).filter(isForbidden)).toEqual([]);
+    expect(walkRandomly(createWalkerAt(origin)).filter(isBlocked)).toEqual([]);
   });
 
   it("a random walk never steps off a ledge", () => {
@@ -119,7 +119,7 @@ describe.each(ZONE_IDS)("from %s", (origin) => {
   it.each(ZONE_IDS)("travel reaches the viewpoint of %s by a clear path", (destination) => {
     const walker = createWalkerAt(origin);
     walker.travelTo(destination);
-    expect(simulate(walker, 8).filter(isForbidden)).toEqual([]);
+    expect(simulateSteps(walker, 8).filter(isBlocked)).toEqual([]);
     expect(getDistance(walker.camera, VIEWPOINTS[destination])).toBeCloseTo(0);
     expect(getYawDifference(walker.camera.yaw, VIEWPOINTS[destination].yaw)).toBeCloseTo(0);
     expect(walker.isFollowingRoute()).toBe(false);
@@ -130,11 +130,11 @@ describe("tap to walk", () => {
   function measureFirstSecond(targetMetres: number): number {
     const walker = createWalker();
     walker.walkTo({ x: 0, z: walker.camera.z - targetMetres });
-    simulate(walker, 1);
+    simulateSteps(walker, 1);
     return getDistance(VIEWPOINTS.gate, walker.camera);
   }
 
-  it("is brisker only beyond 40 m", () => {
+  it("is faster only beyond 40 m", () => {
     expect(measureFirstSecond(39)).toBeCloseTo(measureFirstSecond(10));
     expect(measureFirstSecond(41)).toBeGreaterThan(1.5 * measureFirstSecond(39));
   });
@@ -142,8 +142,8 @@ describe("tap to walk", () => {
   it("stops beside a target that is inside a structure", () => {
     const walker = createWalkerAt("courtyard");
     walker.walkTo(PAGODA);
-    simulate(walker, 15);
-    expect(isForbidden(walker.camera)).toBe(false);
+    simulateSteps(walker, 15);
+    expect(isBlocked(walker.camera)).toBe(false);
     expect(getDistance(walker.camera, PAGODA)).toBeLessThan(PAGODA.width);
   });
 });
@@ -153,7 +153,7 @@ describe("the camera", () => {
     const walker = createWalkerAt("bench");
     const standingHeight = walker.camera.y;
     walker.setSeated(true);
-    simulate(walker, 2);
+    simulateSteps(walker, 2);
     expect(getDistance(walker.camera, BENCH_SEAT)).toBeCloseTo(0);
     expect(walker.camera.y).toBeLessThan(standingHeight);
   });
@@ -162,7 +162,7 @@ describe("the camera", () => {
     const walker = createWalkerAt("main-hall");
     const expected = { ...walker.camera };
     walker.startBow();
-    const lowestHeight = Math.min(...simulate(walker, 3).map(({ y }) => y));
+    const lowestHeight = Math.min(...simulateSteps(walker, 3).map(({ y }) => y));
     expect(lowestHeight).toBeLessThan(expected.y - 0.3);
     expect(walker.camera).toEqual(expected);
   });
@@ -170,14 +170,14 @@ describe("the camera", () => {
   it("does not bob on level ground", () => {
     const walker = createWalker();
     walker.setJoystick(0, 1);
-    expect(new Set(simulate(walker, 3).map(({ y }) => y))).toEqual(new Set([EYE_HEIGHT]));
+    expect(new Set(simulateSteps(walker, 3).map(({ y }) => y))).toEqual(new Set([EYE_HEIGHT]));
   });
 });
 
 it("limits the turn rate on a route that starts behind the camera", () => {
   const walker = createWalkerAt("main-hall");
   walker.travelTo("bench");
-  const yaws = simulate(walker, 10).map(({ yaw }) => yaw);
+  const yaws = simulateSteps(walker, 10).map(({ yaw }) => yaw);
   const yawSteps = yaws.slice(1).map((yaw, index) => Math.abs(yaw - yaws[index]!));
   expect(Math.max(...yawSteps) / STEP_SECONDS).toBeCloseTo(MAX_TURN_RADIANS_PER_SECOND);
 });

@@ -19,7 +19,7 @@ export type Walker = {
   /** Each axis is -1 to 1 and holds until the next call. Any deflection cancels a route or sitting. */
   setJoystick(right: number, forward: number): void;
   /** Positive values turn left and look up. */
-  look(yawRadians: number, pitchRadians: number): void;
+  rotateView(yawRadians: number, pitchRadians: number): void;
   /** Walks round obstacles to `target`, or as near as possible. */
   walkTo(target: Point): void;
   /** Walks to the place's viewpoint and turns to face it. */
@@ -70,7 +70,7 @@ export function createWalker(): Walker {
       joystick.right = right;
       joystick.forward = forward;
     },
-    look(yawRadians, pitchRadians) {
+    rotateView(yawRadians, pitchRadians) {
       const activePose = rig.getActivePose();
       activePose.yaw += yawRadians;
       activePose.pitch = clamp(activePose.pitch + pitchRadians, -MAX_PITCH, MAX_PITCH);

@@ -20,11 +20,12 @@ function searchGrid(startCell: number, goalCell: number): Point[] {
   const parents = new Int32Array(CELL_COUNT).fill(-1);
   const visited = new Uint8Array(CELL_COUNT);
   const frontier = new FlatQueue<number>();
-  let closest = { cell: startCell, gap: getDistance(getCellCentre(startCell), goal) };
+  let closest = { cell: startCell, distance: getDistance(getCellCentre(startCell), goal) };
   costs[startCell] = 0;
   frontier.push(startCell, 0);
 
-  for (let cell = frontier.pop(); cell !== undefined && closest.gap > 0; cell = frontier.pop()) {
+  while (frontier.length > 0 && closest.distance > 0) {
+    const cell = frontier.pop()!;
     if (visited[cell]) continue;
     visited[cell] = 1;
     for (const { offset, cost } of NEIGHBOURS) {
@@ -34,9 +35,9 @@ function searchGrid(startCell: number, goalCell: number): Point[] {
         continue;
       costs[neighbour] = neighbourCost;
       parents[neighbour] = cell;
-      const gap = getDistance(getCellCentre(neighbour), goal);
-      if (gap < closest.gap) closest = { cell: neighbour, gap };
-      frontier.push(neighbour, neighbourCost + gap * HEURISTIC_WEIGHT);
+      const distance = getDistance(getCellCentre(neighbour), goal);
+      if (distance < closest.distance) closest = { cell: neighbour, distance };
+      frontier.push(neighbour, neighbourCost + distance * HEURISTIC_WEIGHT);
     }
   }
 
@@ -56,7 +57,7 @@ function straightenPath(start: Point, points: Point[]): Point[] {
   });
 }
 
-/** Waypoints after `start` that end at `target`, or as near to it as a person can stand. */
+/** Waypoints after `start` that end at `target`, or at the nearest walkable point. */
 export function findPath(start: Point, target: Point): Point[] {
   if (isSegmentWalkable(start, target)) return [target];
   const startCell = findNearestOpenCell(start, (centre) => isSegmentWalkable(start, centre));

@@ -62,11 +62,11 @@ export function findNearestOpenCell(
 ): number | undefined {
   const column = clamp(Math.round((point.x - WEST) / CELL_SIZE), 0, COLUMN_COUNT - 1);
   const row = clamp(Math.round((point.z - NORTH) / CELL_SIZE), 0, ROW_COUNT - 1);
-  const getGap = (cell: number) => getDistance(point, getCellCentre(cell));
+  const getCellDistance = (cell: number) => getDistance(point, getCellCentre(cell));
   for (let radius = 0; radius < COLUMN_COUNT; radius++) {
     const nearest = getRingCells(column, row, radius)
       .filter(isCellOpen)
-      .sort((left, right) => getGap(left) - getGap(right))
+      .sort((left, right) => getCellDistance(left) - getCellDistance(right))
       .find((cell) => predicate(getCellCentre(cell)));
     if (nearest !== undefined) return nearest;
   }

@@ -6,8 +6,8 @@ import { getDistance, getYawDifference, getYawTowards, type Point } from "../pla
 import { findPath } from "./findPath";
 
 export const WALK_METRES_PER_SECOND = 3.2;
-const BRISK_METRES_PER_SECOND = 7;
-const BRISK_BEYOND_METRES = 40;
+const FAST_METRES_PER_SECOND = 7;
+const FAST_THRESHOLD_METRES = 40;
 /** Travel from the Places list speeds up so that it takes about this long at most. */
 const MAX_TRAVEL_SECONDS = 4;
 const FINAL_TURN_SECONDS = 1.1;
@@ -28,14 +28,14 @@ export type Route = {
 
 export function planWalk(start: Point, target: Point): Route {
   const waypoints = findPath(start, target);
-  const isDistant = getDistance(start, target) > BRISK_BEYOND_METRES;
+  const isDistant = getDistance(start, target) > FAST_THRESHOLD_METRES;
   return {
     waypoints,
     remainingMetres: waypoints.reduce(
       (sum, point, index) => sum + getDistance(waypoints[index - 1] ?? start, point),
       0,
     ),
-    metresPerSecond: isDistant ? BRISK_METRES_PER_SECOND : WALK_METRES_PER_SECOND,
+    metresPerSecond: isDistant ? FAST_METRES_PER_SECOND : WALK_METRES_PER_SECOND,
     elapsedSeconds: 0,
   };
 }
@@ -43,7 +43,7 @@ export function planWalk(start: Point, target: Point): Route {
 export function planTravel(start: Point, arrival: Viewpoint): Route {
   const route = planWalk(start, arrival);
   const metresPerSecond = Math.max(
-    BRISK_METRES_PER_SECOND,
+    FAST_METRES_PER_SECOND,
     route.remainingMetres / MAX_TRAVEL_SECONDS,
   );
   return { ...route, metresPerSecond, arrival };
@@ -52,12 +52,12 @@ export function planTravel(start: Point, arrival: Viewpoint): Route {
 function advancePosition(route: Route, pose: Point, metres: number): void {
   route.remainingMetres -= metres;
   for (let next = route.waypoints[0]; next && metres > 0; next = route.waypoints[0]) {
-    const gap = getDistance(pose, next);
-    const isReached = gap <= metres;
-    pose.x = isReached ? next.x : lerp(pose.x, next.x, metres / gap);
-    pose.z = isReached ? next.z : lerp(pose.z, next.z, metres / gap);
+    const distance = getDistance(pose, next);
+    const isReached = distance <= metres;
+    pose.x = isReached ? next.x : lerp(pose.x, next.x, metres / distance);
+    pose.z = isReached ? next.z : lerp(pose.z, next.z, metres / distance);
     if (isReached) route.waypoints.shift();
-    metres -= gap;
+    metres -= distance;
   }
 }
 
@@ -79,14 +79,14 @@ export function followRoute(
   const turn = getDampingFraction(TURN_RATE, deltaSeconds);
   const maxYawStep = MAX_TURN_RADIANS_PER_SECOND * deltaSeconds;
   if (route.arrival && remainingSeconds < FINAL_TURN_SECONDS) {
-    const yawGap = getYawDifference(pose.yaw, route.arrival.yaw);
-    const pitchGap = route.arrival.pitch - pose.pitch;
-    pose.yaw += clamp(yawGap * turn, -maxYawStep, maxYawStep);
-    pose.pitch += pitchGap * turn;
-    return !next && Math.abs(yawGap) + Math.abs(pitchGap) < ANGLE_TOLERANCE;
+    const yawDelta = getYawDifference(pose.yaw, route.arrival.yaw);
+    const pitchDelta = route.arrival.pitch - pose.pitch;
+    pose.yaw += clamp(yawDelta * turn, -maxYawStep, maxYawStep);
+    pose.pitch += pitchDelta * turn;
+    return !next && Math.abs(yawDelta) + Math.abs(pitchDelta) < ANGLE_TOLERANCE;
   }
   if (!next) return true;
-  const headingGap = getYawDifference(pose.yaw, getYawTowards(pose, next));
-  pose.yaw += clamp(headingGap * turn, -maxYawStep, maxYawStep);
+  const headingDelta = getYawDifference(pose.yaw, getYawTowards(pose, next));
+  pose.yaw += clamp(headingDelta * turn, -maxYawStep, maxYawStep);
   return false;
 }

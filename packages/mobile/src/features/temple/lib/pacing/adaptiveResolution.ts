@@ -1,9 +1,11 @@
+import { clamp } from "@/lib/clamp";
+
 import { SLOW_FRAME_MS } from "./framePacer";
 
 /** Buffer pixels for each layout point. */
 const MAX_PIXEL_RATIO = 2;
 const REDUCED_PIXEL_RATIOS = [1.5, 1.1, 0.8, 0.6];
-/** A still view can afford slow frames, so it stays sharp on any device. */
+/** Frame time matters less while the camera is still, so that ratio has a lower bound. */
 const MIN_STILL_PIXEL_RATIO = 1.5;
 
 /** A level has under twice the pixels of the next, so a fast frame cannot become a slow one. */
@@ -23,7 +25,7 @@ export function createAdaptiveResolution(devicePixelRatio: number) {
   let fastFrameCount = 0;
 
   function setLevel(nextLevel: number): void {
-    if (nextLevel in ratios) level = nextLevel;
+    level = clamp(nextLevel, 0, ratios.length - 1);
     slowTimeMs = 0;
     fastFrameCount = 0;
   }

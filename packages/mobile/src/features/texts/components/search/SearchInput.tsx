@@ -59,7 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.sheet,
     borderWidth: 1,
-    borderColor: colors.edge,
+    borderColor: colors.outline,
     backgroundColor: colors.panel,
     color: colors.text,
   },

@@ -70,7 +70,7 @@ export function spellWithConjuncts(pali: string, script: ConjunctScript): string
     (_, onset: string, vowel: string, nasal: string) => {
       const cluster = mapConsonants(onset, script.consonants).join(script.virama);
       const vowels = onset ? script.vowelSigns : script.independentVowels;
-      return `${cluster}${vowels[VOWELS.indexOf(vowel)]}${nasal && script.anusvara}`;
+      return `${cluster}${vowels[VOWELS.indexOf(vowel)]}${nasal ? script.anusvara : ""}`;
     },
   );
   return script.replacements.reduce(
