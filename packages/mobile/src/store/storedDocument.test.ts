@@ -44,12 +44,18 @@ test("an update keeps what another browser tab stored", async () => {
   expect(firstTab.document.getValue()).toEqual(["a", "b", "c"]);
 });
 
-test("an unreadable value is reported and not overwritten", async () => {
+test("an unreadable value is reported", async () => {
   const storage = createStorageWith('["a"]');
   storage.interceptors.beforeRead = () => Promise.reject(new Error("I/O error"));
   const { appendName, getFailureKind } = openDocument(storage);
   expect(await appendName("b")).toBe(false);
   expect(getFailureKind()).toBe("unreadable");
+});
+
+test("an unreadable value is not overwritten", async () => {
+  const storage = createStorageWith('["a"]');
+  storage.interceptors.beforeRead = () => Promise.reject(new Error("I/O error"));
+  await openDocument(storage).appendName("b");
   expect(storage.entries.get(KEY)).toBe('["a"]');
 });
 

@@ -61,9 +61,13 @@ describe("Insight Timer", () => {
 describe("Meditation Assistant", () => {
   const text = readFixture("meditation-assistant.csv");
 
-  test("assumes UTC and reports that as a choice", async () => {
-    const { choices, records } = await parseText(text);
+  test("offers the time zone as a choice", async () => {
+    const { choices } = await parseText(text);
     expect(choices).toEqual({ timeZone: "utc" });
+  });
+
+  test("assumes UTC", async () => {
+    const { records } = await parseText(text);
     expect(records.sessions).toMatchObject([
       { localDate: "2025-03-06", durationSec: 900, note: 'Rain, a "slow" start\nkaruṇā' },
       { localDate: "2025-03-05", durationSec: 5400, endedAt: "2025-03-05T17:30:00.000Z" },
@@ -127,10 +131,15 @@ test.each([
   expect(skippedEntries).toEqual([{ position: 3, reason }]);
 });
 
-test("skips an invalid record of a backup and keeps the others", async () => {
+test("keeps a backup's other records when one is invalid", async () => {
   const text = readFixture("backup-v1.json").replace('"2025-03-14"', '"2025-13-14"');
-  const { records, skippedEntries } = await parseText(text);
+  const { records } = await parseText(text);
   expect(records.sessions).toHaveLength(2);
+});
+
+test("lists a backup's invalid record as skipped", async () => {
+  const text = readFixture("backup-v1.json").replace('"2025-03-14"', '"2025-13-14"');
+  const { skippedEntries } = await parseText(text);
   expect(skippedEntries).toMatchObject([{ position: 2, reason: { column: "sessions" } }]);
 });
 

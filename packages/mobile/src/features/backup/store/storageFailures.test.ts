@@ -34,11 +34,17 @@ describe("within Android's limits", () => {
     expect(sessions.length).toBe(50_000);
   });
 
-  test("an import that fills the database is reported and rolled back", async () => {
+  test("an import that fills the database is reported", async () => {
     const device = createBackupDevice(createAndroidStorage(100_000));
     await device.importText(readFixture("backup-v1.json"));
     await device.importText(buildInsightTimerCsv(1000, 700));
     expect(device.getState().error?.kind).toBe("full");
+  });
+
+  test("an import that fills the database is rolled back", async () => {
+    const device = createBackupDevice(createAndroidStorage(100_000));
+    await device.importText(readFixture("backup-v1.json"));
+    await device.importText(buildInsightTimerCsv(1000, 700));
     expect(await device.readRecords()).toEqual(SAMPLE_RECORDS);
   });
 
@@ -63,10 +69,15 @@ test("storage without a quota rejects an import that would make its backup too l
 });
 
 describe("with an unreadable shard", () => {
-  test("an import is rejected and writes nothing", async () => {
+  test("an import is rejected", async () => {
     const device = createDeviceWithUnreadableShard();
     await device.importText(readFixture("insight-timer.csv"));
     expect(device.getState().error?.kind).toBe("storageUnreadable");
+  });
+
+  test("an import writes nothing", async () => {
+    const device = createDeviceWithUnreadableShard();
+    await device.importText(readFixture("insight-timer.csv"));
     expect(device.storage.entries).toEqual(createSampleDevice().storage.entries);
   });
 

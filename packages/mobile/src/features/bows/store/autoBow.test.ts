@@ -29,10 +29,15 @@ it("counts the lead-in down in whole seconds", () => {
   expect(autoBow.store.getState()).toEqual({ status: "running", leadInSec: 3 });
 });
 
-it("bows at the pace after the lead-in, and stops at the goal", () => {
-  const { autoBow, cueTimesSec } = startAutoBow(3);
+it("bows at the pace after the lead-in", () => {
+  const { cueTimesSec } = startAutoBow(3);
   vi.advanceTimersByTime(60_000);
   expect(cueTimesSec).toEqual([5, 11, 17]);
+});
+
+it("stops at the goal", () => {
+  const { autoBow } = startAutoBow(3);
+  vi.advanceTimersByTime(60_000);
   expect(autoBow.store.getState().status).toBe("off");
 });
 

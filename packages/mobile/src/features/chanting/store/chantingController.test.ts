@@ -37,11 +37,17 @@ describe("acceptance check 6, on a silenced device", () => {
     expect(getAudibleVolumes()).toEqual([]);
   });
 
-  test("private listening is audible and continues in the background", async () => {
-    const { driver, controller, updateSettings, getAudibleVolumes } = await enterCourtyard();
+  test("private listening is audible", async () => {
+    const { driver, updateSettings, getAudibleVolumes } = await enterCourtyard();
     driver.device.isSilenced = true;
     await updateSettings({ backgroundAudio: true });
     expect(getAudibleVolumes()).toEqual([0.4]);
+  });
+
+  test("private listening continues in the background", async () => {
+    const { driver, controller, updateSettings, getAudibleVolumes } = await enterCourtyard();
+    driver.device.isSilenced = true;
+    await updateSettings({ backgroundAudio: true });
 
     driver.enterBackground();
     controller.setTempleVisible(false);

@@ -40,11 +40,17 @@ it("counts no strikes while a call interrupts playback", async () => {
   expect(getStrikeCount()).toBe(5);
 });
 
-it("releases its player and timers when stopped", async () => {
+it("releases its player when stopped", async () => {
   const { driver, autoRhythm } = startAutoRhythm(60);
   await vi.advanceTimersByTimeAsync(1000);
   autoRhythm.stopRhythm();
   expect(driver.players.size).toBe(0);
+});
+
+it("clears its timers when stopped", async () => {
+  const { autoRhythm } = startAutoRhythm(60);
+  await vi.advanceTimersByTimeAsync(1000);
+  autoRhythm.stopRhythm();
   expect(vi.getTimerCount()).toBe(0);
 });
 

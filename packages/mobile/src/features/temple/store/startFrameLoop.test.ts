@@ -67,11 +67,17 @@ test("a still view on a slow device spends under a quarter of the time drawing",
   expect(simulateSeconds(20) * device.frameCostMs).toBeLessThan(250);
 });
 
-test("resolution drops while a slow device moves, and sharpens when it stops", () => {
+test("resolution drops while a slow device moves", () => {
   const { device, visit, simulateSeconds } = simulateDevice(100);
   visit.setAxes(0, 1);
   simulateSeconds(3);
   expect(device.pixelRatio).toBe(0.6);
+});
+
+test("resolution rises when a slow device stops moving", () => {
+  const { device, visit, simulateSeconds } = simulateDevice(100);
+  visit.setAxes(0, 1);
+  simulateSeconds(3);
   visit.setAxes(0, 0);
   simulateSeconds(2);
   expect(device.pixelRatio).toBe(1.5);

@@ -46,8 +46,11 @@ describe("the way in", () => {
     expect(createWalker().getZone()).toBe("gate");
   });
 
-  it("keeps the gate and the start 40 to 51 m from the hall door", () => {
+  it("has the gate at least 40 m from the hall door", () => {
     expect(getDistance(GATE, HALL_DOOR)).toBeGreaterThanOrEqual(40);
+  });
+
+  it("starts at most 51 m from the hall door", () => {
     expect(createWalker().getDistanceToHallDoor()).toBeLessThanOrEqual(51);
   });
 
@@ -116,13 +119,20 @@ describe.each(ZONE_IDS)("from %s", (origin) => {
     ).toEqual([]);
   });
 
-  it.each(ZONE_IDS)("travel reaches the viewpoint of %s by a clear path", (destination) => {
+  describe.each(ZONE_IDS)("travel to %s", (destination) => {
     const walker = createWalkerAt(origin);
     walker.travelTo(destination);
-    expect(simulateSteps(walker, 8).filter(isBlocked)).toEqual([]);
-    expect(getDistance(walker.camera, VIEWPOINTS[destination])).toBeCloseTo(0);
-    expect(getYawDifference(walker.camera.yaw, VIEWPOINTS[destination].yaw)).toBeCloseTo(0);
-    expect(walker.isFollowingRoute()).toBe(false);
+    const poses = simulateSteps(walker, 8);
+
+    it("avoids every obstacle", () => {
+      expect(poses.filter(isBlocked)).toEqual([]);
+    });
+
+    it("ends in the viewpoint's pose", () => {
+      expect(walker.isFollowingRoute()).toBe(false);
+      expect(getDistance(walker.camera, VIEWPOINTS[destination])).toBeCloseTo(0);
+      expect(getYawDifference(walker.camera.yaw, VIEWPOINTS[destination].yaw)).toBeCloseTo(0);
+    });
   });
 });
 
