@@ -1,5 +1,6 @@
 import { Redirect } from "expo-router";
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
+import { startTransition, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
@@ -18,6 +19,10 @@ const TABS = [
   { routeName: "texts", screen: "texts", glyph: "book-open" },
   { routeName: "more", screen: "more", glyph: "ellipsis" },
 ] as const;
+
+// These render in the background once start-up is over. Texts would parse a file, so it stays lazy.
+const PRELOADED_ROUTE_NAMES = ["calendar", "practice", "more"];
+const PRELOAD_DELAY_MS = 3000;
 
 function TabNavigatorBar({ state, navigateToTab }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -41,6 +46,15 @@ export function TabNavigator() {
     useRuntime().settings.store,
     ({ isLoaded, value }) => isLoaded && !value.hasOnboarded,
   );
+  const [preloadedRouteNames, setPreloadedRouteNames] = useState<string[]>([]);
+
+  useEffect(() => {
+    const preloadRoutes = () =>
+      startTransition(() => setPreloadedRouteNames(PRELOADED_ROUTE_NAMES));
+    const timeout = setTimeout(preloadRoutes, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
   if (needsOnboarding) return <Redirect href="/onboarding" />;
   return (
     <Tabs
@@ -50,7 +64,11 @@ export function TabNavigator() {
       tabBar={(props) => <TabNavigatorBar {...props} />}
     >
       {TABS.map(({ routeName }) => (
-        <Tabs.Screen key={routeName} name={routeName} />
+        <Tabs.Screen
+          key={routeName}
+          name={routeName}
+          options={{ lazy: !preloadedRouteNames.includes(routeName) }}
+        />
       ))}
     </Tabs>
   );

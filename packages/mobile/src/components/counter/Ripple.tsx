@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
+import { COMPOSITOR_LAYER } from "@/theme/compositorLayer";
 import { RADIUS } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
@@ -17,5 +18,11 @@ export function Ripple({ progress }: { progress: SharedValue<number> }) {
 }
 
 const styles = StyleSheet.create({
-  disc: { position: "absolute", inset: 0, borderRadius: RADIUS.pill, pointerEvents: "none" },
+  disc: {
+    ...COMPOSITOR_LAYER,
+    position: "absolute",
+    inset: 0,
+    borderRadius: RADIUS.pill,
+    pointerEvents: "none",
+  },
 });

@@ -1,10 +1,9 @@
-import type { ReactNode } from "react";
+import { Activity, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 
-import { getDirection } from "@/i18n/scripts";
-import { useLanguage } from "@/i18n/useLanguage";
+import { useIsRightToLeft } from "@/i18n/useIsRightToLeft";
 import { addMonths, type IsoMonth } from "@/lib/isoMonth";
 import { SPACE } from "@/theme/tokens";
 
@@ -31,7 +30,7 @@ export function MonthCard({
   ...gridProps
 }: MonthCardProps) {
   const { t } = useTranslation();
-  const isRightToLeft = getDirection(useLanguage()) === "rtl";
+  const isRightToLeft = useIsRightToLeft();
   const { month, testIDPrefix } = gridProps;
 
   const swipeGesture = usePanGesture({
@@ -69,7 +68,12 @@ export function MonthCard({
       </View>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false}>
-          <MonthGrid {...gridProps} />
+          {/* React renders the hidden months while idle, so a turn only has to reveal one. */}
+          {[addMonths(month, -1), month, addMonths(month, 1)].map((gridMonth) => (
+            <Activity key={gridMonth} mode={gridMonth === month ? "visible" : "hidden"}>
+              <MonthGrid {...gridProps} month={gridMonth} />
+            </Activity>
+          ))}
         </View>
       </GestureDetector>
       {legend}

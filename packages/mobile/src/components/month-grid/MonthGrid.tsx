@@ -53,7 +53,6 @@ export function MonthGrid({
           </AppText>
         ))}
       </View>
-      {/* Keys are positions, so turning the month updates the cells instead of remounting them. */}
       {buildMonthWeeks(month, firstWeekday).map((week, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
           {week.map((date, dayIndex) => (

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { getDirection } from "@/i18n/scripts";
-import { useLanguage } from "@/i18n/useLanguage";
+import { useIsRightToLeft } from "@/i18n/useIsRightToLeft";
 import type { ColorRole } from "@/theme/palettes";
 import { useTheme } from "@/theme/useTheme";
 
@@ -13,7 +12,7 @@ const DIRECTIONAL_GLYPHS: GlyphName[] = ["chevron-left", "chevron-right", "undo-
 
 export function Glyph({ name, size = 20, color = "text" }: GlyphProps) {
   const { colors } = useTheme();
-  const isMirrored = getDirection(useLanguage()) === "rtl" && DIRECTIONAL_GLYPHS.includes(name);
+  const isMirrored = useIsRightToLeft() && DIRECTIONAL_GLYPHS.includes(name);
   const Icon = GLYPHS[name];
   return (
     <View aria-hidden style={isMirrored && styles.mirrored}>

@@ -1,6 +1,4 @@
 import {
-  describeLunarDate,
-  formatNativeDate,
   formatNativeMonths,
   getNativeLanguageTag,
   isSupportedDate,
@@ -10,15 +8,12 @@ import type { IsoDate } from "@pinegate/calendar/civilDate";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { DayCellContent } from "@/components/month-grid/DayCell";
 import { MonthCard } from "@/components/month-grid/MonthCard";
-import { usePracticeDayContent } from "@/components/month-grid/usePracticeDayContent";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { getFirstDate, getLastDate, type IsoMonth } from "@/lib/isoMonth";
 
-import { KIND_STYLES } from "../data/kindStyles";
-import { listKinds, listObservanceDays } from "../lib/observanceDays";
-import { LunarCaption } from "./LunarCaption";
+import { useCalendarDayContent } from "../hooks/useCalendarDayContent";
+import { listObservanceDays } from "../lib/observanceDays";
 import { MonthFooter } from "./MonthFooter";
 import { MonthSheet } from "./MonthSheet";
 
@@ -34,7 +29,7 @@ type CalendarMonthProps = {
 
 export function CalendarMonth({ traditionId, onPressToday, ...cardProps }: CalendarMonthProps) {
   const { t } = useTranslation();
-  const getPracticeContent = usePracticeDayContent();
+  const getDayContent = useCalendarDayContent(traditionId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { month, onChangeMonth } = cardProps;
   const firstDate = getFirstDate(month);
@@ -42,24 +37,6 @@ export function CalendarMonth({ traditionId, onPressToday, ...cardProps }: Calen
   const isSupported = isSupportedDate(firstDate);
   const nativeLanguage = getNativeLanguageTag(traditionId);
   const days = listObservanceDays(traditionId, firstDate, lastDate);
-
-  function getDayContent(date: IsoDate): DayCellContent {
-    const observances = days.find((day) => day.date === date)?.observances ?? [];
-    const kinds = listKinds(observances);
-    const practice = getPracticeContent(date);
-    return {
-      tint: kinds[0] && KIND_STYLES[kinds[0]].wash,
-      descriptions: [
-        ...(isSupported ? [describeLunarDate(traditionId, date, t).date] : []),
-        ...observances.map(({ nameKey }) => t(nameKey)),
-        ...practice.descriptions,
-      ],
-      caption: isSupported && (
-        <LunarCaption text={formatNativeDate(traditionId, date).cell} language={nativeLanguage} />
-      ),
-      marks: [...kinds.map((kind) => KIND_STYLES[kind].mark), ...practice.marks],
-    };
-  }
 
   return (
     <>

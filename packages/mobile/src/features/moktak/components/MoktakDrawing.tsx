@@ -4,6 +4,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reani
 import Svg from "react-native-svg";
 
 import { Ripple } from "@/components/counter/Ripple";
+import { COMPOSITOR_LAYER } from "@/theme/compositorLayer";
 
 import { Cushion } from "./Cushion";
 import { Mallet } from "./Mallet";
@@ -16,7 +17,7 @@ type LayerProps = { style?: ComponentProps<typeof Animated.View>["style"]; child
 // Each part is a view of its own, so that a strike changes transforms and redraws no SVG.
 function Layer({ style, children }: LayerProps) {
   return (
-    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, style]}>
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, COMPOSITOR_LAYER, style]}>
       <Svg width="100%" height="100%" viewBox="0 0 360 360">
         {children}
       </Svg>

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -14,7 +15,8 @@ export function Banner() {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const entitlement = useEntitlement();
-  if (!isOnline || !entitlement || entitlement.adFree) return null;
+  const isFocused = useIsFocused();
+  if (!isFocused || !isOnline || !entitlement || entitlement.adFree) return null;
   return (
     <View style={styles.banner} testID="banner">
       <Emblem size={32} />
