@@ -6,7 +6,6 @@ import {
 } from "@pinegate/calendar";
 import type { IsoDate } from "@pinegate/calendar/civilDate";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { MonthCard } from "@/components/month-grid/MonthCard";
 import { AppText } from "@/components/ui/app-text/AppText";
@@ -28,7 +27,6 @@ type CalendarMonthProps = {
 };
 
 export function CalendarMonth({ traditionId, onPressToday, ...cardProps }: CalendarMonthProps) {
-  const { t } = useTranslation();
   const getDayContent = useCalendarDayContent(traditionId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { month, onChangeMonth } = cardProps;
