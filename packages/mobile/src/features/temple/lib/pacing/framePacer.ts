@@ -20,7 +20,8 @@ const PACING = {
 /** Decides on which display refreshes to draw. */
 export function createFramePacer(startMs: number) {
   let movedAtMs = startMs - SETTLE_MS;
-  let drawnAtMs = -Infinity;
+  // The surface still shows its last frame, so the tab can appear before a new one is drawn.
+  let drawnAtMs = startMs;
   let averageCostMs = 0;
 
   function getPacing(nowMs: number) {
