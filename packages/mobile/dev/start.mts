@@ -3,24 +3,21 @@ import { spawn } from "node:child_process";
 import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 
-import { lanNetwork } from "lan-network";
-
 const require = createRequire(import.meta.url);
 
-async function startPresenceServer(): Promise<string> {
-  // A phone's development build reaches this computer by its LAN address.
-  const { HOST = "0.0.0.0", PORT = "8787" } = process.env;
+function startPresenceServer(): string {
+  const { HOST = "127.0.0.1", PORT = "8787" } = process.env;
   const server = spawn(process.execPath, ["--import", "tsx", "src/main.ts"], {
     cwd: fileURLToPath(new URL("../../backend", import.meta.url)),
     env: { ...process.env, HOST, PORT },
     stdio: ["ignore", "inherit", "inherit"],
   });
   process.on("exit", () => server.kill());
-  return `http://${HOST === "0.0.0.0" ? (await lanNetwork()).address : HOST}:${PORT}`;
+  return `http://${HOST}:${PORT}`;
 }
 
 if (process.env.DATABASE_URL) {
-  process.env.EXPO_PUBLIC_PRESENCE_URL = await startPresenceServer();
+  process.env.EXPO_PUBLIC_PRESENCE_URL = startPresenceServer();
 } else if (!process.env.EXPO_PUBLIC_PRESENCE_URL) {
   console.log("DATABASE_URL is not set, so live visitors come from a scripted stand-in.");
 }
