@@ -56,3 +56,16 @@ test("a file that is not audio is rejected with the reason", async ({ page }) =>
   await expect(page.getByTestId("chant-error")).toContainText("cannot be played");
   await expect(page.getByTestId("chant-built-in")).toBeChecked();
 });
+
+test("returning to the temple reuses the chant's audio element", async ({ page }) => {
+  const readChantLog = await installChantProbe(page);
+  await disableWebGl(page);
+  await openApp(page, "/more");
+
+  for (let visit = 0; visit < 3; visit += 1) {
+    await page.getByTestId("tab-temple").click();
+    await expect.poll(readChantLog).toMatchObject({ ...BUILT_IN_CHANT, elementCount: 1 });
+    await page.getByTestId("tab-more").click();
+    await expect.poll(readChantLog).toMatchObject({ playingUrls: [] });
+  }
+});

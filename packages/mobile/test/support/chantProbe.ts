@@ -25,7 +25,7 @@ function readChantLog() {
   const playingStreams = [...streams].filter(
     ({ paused, currentTime }) => !paused && currentTime > 0,
   );
-  return { gains, playingUrls: playingStreams.map(({ src }) => src) };
+  return { gains, elementCount: streams.size, playingUrls: playingStreams.map(({ src }) => src) };
 }
 
 /** Records streamed audio and its gain. Call before `openApp`. Returns a function that reads both. */

@@ -4,6 +4,11 @@ import { getRunningContext } from "./audioContext";
 const STATUS_EVENTS = ["timeupdate", "playing", "pause", "ended", "error"];
 const GAIN_SMOOTHING_SEC = 0.05;
 
+type MediaChannel = { media: HTMLAudioElement; source?: MediaElementAudioSourceNode };
+
+// Chromium never frees a media source while its context runs, so released ones are reused.
+const idleChannels: MediaChannel[] = [];
+
 function getPlaybackState(media: HTMLAudioElement): PlaybackState {
   if (media.error) return "failed";
   if (media.ended) return "finished";
@@ -17,7 +22,9 @@ export function createMediaPlayer(
   isLooping: boolean,
   onStatus: StatusListener,
 ): Player {
-  const media = new Audio(uri);
+  const channel: MediaChannel = idleChannels.pop() ?? { media: new Audio() };
+  const { media } = channel;
+  media.src = uri;
   media.loop = isLooping;
   const abortController = new AbortController();
   let output: GainNode | null = null;
@@ -33,7 +40,8 @@ export function createMediaPlayer(
     if (!shouldPlay) return;
     if (!output) {
       output = new GainNode(context, { gain: volume });
-      context.createMediaElementSource(media).connect(output).connect(context.destination);
+      channel.source ??= context.createMediaElementSource(media);
+      channel.source.connect(output).connect(context.destination);
     }
     await media.play();
   }
@@ -63,11 +71,14 @@ export function createMediaPlayer(
       output?.gain.setTargetAtTime(volume, output.context.currentTime, GAIN_SMOOTHING_SEC);
     },
     release() {
+      if (abortController.signal.aborted) return;
       abortController.abort();
       pause();
+      channel.source?.disconnect();
       output?.disconnect();
       media.removeAttribute("src");
       media.load();
+      idleChannels.push(channel);
     },
   };
 }
