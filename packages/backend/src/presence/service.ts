@@ -44,25 +44,35 @@ export function createPresenceService({ pool, clock, maxVisitors }: PresenceOpti
     });
   }
 
-  async function flushPendingWrites(): Promise<void> {
+  /** Returns the ids of the transactions that it committed. */
+  async function flushPendingWrites(): Promise<string[]> {
+    const transactionIds: string[] = [];
     const writes = [...pendingWrites];
     for (let offset = 0; offset < writes.length; offset += MAX_BATCH_SIZE) {
       const batch = writes.slice(offset, offset + MAX_BATCH_SIZE);
       const nowMs = clock.now();
-      await upsertVisitors(
+      const transactionId = await upsertVisitors(
         pool,
         batch.map(([installId, lastSeenMs]) => ({ installId, ageMs: nowMs - lastSeenMs })),
       );
+      transactionIds.push(transactionId);
       for (const [installId, lastSeenMs] of batch) {
         // A heartbeat that arrived during the upsert stays pending.
         if (pendingWrites.get(installId) === lastSeenMs) pendingWrites.delete(installId);
       }
     }
+    return transactionIds;
   }
 
-  async function refreshCache(): Promise<void> {
+  /** Skips the rows of `ownTransactionIds`, which the cache already holds. */
+  async function refreshCache(ownTransactionIds: string[]): Promise<void> {
     const queriedAtMs = clock.now();
-    const { visitors, snapshot } = await selectChangedVisitors(pool, lastSnapshot, maxVisitors);
+    const { visitors, snapshot } = await selectChangedVisitors(
+      pool,
+      lastSnapshot,
+      maxVisitors,
+      ownTransactionIds,
+    );
     for (const { installId, ageMs } of visitors) {
       const lastSeenMs = queriedAtMs - ageMs;
       const isNewer = lastSeenMs > (cachedVisitors.get(installId) ?? -Infinity);
@@ -73,9 +83,9 @@ export function createPresenceService({ pool, clock, maxVisitors }: PresenceOpti
 
   /** Rejects when the database is unavailable. Unwritten heartbeats then stay pending. */
   async function syncWithDatabase(): Promise<void> {
-    await flushPendingWrites();
+    const ownTransactionIds = await flushPendingWrites();
     await deleteExpiredVisitors(pool, VISITOR_TTL_MS);
-    await refreshCache();
+    await refreshCache(ownTransactionIds);
   }
 
   return { recordHeartbeat, evictExpiredVisitors, syncWithDatabase };
