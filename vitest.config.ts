@@ -1,3 +1,5 @@
+// Vitest reports failures with Map.groupBy, which Node 20 lacks.
+import "core-js/actual/map/group-by.js";
 import { fileURLToPath } from "node:url";
 
 import { defineConfig } from "vitest/config";
