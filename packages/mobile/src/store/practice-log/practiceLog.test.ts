@@ -68,9 +68,10 @@ test("a save leaves a corrupt shard untouched", async () => {
   const session = buildSession();
   await practiceLog.saveSessions([session]);
   expect(storage.entries.get(SHARD_KEY)).toBe("[[truncated");
-  expect(await practiceLog.readAllSessions()).toMatchObject({
+  expect(await practiceLog.readAllSessions()).toEqual({
     sessions: [session],
     skippedShardCount: 1,
+    hasUnreadableShard: false,
     hasUnreadableShard: false,
   });
 });
