@@ -72,7 +72,6 @@ test("a save leaves a corrupt shard untouched", async () => {
     sessions: [session],
     skippedShardCount: 1,
     hasUnreadableShard: false,
-    hasUnreadableShard: false,
   });
 });
 
