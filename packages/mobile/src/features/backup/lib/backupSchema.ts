@@ -53,7 +53,11 @@ export const RECORD_SCHEMAS: {
 } = {
   sessions: v.pipe(sessionRowSchema, v.transform(decodeSession), v.check(isValidSession)),
   accumulations: accumulationSchema,
-  customPhrases: customPhraseSchema,
+  // Each session of a phrase stores its id.
+  customPhrases: v.pipe(
+    customPhraseSchema,
+    v.check(({ id }) => isValidId(id)),
+  ),
   timerPresets: timerPresetSchema,
   bookmarks: bookmarkSchema,
 };
