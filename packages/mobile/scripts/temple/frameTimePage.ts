@@ -19,35 +19,51 @@ const frame = createBusiestFrame(walker.camera);
 const camera = createCamera();
 setCameraAspect(camera, SIZE.width / SIZE.height);
 
-async function createFrameTimer(isBaseline: boolean) {
+async function createTimers(isBaseline: boolean) {
   const world = await runInSlices(buildWorld());
   const gl = Object.assign(document.createElement("canvas"), SIZE).getContext("webgl2")!;
   const renderer = createRenderer(gl);
   renderer.shadowMap.enabled = isBaseline;
   if (isBaseline) applyStandardMaterials(world.scene);
 
-  return () => {
+  function measurePass(draw: () => void) {
     const start = performance.now();
-    world.update(frame);
-    world.bakeShadows(renderer);
-    renderer.render(world.scene, camera);
-    // Reading a pixel waits until the frame has been drawn.
+    draw();
+    // Reading a pixel waits until the pass has been drawn.
     gl.readPixels(0, 0, 1, 1, gl.RGBA, gl.UNSIGNED_BYTE, new Uint8Array(4));
     const { calls, triangles } = renderer.info.render;
     return { milliseconds: performance.now() - start, calls, triangles };
+  }
+
+  return {
+    measureBake: () => measurePass(() => world.relight(renderer, frame)),
+    measureFrame: () =>
+      measurePass(() => {
+        world.update(frame);
+        renderer.render(world.scene, camera);
+      }),
   };
 }
 
-const timersPromise = Promise.all([createFrameTimer(false), createFrameTimer(true)]);
+const timersPromise = Promise.all([createTimers(false), createTimers(true)]);
+
+/** Bakes the shadows that every view then uses. */
+export async function measureBake() {
+  const [app, baseline] = await timersPromise;
+  baseline.measureBake();
+  // The first bake compiles shaders and uploads buffers.
+  app.measureBake();
+  return app.measureBake();
+}
 
 /** Alternates the app's frame with the baseline's, so that machine load affects both alike. */
 export async function measureView(zone: ZoneId, sampleCount: number) {
-  const [timeApp, timeBaseline] = await timersPromise;
+  const [app, baseline] = await timersPromise;
   walker.jumpTo(zone);
   setCameraPose(camera, walker.camera);
   // The first pair compiles shaders and uploads buffers.
   return Array.from({ length: sampleCount + 1 }, () => ({
-    app: timeApp(),
-    baseline: timeBaseline(),
+    app: app.measureFrame(),
+    baseline: baseline.measureFrame(),
   })).slice(1);
 }

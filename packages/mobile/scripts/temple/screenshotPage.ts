@@ -9,6 +9,7 @@ export async function renderPng(frame: FrameState, width: number, height: number
   const scene = await scenePromise;
   Object.assign(canvas, { width, height });
   scene.resize(width, height);
+  scene.relight(frame);
   scene.render(frame);
   return canvas.toDataURL().split(",")[1]!;
 }

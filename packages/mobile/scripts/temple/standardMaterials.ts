@@ -14,7 +14,6 @@ import {
   SHADOW_MAP_SIZE,
   SHADOW_RADIUS,
 } from "../../src/features/temple/scene/lighting/shadowBaker";
-import { RENDER_ORDER } from "../../src/features/temple/scene/scenePart";
 import { BILLBOARD_GLSL } from "../../src/features/temple/scene/shaders/sprite";
 
 /** A standard material that shows the same pattern and tint, so both sides draw the same picture. */
@@ -59,7 +58,7 @@ export function applyStandardMaterials(scene: Scene): void {
     // The ground casts no shadow in the app either.
     Object.assign(object, {
       material,
-      castShadow: object.renderOrder !== RENDER_ORDER.ground,
+      castShadow: object.parent?.name !== "ground",
       receiveShadow: true,
     });
   });

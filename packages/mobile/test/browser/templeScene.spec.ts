@@ -4,6 +4,7 @@ import { SOUND_DURATIONS_SEC } from "@/services/audio/sounds";
 
 import { expect, test } from "../support/appTest";
 import { installAudioProbe } from "../support/audioProbe";
+import { installCommitProbe } from "../support/commitProbe";
 import { installGlProbe } from "../support/glProbe";
 import { openScene, SCENE_TIMEOUT, SMALL_VIEWPORT, travelTo } from "../support/temple";
 
@@ -52,16 +53,7 @@ test("the scene makes no GL call that phones lack", async ({ page }) => {
 
 test("frames are drawn without React commits", async ({ page }) => {
   const readGlLog = await installGlProbe(page);
-  const countCommits = () => page.evaluate(() => performance.getEntriesByName("commit").length);
-  await page.addInitScript(() => {
-    const hook = {
-      renderers: new Map(),
-      supportsFiber: true,
-      inject: () => 1,
-      onCommitFiberRoot: () => performance.mark("commit"),
-    };
-    Object.assign(window, { __REACT_DEVTOOLS_GLOBAL_HOOK__: hook });
-  });
+  const countCommits = await installCommitProbe(page);
   await openScene(page);
   expect(await countCommits()).toBeGreaterThan(0);
   await page.keyboard.down("ArrowLeft");

@@ -47,6 +47,7 @@ export function SceneView({
       visit,
       resolution,
       getBellLogSwing: () => bellLogSwing.get(),
+      relight: scene.relight,
       drawFrame: scene.drawFrame,
       onPixelRatioChange: setPixelRatio,
     });

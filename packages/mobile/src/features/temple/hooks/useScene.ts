@@ -19,6 +19,8 @@ async function loadScene(
   // The user may have locked the phone while the world was building.
   await waitUntilResumed?.();
   const scene = await createTempleScene(gl);
+  scene.relight(frame);
+  await new Promise(requestAnimationFrame);
   const renderScene = () => scene.render(frame);
   const drawFrame = () => presentFrame(renderScene);
   // The first frame compiles the shaders, which must happen while the surface is still covered.

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 
-import { DAY_PHASES, getPhaseWeight } from "./dayPhase";
+import { countCompletedBlends, DAY_PHASES, getPhaseWeight } from "./dayPhase";
 
 it.each([
   [0, "night"],
@@ -32,4 +32,14 @@ it("the weights sum to 1 at every minute", () => {
       DAY_PHASES.reduce((sum, phase) => sum + getPhaseWeight(phase, minute / 60), 0),
     ).toBeCloseTo(1);
   }
+});
+
+it.each([
+  [4.75, 0],
+  [5, 0.5],
+  [7.25, 2],
+  [16.75, 2],
+  [19.25, 4],
+])("by hour %d, %d blends are complete", (localHour, expected) => {
+  expect(countCompletedBlends(localHour)).toBe(expected);
 });

@@ -22,3 +22,11 @@ export function getPhaseWeight(phase: DayPhase, localHour: number): number {
   const weightAtMidnight = start > end ? 1 : 0;
   return weightAtMidnight + getBlendProgress(localHour, start) - getBlendProgress(localHour, end);
 }
+
+/** Counts the blends completed since midnight, with a fraction. Equal counts give equal light. */
+export function countCompletedBlends(localHour: number): number {
+  let blendCount = 0;
+  for (let index = 0; index < DAY_PHASES.length; index++)
+    blendCount += getBlendProgress(localHour, PHASE_HOURS[DAY_PHASES[index]!].start);
+  return blendCount;
+}

@@ -1,4 +1,4 @@
-import { type BufferGeometry, Group, type Material, Mesh, type Object3D } from "three";
+import { Group, Mesh, type Object3D } from "three";
 
 import { createGeometry, createMeshBuilder } from "./geometry/meshBuilder";
 import { createSpriteBuilder } from "./geometry/spriteBuilder";
@@ -9,7 +9,6 @@ import { addRocks } from "./landscape/rocks";
 import { addStreamSurface, addTerrain } from "./landscape/terrain";
 import { addForest, addGardenTrees } from "./landscape/trees";
 import { addUndergrowth } from "./landscape/undergrowth";
-import { RENDER_ORDER, type ScenePart } from "./scenePart";
 import { createMaterial, type Uniforms } from "./shaders/createMaterial";
 import { GROUND_PROGRAM } from "./shaders/ground";
 import { SOLID_PROGRAM, SOLID_SHADOW_PROGRAM } from "./shaders/solid";
@@ -59,23 +58,24 @@ const BATCHES: Batch[] = [
   ],
 ];
 
-/** Builds the static geometry, and adds meshes that share it to `shadowCasters`. */
-export function* buildScenery(
-  uniforms: Uniforms,
-  siteMap: SiteMap,
-  shadowCasters: Object3D,
-): Generator<void, ScenePart> {
+type Scenery = {
+  /** Ordered so that the depth test rejects most of the ground's hidden pixels. */
+  opaque: Object3D;
+  glows: Object3D;
+  /** Meshes that share the scenery's geometry and draw only its depth. */
+  shadowCasters: Object3D;
+  setFestival(isFestival: boolean): void;
+};
+
+export function* buildScenery(uniforms: Uniforms, siteMap: SiteMap): Generator<void, Scenery> {
   const solidMaterial = createMaterial(SOLID_PROGRAM, uniforms);
   const spriteMaterial = createMaterial(SPRITE_PROGRAM, uniforms);
   const solidShadowMaterial = createMaterial(SOLID_SHADOW_PROGRAM, uniforms);
   const spriteShadowMaterial = createMaterial(SPRITE_SHADOW_PROGRAM, uniforms);
   const glows = createSpriteBuilder();
   const sprites = createSpriteBuilder();
-  const object = new Group();
-
-  function createLayer(geometry: BufferGeometry, material: Material, renderOrder: number): Mesh {
-    return Object.assign(new Mesh(geometry, material), { renderOrder });
-  }
+  const opaque = new Group();
+  const shadowCasters = new Group();
 
   for (const batch of BATCHES) {
     const mesh = createMeshBuilder();
@@ -84,7 +84,7 @@ export function* buildScenery(
       yield;
     }
     const geometry = mesh.createGeometry();
-    object.add(new Mesh(geometry, solidMaterial));
+    opaque.add(new Mesh(geometry, solidMaterial));
     shadowCasters.add(new Mesh(geometry, solidShadowMaterial));
     yield;
   }
@@ -108,30 +108,23 @@ export function* buildScenery(
   );
   yield;
 
-  object.add(
-    festival,
-    createBuddha(uniforms),
-    createLayer(spriteGeometry, spriteMaterial, RENDER_ORDER.sprites),
-    createLayer(
-      createGeometry(addTerrain),
-      createMaterial(GROUND_PROGRAM, uniforms),
-      RENDER_ORDER.ground,
-    ),
-    createLayer(
-      createGeometry(addStreamSurface),
-      createMaterial(WATER_PROGRAM, uniforms),
-      RENDER_ORDER.ground,
-    ),
-    createLayer(glows.createGeometry(), createMaterial(GLOW_PROGRAM, uniforms), RENDER_ORDER.glows),
+  const ground = new Group().add(
+    new Mesh(createGeometry(addTerrain), createMaterial(GROUND_PROGRAM, uniforms)),
+    new Mesh(createGeometry(addStreamSurface), createMaterial(WATER_PROGRAM, uniforms)),
   );
-  festival.visible = false;
+  ground.name = "ground";
   return {
-    object,
-    update(frame) {
-      if (festival.visible === frame.isFestival) return;
-      festival.visible = frame.isFestival;
-      if (frame.isFestival) shadowCasters.add(festivalCaster);
-      else shadowCasters.remove(festivalCaster);
+    opaque: opaque.add(
+      festival,
+      createBuddha(uniforms),
+      new Mesh(spriteGeometry, spriteMaterial),
+      ground,
+    ),
+    glows: new Mesh(glows.createGeometry(), createMaterial(GLOW_PROGRAM, uniforms)),
+    shadowCasters: shadowCasters.add(festivalCaster),
+    setFestival(isFestival) {
+      festival.visible = isFestival;
+      festivalCaster.visible = isFestival;
     },
   };
 }

@@ -19,13 +19,11 @@ import { buildVisitors } from "./visitors/buildVisitors";
 export type World = {
   scene: Scene;
   update(frame: FrameState): void;
-  /** Does nothing unless the sun, the shadow casters or the renderer have changed. */
-  bakeShadows(renderer: WebGLRenderer): void;
+  /** Blends the hour's light, and draws the scenery into the shadow map. */
+  relight(renderer: WebGLRenderer, frame: FrameState): void;
   /** The world stays usable: the next render uploads it again. */
   releaseGpuResources(): void;
 };
-
-const RELIGHT_INTERVAL_HOURS = 5 / 3600;
 
 function disposeMeshes(root: Object3D): void {
   root.traverse((object) => {
@@ -54,38 +52,38 @@ export function* buildWorld(): Generator<void, World> {
     moonPhase: new Uniform(0),
   };
   yield;
-  const scenery = yield* buildScenery(uniforms, siteMap, shadowBaker.casters);
+  const scenery = yield* buildScenery(uniforms, siteMap);
   const visitors = yield* buildVisitors(uniforms);
   yield;
   const solidMaterial = createMaterial(SOLID_PROGRAM, uniforms);
   const parts = [
-    scenery,
-    visitors,
-    createSky(uniforms),
-    createFallingLeaves(uniforms),
     createBell(solidMaterial),
-    createIncense(solidMaterial, uniforms),
     createWalkMarker(solidMaterial),
+    createFallingLeaves(uniforms),
+    createSky(uniforms),
+    visitors,
+    createIncense(solidMaterial, uniforms),
   ];
-  const scene = new Scene().add(...parts.map((part) => part.object));
-  let lightingHour = Infinity;
+  // Opaque meshes are drawn in this order, and then transparent ones.
+  const scene = new Scene().add(scenery.opaque, ...parts.map((part) => part.object), scenery.glows);
 
   return {
     scene,
     update(frame) {
-      if (Math.abs(frame.localHour - lightingHour) >= RELIGHT_INTERVAL_HOURS) {
-        lightingHour = frame.localHour;
-        blendLighting(lighting, lightingHour);
-      }
+      scenery.setFestival(frame.isFestival);
       uniforms.time.value = frame.elapsedSeconds;
       uniforms.breeze.value = frame.isMotionReduced ? 0 : 1;
       uniforms.moonPhase.value = frame.moonPhase;
       for (let index = 0; index < parts.length; index++) parts[index]!.update(frame);
     },
-    bakeShadows: (renderer) => shadowBaker.bakeShadowMap(renderer, lighting.sunDirection.value),
+    relight(renderer, { localHour, isFestival }) {
+      blendLighting(lighting, localHour);
+      scenery.setFestival(isFestival);
+      shadowBaker.bakeShadowMap(renderer, scenery.shadowCasters, lighting.sunDirection.value);
+    },
     releaseGpuResources() {
       disposeMeshes(scene);
-      disposeMeshes(shadowBaker.casters);
+      disposeMeshes(scenery.shadowCasters);
       visitors.dispose();
       shadowBaker.dispose();
       for (const texture of Object.values(textures)) texture.value.dispose();

@@ -9,5 +9,11 @@ export function createRenderer(gl: WebGL2RenderingContext): WebGLRenderer {
     addEventListener() {},
     removeEventListener() {},
   };
-  return new WebGLRenderer({ context: gl, canvas: canvas as unknown as HTMLCanvasElement });
+  const renderer = new WebGLRenderer({
+    context: gl,
+    canvas: canvas as unknown as HTMLCanvasElement,
+  });
+  // The scene graph is already in draw order, and sorting would allocate in every frame.
+  renderer.sortObjects = false;
+  return renderer;
 }

@@ -1,5 +1,6 @@
 import { runInSlices } from "@/lib/runInSlices";
 
+import { countCompletedBlends } from "../lib/dayPhase";
 import type { Point } from "../lib/planGeometry";
 import { buildWorld, type World } from "./buildWorld";
 import { createCamera, pickGround, setCameraAspect, setCameraPose } from "./camera";
@@ -9,6 +10,11 @@ import type { FrameState } from "./frameState";
 export type TempleScene = {
   /** Takes the size of the drawing buffer. */
   resize(widthPixels: number, heightPixels: number): void;
+  /**
+   * Bakes the light and shadows if they are out of date, and returns whether it did. A bake costs
+   * about as much as a frame, and must precede the first one.
+   */
+  relight(frame: FrameState): boolean;
   /** Draws one frame. On expo-gl the caller then calls `gl.endFrameEXP()`. */
   render(frame: FrameState): void;
   /** The ground under a point of the last frame, given as fractions from its top left corner. */
@@ -29,6 +35,7 @@ export async function createTempleScene(gl: WebGL2RenderingContext): Promise<Tem
   const world = await loadWorld();
   const renderer = createRenderer(gl);
   const camera = createCamera();
+  let baked: { blendCount: number; isFestival: boolean } | undefined;
 
   function resize(widthPixels: number, heightPixels: number): void {
     renderer.setSize(widthPixels, heightPixels, false);
@@ -38,9 +45,15 @@ export async function createTempleScene(gl: WebGL2RenderingContext): Promise<Tem
   resize(gl.drawingBufferWidth, gl.drawingBufferHeight);
   return {
     resize,
+    relight(frame) {
+      const blendCount = countCompletedBlends(frame.localHour);
+      if (baked?.blendCount === blendCount && baked.isFestival === frame.isFestival) return false;
+      baked = { blendCount, isFestival: frame.isFestival };
+      world.relight(renderer, frame);
+      return true;
+    },
     render(frame) {
       world.update(frame);
-      world.bakeShadows(renderer);
       setCameraPose(camera, frame.camera);
       renderer.render(world.scene, camera);
     },

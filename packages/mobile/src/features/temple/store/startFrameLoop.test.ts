@@ -8,7 +8,7 @@ import { createTempleVisit } from "./templeVisit";
 /** Runs the loop on a simulated display and clock. Each frame takes `device.frameCostMs`. */
 function simulateDevice(frameCostMs: number, refreshRateHz = 60) {
   const refreshIntervalMs = 1000 / refreshRateHz;
-  const device = { frameCostMs, frameCount: 0, pixelRatio: 0 };
+  const device = { frameCostMs, frameCount: 0, pixelRatio: 0, isLightStale: false };
   const visit = createTempleVisit();
   let refreshIndex = 0;
   let handleRefresh: () => void;
@@ -19,6 +19,11 @@ function simulateDevice(frameCostMs: number, refreshRateHz = 60) {
     visit,
     resolution: createAdaptiveResolution(3),
     getBellLogSwing: () => 0,
+    relight() {
+      const hasBaked = device.isLightStale;
+      device.isLightStale = false;
+      return hasBaked;
+    },
     drawFrame() {
       device.frameCount += 1;
       refreshIndex += Math.floor(device.frameCostMs / refreshIntervalMs);
@@ -99,4 +104,19 @@ test("a single stall does not lower the resolution", () => {
   device.frameCostMs = 4;
   simulateSeconds(1);
   expect(device.pixelRatio).toBe(2);
+});
+
+test("a refresh that bakes shadows draws no frame", () => {
+  const { device, simulateSeconds } = simulateDevice(4, 30);
+  device.isLightStale = true;
+  simulateSeconds(1 / 30);
+  expect(device).toMatchObject({ isLightStale: false, frameCount: 0 });
+});
+
+test("shadows are not baked while the camera moves", () => {
+  const { device, visit, simulateSeconds } = simulateDevice(4);
+  device.isLightStale = true;
+  visit.setAxes(0, 0, 1);
+  simulateSeconds(1);
+  expect(device.isLightStale).toBe(true);
 });

@@ -7,6 +7,8 @@ type FrameLoopOptions = {
   visit: TempleVisit;
   resolution: AdaptiveResolution;
   getBellLogSwing: () => number;
+  /** Returns whether it baked new shadows. */
+  relight: (frame: FrameState) => boolean;
   drawFrame: () => void;
   onPixelRatioChange: (pixelRatio: number) => void;
 };
@@ -25,7 +27,7 @@ function getMotionChecksum({ camera, bellLogSwing }: FrameState): number {
 
 /** Steps the visit by real time on every display refresh, and returns a function that stops. */
 export function startFrameLoop(options: FrameLoopOptions): () => void {
-  const { visit, resolution, getBellLogSwing, drawFrame, onPixelRatioChange } = options;
+  const { visit, resolution, getBellLogSwing, relight, drawFrame, onPixelRatioChange } = options;
   let previousMs = performance.now();
   let previousChecksum = getMotionChecksum(visit.frame);
   let previousPixelRatio = 0;
@@ -45,14 +47,17 @@ export function startFrameLoop(options: FrameLoopOptions): () => void {
 
     visit.step(deltaMs / 1000, getBellLogSwing());
     const checksum = getMotionChecksum(visit.frame);
-    if (checksum !== previousChecksum) pacer.recordMotion(nowMs);
+    const hasMoved = checksum !== previousChecksum;
+    if (hasMoved) pacer.recordMotion(nowMs);
     previousChecksum = checksum;
 
     const pixelRatio = resolution.getPixelRatio(pacer.hasSettled(nowMs));
     if (pixelRatio !== previousPixelRatio) onPixelRatioChange(pixelRatio);
     previousPixelRatio = pixelRatio;
 
-    hasDrawn = pacer.isFrameDue(nowMs);
+    // A bake takes a whole refresh, so it waits for a still view, where a late frame does not show.
+    const hasBaked = !hasMoved && relight(visit.frame);
+    hasDrawn = !hasBaked && pacer.isFrameDue(nowMs);
     if (hasDrawn) drawFrame();
   }
 

@@ -3,9 +3,9 @@ import {
   LessEqualCompare,
   LinearFilter,
   Matrix4,
+  type Object3D,
   OrthographicCamera,
   RedFormat,
-  Scene,
   Uniform,
   UnsignedShortType,
   Vector3,
@@ -13,6 +13,7 @@ import {
   WebGLRenderTarget,
 } from "three";
 
+import type { Vector } from "../geometry/vector";
 import { SITE_MAP_AREA } from "../textures/siteMap";
 
 export const SHADOW_MAP_SIZE = 2048;
@@ -39,25 +40,15 @@ export function createShadowBaker() {
     0,
     3 * SHADOW_RADIUS,
   );
-  const casters = new Scene();
   const shadowMatrix = new Matrix4();
-  const bakedDirection = new Vector3();
-  let bakedRenderer: WebGLRenderer | undefined;
-  let bakedCasterCount = 0;
 
   return {
-    casters,
     uniforms: { shadowMap: new Uniform(depthTexture), shadowMatrix: new Uniform(shadowMatrix) },
-    bakeShadowMap(renderer: WebGLRenderer, sunDirection: Vector3): void {
-      const isCurrent =
-        renderer === bakedRenderer &&
-        casters.children.length === bakedCasterCount &&
-        sunDirection.equals(bakedDirection);
-      if (isCurrent) return;
-      bakedCasterCount = casters.children.length;
-      bakedRenderer = renderer;
-      bakedDirection.copy(sunDirection);
-      camera.position.copy(CENTRE).addScaledVector(sunDirection, 1.5 * SHADOW_RADIUS);
+    bakeShadowMap(renderer: WebGLRenderer, casters: Object3D, sunDirection: Vector): void {
+      camera.position
+        .fromArray(sunDirection)
+        .multiplyScalar(1.5 * SHADOW_RADIUS)
+        .add(CENTRE);
       camera.lookAt(CENTRE);
       renderer.setRenderTarget(target);
       renderer.render(casters, camera);
@@ -66,9 +57,6 @@ export function createShadowBaker() {
         .multiplyMatrices(CLIP_TO_TEXTURE, camera.projectionMatrix)
         .multiply(camera.matrixWorldInverse);
     },
-    dispose(): void {
-      bakedRenderer = undefined;
-      target.dispose();
-    },
+    dispose: () => target.dispose(),
   };
 }

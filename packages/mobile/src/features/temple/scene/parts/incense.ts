@@ -4,7 +4,7 @@ import { addLathe } from "../geometry/curvedSurfaces";
 import { createGeometry } from "../geometry/meshBuilder";
 import { ORIGIN } from "../geometry/vector";
 import { createSurface } from "../kit/surfaces";
-import { RENDER_ORDER, type ScenePart } from "../scenePart";
+import type { ScenePart } from "../scenePart";
 import { createMaterial, type Uniforms } from "../shaders/createMaterial";
 import { SMOKE_PROGRAM } from "../shaders/smoke";
 import { BURNER_MOUTH } from "../structures/offerings";
@@ -43,7 +43,6 @@ export function createIncense(material: Material, uniforms: Uniforms): ScenePart
     new PlaneGeometry(RIBBON.size, RIBBON.size, 1, RIBBON.segmentCount),
     createMaterial(SMOKE_PROGRAM, { ...uniforms, smokeHeightFraction }),
   );
-  smoke.renderOrder = RENDER_ORDER.glows;
   const object = new Group().add(new Mesh(stick, material), smoke.translateY(height + emberHeight));
   object.position.set(...BURNER_MOUTH);
   return {

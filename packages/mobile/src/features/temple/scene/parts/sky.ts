@@ -7,7 +7,7 @@ import { createSpriteBuilder, type Sprite } from "../geometry/spriteBuilder";
 import { addScaled, FULL_TURN, getRadial } from "../geometry/vector";
 import { createRidgeGeometry } from "../landscape/ridges";
 import { MOON_DIRECTION } from "../lighting/presets";
-import { RENDER_ORDER, type ScenePart } from "../scenePart";
+import type { ScenePart } from "../scenePart";
 import { createMaterial, type Program, type Uniforms } from "../shaders/createMaterial";
 import { MOON_PROGRAM, RIDGE_PROGRAM, SKY_PROGRAM, STAR_PROGRAM } from "../shaders/sky";
 
@@ -42,13 +42,8 @@ function createSpriteGeometry(sprites: Sprite[]): BufferGeometry {
 
 /** Everything beyond the forest: ridges, sky, stars and the moon. */
 export function createSky(uniforms: Uniforms): ScenePart {
-  function createLayer(
-    geometry: BufferGeometry,
-    program: Program,
-    renderOrder = RENDER_ORDER.sky,
-  ): Mesh {
+  function createLayer(geometry: BufferGeometry, program: Program): Mesh {
     return Object.assign(new Mesh(geometry, createMaterial(program, uniforms)), {
-      renderOrder,
       frustumCulled: false,
     });
   }
@@ -59,7 +54,7 @@ export function createSky(uniforms: Uniforms): ScenePart {
   );
   return {
     object: new Group().add(
-      createLayer(createRidgeGeometry(), RIDGE_PROGRAM, RENDER_ORDER.ridges),
+      createLayer(createRidgeGeometry(), RIDGE_PROGRAM),
       createLayer(new BoxGeometry(), SKY_PROGRAM),
       nightSky,
     ),

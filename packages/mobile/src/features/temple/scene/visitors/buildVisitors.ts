@@ -18,9 +18,10 @@ import {
   getLoopSeconds,
   sampleTimeline,
 } from "../../lib/visitorTimeline";
-import { RENDER_ORDER, type ScenePart } from "../scenePart";
+import type { ScenePart } from "../scenePart";
 import { createMaterial, type Uniforms } from "../shaders/createMaterial";
 import { FOOTPRINT_PROGRAM, VISITOR_PROGRAM } from "../shaders/visitor";
+import { sortByDistance } from "../sortByDistance";
 import { createFigure, type Figure, type Outfit } from "./figure";
 
 const MONK: Outfit = {
@@ -52,7 +53,6 @@ function createVisitor(
     figure.getTransition("stand", "stand"),
     createMaterial(VISITOR_PROGRAM, { ...uniforms, postureBlend }),
   );
-  mesh.renderOrder = RENDER_ORDER.visitors;
   return {
     mesh,
     figure,
@@ -93,10 +93,11 @@ export function* buildVisitors(
     visitors.length,
   );
   footprints.frustumCulled = false;
+  const figureGroup = new Group().add(...visitors.map(({ mesh }) => mesh));
   const pose = createVisitorPose();
 
   return {
-    object: new Group().add(footprints, ...visitors.map(({ mesh }) => mesh)),
+    object: new Group().add(footprints, figureGroup),
     update(frame) {
       footprints.count = 0;
       for (let index = 0; index < visitors.length; index++) {
@@ -116,6 +117,8 @@ export function* buildVisitors(
         footprint.setXYZW(footprints.count++, pose.x, y, pose.z, liveIndex < 0 ? 0 : 1);
       }
       footprint.needsUpdate = true;
+      // A figure fades near the camera, so those behind it must be drawn first.
+      sortByDistance(figureGroup.children, frame.camera);
     },
     dispose: () => figures.forEach((figure) => figure.dispose()),
   };
