@@ -6,6 +6,7 @@ import { getPlaylistDurationSec, getTrackStartsSec, type Track } from "./playlis
 import { STREAM_FILES } from "./soundFiles";
 import { SOUND_DURATIONS_SEC, type SoundId } from "./sounds";
 import { getRunningContext } from "./web/audioContext";
+import { createExclusivePlayer } from "./web/createExclusivePlayer";
 import { createMediaPlayer } from "./web/createMediaPlayer";
 import { createTimelinePlayer, type Clip } from "./web/createTimelinePlayer";
 import { loadSoundBuffer } from "./web/loadSoundBuffer";
@@ -72,6 +73,6 @@ export function createDeviceAudioDriver(): AudioDriver {
     createRhythmPlayer: async (bpm, onStatus) =>
       createTimelinePlayer(await buildRhythmTimeline(bpm), onStatus),
     createPlaylistPlayer: (tracks, onStatus) =>
-      addMediaSession(createTimelinePlayer(buildPlaylistTimeline(tracks), onStatus)),
+      addMediaSession(createExclusivePlayer(buildPlaylistTimeline(tracks), onStatus)),
   };
 }

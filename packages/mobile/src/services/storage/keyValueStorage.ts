@@ -3,4 +3,6 @@ export type KeyValueStorage = {
   setItem: (key: string, value: string) => Promise<void>;
   removeItem: (key: string) => Promise<void>;
   getAllKeys: () => Promise<readonly string[]>;
+  /** Reports each key that another browser tab sets. Phones run one instance of the app. */
+  addExternalWriteListener?: (onWrite: (key: string) => void) => void;
 };

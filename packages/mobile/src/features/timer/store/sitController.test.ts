@@ -1,4 +1,4 @@
-import { expect, it } from "vitest";
+import { expect, it, vi } from "vitest";
 
 import { getActiveMeditations } from "@/store/activeMeditations";
 
@@ -131,6 +131,46 @@ it("does not replace a sit that another tab has started", async () => {
   await phone.advanceTime(300);
 
   expect(await phone.readSessions()).toMatchObject([{ durationSec: 300 }]);
+});
+
+async function logSitInOtherTab() {
+  const phone = createFakePhone();
+  const tab = await startSit(phone, { durationMin: 1 });
+  await phone.advanceTime(59);
+  // Moves past the end without running this tab's timers.
+  vi.setSystemTime(Date.now() + 1100);
+  const otherTab = await launchTimer(phone);
+  await tab.controller.restoreSit();
+  return { tab, otherTab };
+}
+
+it("keeps ringing the ending bell of a sit that another tab has logged", async () => {
+  const { tab } = await logSitInOtherTab();
+  expect(getActiveMeditations(tab.runtime).getState().isSitActive).toBe(true);
+});
+
+it("shows the result of a sit that another tab has logged", async () => {
+  const { tab } = await logSitInOtherTab();
+  expect(tab.controller.store.getState().result).toEqual({ durationSec: 60, outcome: "logged" });
+});
+
+it("dismisses its result when another tab starts a sit", async () => {
+  const { tab, otherTab } = await logSitInOtherTab();
+  await otherTab.controller.startSit(buildConfig());
+  await tab.controller.restoreSit();
+
+  expect(tab.controller.store.getState().result).toBeNull();
+});
+
+it("stops the bells of a sit that another tab has ended early", async () => {
+  const phone = createFakePhone();
+  const { controller } = await startSit(phone, { durationMin: 3 });
+  await phone.advanceTime(100);
+  await (await launchTimer(phone)).controller.endSit();
+  await controller.restoreSit();
+  await phone.advanceTime(200);
+
+  expect(listBellTimesSec(phone)).toEqual([0]);
 });
 
 it("counts as active until the ending bell has decayed", async () => {

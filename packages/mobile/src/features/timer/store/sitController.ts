@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import { createTaskQueue } from "@/lib/createTaskQueue";
+import { getIsoMonth } from "@/lib/isoMonth";
 import type { MeditationResult } from "@/lib/practice/meditationResult";
 import { getPracticeDate } from "@/lib/practice/practiceSession";
 import { getActiveMeditations } from "@/store/activeMeditations";
@@ -31,7 +32,7 @@ function createSitController(runtime: AppRuntime) {
     isAudioInterrupted: false,
   }));
   const enqueue = createTaskQueue();
-  let bells: { originMs: number; scheduler: BellScheduler } | null = null;
+  let bells: { sit: Sit; scheduler: BellScheduler } | null = null;
   let isRinging = false;
 
   function publishActivity(): void {
@@ -47,6 +48,7 @@ function createSitController(runtime: AppRuntime) {
 
   function startBells(sit: Sit, fromPositionSec: number | null): void {
     stopBells();
+    store.setState({ result: null });
     isRinging = true;
     const scheduler = startBellScheduler(runtime, sit, {
       fromPositionSec,
@@ -59,7 +61,7 @@ function createSitController(runtime: AppRuntime) {
         publishActivity();
       },
     });
-    bells = { originMs: sit.originMs, scheduler };
+    bells = { sit, scheduler };
   }
 
   function applyTransition(transition: (sit: Sit, nowMs: number) => Sit, nowMs = Date.now()) {
@@ -70,13 +72,24 @@ function createSitController(runtime: AppRuntime) {
     return sitDocument.update((sit) => (sit?.id === id ? null : sit));
   }
 
+  /** Every open browser tab reaches the end of a sit, and the first to do so logs and clears it. */
+  async function showResultFromOtherTab(): Promise<void> {
+    const sit = bells?.sit;
+    if (!sit || isRunning(sit, Date.now()) || store.getState().result) return;
+    const sessions = await runtime.practiceLog.readMonth(getIsoMonth(sit.localDate));
+    const session = sessions.find(({ id }) => id === sit.id);
+    if (session)
+      store.setState({ result: { durationSec: session.durationSec, outcome: "logged" } });
+  }
+
   // The session has the sit's id, so repeating this after a kill cannot log it twice.
   function logEndedSit(): Promise<void> {
     return enqueue(async () => {
       // Another browser tab may have paused or ended the sit.
       await sitDocument.synchronize();
       const sit = sitDocument.getValue();
-      if (!sit || getPhase(sit, Date.now()) !== "ended") return;
+      if (!sit) return showResultFromOtherTab();
+      if (getPhase(sit, Date.now()) !== "ended") return;
       const result = await logMeditation(runtime.recorder, buildSitSession(sit, Date.now()));
       store.setState({ result });
       // Keeping an unsaved sit lets the next launch log it.
@@ -90,7 +103,7 @@ function createSitController(runtime: AppRuntime) {
     if (!sit || !isRunning(sit, Date.now())) {
       // A sit that has just been logged may still be ringing its ending bell.
       if (!store.getState().result) stopBells();
-    } else if (bells?.originMs === sit.originMs) {
+    } else if (bells?.sit.originMs === sit.originMs) {
       bells.scheduler.recoverAudio();
     } else {
       startBells(sit, null);
@@ -98,6 +111,9 @@ function createSitController(runtime: AppRuntime) {
   }
 
   sitDocument.store.subscribe(publishActivity);
+  runtime.services.storage.addExternalWriteListener?.((key) => {
+    if (key.startsWith(ACTIVE_SIT_DOCUMENT.keyPrefix)) void restoreSit();
+  });
 
   return {
     store,
@@ -117,7 +133,6 @@ function createSitController(runtime: AppRuntime) {
         pausedAtMs: null,
         endedAtMs: null,
       };
-      store.setState({ result: null });
       startBells(sit, 0);
       await sitDocument.update((storedSit) => storedSit ?? sit);
       const activeSit = sitDocument.getValue();

@@ -3,7 +3,11 @@ import { getRunningContext } from "./audioContext";
 
 export type Clip = { buffer: AudioBuffer; startSec: number };
 
-type Timeline = { loadClips: () => Promise<Clip[]>; durationSec: number; isLooping?: boolean };
+export type Timeline = {
+  loadClips: () => Promise<Clip[]>;
+  durationSec: number;
+  isLooping?: boolean;
+};
 
 function scheduleClips(output: GainNode, clips: Clip[], fromSec: number, loop: boolean) {
   const { context } = output;
