@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { Announcement } from "@/components/ui/announcement/Announcement";
 import { Page } from "@/components/ui/page/Page";
+import { useBlockReload } from "@/hooks/useBlockReload";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useSetting } from "@/hooks/useSetting";
 import { showSnack } from "@/store/snackStore";
 
-import { useBackupController, useBackupState } from "../hooks/useBackup";
+import { useBackupController, useBackupState, useIsBackupBusy } from "../hooks/useBackup";
 import { getPreferencesToRestore, getTitleKey, type ImportPreview } from "../lib/importPreview";
 import { BackupActions } from "./BackupActions";
 import { ImportResultCard } from "./ImportResultCard";
@@ -26,6 +27,7 @@ export function BackupScreen({ onRemindersRestored }: BackupScreenProps) {
   const lastImport = useBackupState("lastImport");
   const hasOnboarded = useSetting("hasOnboarded");
   const goBack = useGoBack("/");
+  useBlockReload(useIsBackupBusy() || preview !== null);
   useEffect(() => controller.clearPreviewAndError, [controller]);
 
   async function confirmImport(confirmedPreview: ImportPreview): Promise<void> {

@@ -7,6 +7,7 @@ import { ChipGroup } from "@/components/ui/chip/ChipGroup";
 import { Field } from "@/components/ui/field/Field";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
 import { FormSheet } from "@/components/ui/sheet/FormSheet";
+import { useBlockReload } from "@/hooks/useBlockReload";
 import {
   isCountedType,
   MAX_NOTE_LENGTH,
@@ -36,6 +37,8 @@ export function SessionSheet({ title, original, onClose }: SessionSheetProps) {
   const form = { ...createSessionForm(original), ...changes };
   const result = applySessionForm(form, original);
   const invalidFields = hasSubmitted && "invalidFields" in result ? result.invalidFields : [];
+  const hasUnsavedChanges = Object.keys(changes).length > 0;
+  useBlockReload(hasUnsavedChanges);
 
   function updateForm(update: Partial<SessionForm>): void {
     setChanges((current) => ({ ...current, ...update }));
@@ -48,12 +51,7 @@ export function SessionSheet({ title, original, onClose }: SessionSheetProps) {
   }
 
   return (
-    <FormSheet
-      isOpen
-      title={title}
-      hasUnsavedChanges={Object.keys(changes).length > 0}
-      onClose={onClose}
-    >
+    <FormSheet isOpen title={title} hasUnsavedChanges={hasUnsavedChanges} onClose={onClose}>
       <DateStepper date={form.localDate} onChange={(localDate) => updateForm({ localDate })} />
       <ChipGroup
         label={t("log.kind")}

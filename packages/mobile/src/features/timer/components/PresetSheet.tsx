@@ -6,6 +6,7 @@ import { Field } from "@/components/ui/field/Field";
 import { ButtonRow } from "@/components/ui/pill-button/ButtonRow";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
 import { FormSheet } from "@/components/ui/sheet/FormSheet";
+import { useBlockReload } from "@/hooks/useBlockReload";
 import { useDocument } from "@/hooks/useDocument";
 import { upsertById } from "@/lib/upsertById";
 import { showSnack } from "@/store/snackStore";
@@ -37,6 +38,8 @@ export function PresetSheet({ draft, onSave, onClose }: PresetSheetProps) {
   const name = parsePresetName(nameText);
   const config = parseTimerForm(form);
   const isNameChanged = nameText !== draft.name;
+  const hasUnsavedChanges = isNameChanged || !shallow(form, draft.form);
+  useBlockReload(hasUnsavedChanges);
 
   const storePreset = (preset: TimerPreset) =>
     void update((current) => upsertById(current, preset));
@@ -65,7 +68,7 @@ export function PresetSheet({ draft, onSave, onClose }: PresetSheetProps) {
     <FormSheet
       isOpen
       title={draft.isNew ? t("timer.presets.add") : t("common.edit")}
-      hasUnsavedChanges={isNameChanged || !shallow(form, draft.form)}
+      hasUnsavedChanges={hasUnsavedChanges}
       onClose={onClose}
       testID="preset-sheet"
     >

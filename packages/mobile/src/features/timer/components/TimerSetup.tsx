@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Columns } from "@/components/ui/columns/Columns";
 import { Page } from "@/components/ui/page/Page";
 import { Panel } from "@/components/ui/panel/Panel";
+import { useBlockReload } from "@/hooks/useBlockReload";
 import { useFormatters } from "@/i18n/useFormatters";
 
 import { useTimerSetup } from "../hooks/useTimerSetup";
@@ -20,6 +21,9 @@ export function TimerSetup({ otherMeditation }: { otherMeditation: ReactNode }) 
   const { config: storedConfig, updateSetup } = useTimerSetup();
   const [editedForm, setEditedForm] = useState<TimerForm | null>(null);
   const form = editedForm ?? buildTimerForm(storedConfig, formatDigits);
+  const parsedConfig = parseTimerForm(form);
+  // Only a valid form is stored.
+  useBlockReload(parsedConfig === null);
 
   function changeForm(nextForm: TimerForm): void {
     setEditedForm(nextForm);
@@ -32,7 +36,7 @@ export function TimerSetup({ otherMeditation }: { otherMeditation: ReactNode }) 
       title={t("practice.timer.title")}
       parentRoute="/practice"
       width="wide"
-      footer={<StartButton config={parseTimerForm(form)} />}
+      footer={<StartButton config={parsedConfig} />}
       testID="timer-setup"
     >
       {otherMeditation}

@@ -1,9 +1,11 @@
+import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 
 import { getTextStyle } from "@/components/ui/app-text/getTextStyle";
 import { Glyph } from "@/components/ui/glyph/Glyph";
 import { RoundButton } from "@/components/ui/round-button/RoundButton";
+import { useBlockReload } from "@/hooks/useBlockReload";
 import { useLayout } from "@/hooks/useLayout";
 import { useLanguage } from "@/i18n/useLanguage";
 import { createThemedStyles } from "@/theme/createThemedStyles";
@@ -23,6 +25,7 @@ export function SearchInput({ value, onChange, onFocus, onSubmit }: SearchInputP
   const { colors } = useTheme();
   const language = useLanguage();
   const { isCompact } = useLayout();
+  useBlockReload(useIsFocused() && value !== "");
   return (
     <View>
       <TextInput
