@@ -24,7 +24,7 @@ export function App({ runtime }: { runtime: AppRuntime }) {
   const [hasLoadedFonts, fontError] = useFonts(FONT_FILES);
 
   useEffect(() => {
-    void runtime.settings.synchronize().then(() => setHasReadSettings(true));
+    void runtime.settings.load().then(() => setHasReadSettings(true));
     void runtime.recorder.recoverDrafts();
   }, [runtime]);
 

@@ -11,6 +11,15 @@ async function openTwoTabs() {
   return { tab, otherTab: createTestRuntime({ storage }) };
 }
 
+it("reads the settings once at start-up", async () => {
+  const storage = createFakeStorage();
+  const readKeys: string[] = [];
+  storage.interceptors.beforeRead = (key) => readKeys.push(key);
+  await createTestRuntime({ storage }).settings.load();
+
+  expect(readKeys).toEqual(["settings/v1/0"]);
+});
+
 it("reloads a setting that another tab has changed", async () => {
   const { tab, otherTab } = await openTwoTabs();
   await otherTab.settings.update((settings) => ({ ...settings, traditionId: "tibet" }));

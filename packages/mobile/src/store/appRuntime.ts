@@ -24,7 +24,7 @@ export function createAppRuntime(services: Services) {
     if (!documentsByKey.has(definition.keyPrefix)) {
       const document = createStoredDocument(definition, services.storage, storageHealth);
       documentsByKey.set(definition.keyPrefix, document);
-      void document.synchronize();
+      void document.load();
     }
     return documentsByKey.get(definition.keyPrefix) as StoredDocument<Value>;
   }

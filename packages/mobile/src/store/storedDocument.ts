@@ -2,6 +2,7 @@ import * as v from "valibot";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { createTaskQueue } from "@/lib/createTaskQueue";
+import { memoizeAsync } from "@/lib/memoizeAsync";
 import { classifyWriteError } from "@/services/storage/classifyWriteError";
 import type { KeyValueStorage } from "@/services/storage/keyValueStorage";
 import { readValidated } from "@/services/storage/readValidated";
@@ -20,6 +21,8 @@ type Updater<Value> = (current: Value) => Value;
 export type StoredDocument<Value> = {
   store: StoreApi<{ value: Value; isLoaded: boolean }>;
   getValue: () => Value;
+  /** Synchronizes on the first call, and returns the same promise afterwards. */
+  load: () => Promise<boolean>;
   /** Reads storage and writes pending updates. Resolves to false if either step fails. */
   synchronize: () => Promise<boolean>;
   /**
@@ -39,6 +42,7 @@ export function createStoredDocument<Value>(
   const store = createStore(() => ({ value: defaultValue, isLoaded: false }));
   const enqueue = createTaskQueue();
   const pendingUpdaters: Updater<Value>[] = [];
+  const load = memoizeAsync<void, boolean>(synchronize);
 
   function applyPendingUpdaters(value: Value): Value {
     return pendingUpdaters.reduce((current, updater) => updater(current), value);
@@ -105,5 +109,5 @@ export function createStoredDocument<Value>(
     });
   }
 
-  return { store, getValue: () => store.getState().value, synchronize, update, clear };
+  return { store, getValue: () => store.getState().value, load, synchronize, update, clear };
 }
