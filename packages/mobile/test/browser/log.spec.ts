@@ -18,6 +18,16 @@ test("adding past practice closes a gap in the streak", async ({ page }) => {
   await expect(page.getByTestId("log-streak")).toHaveText("3");
 });
 
+test("practice added by hand shows no time of day", async ({ page }) => {
+  await openApp(page, "/day/2027-01-07", { now, sessions });
+  await page.getByTestId("session-add").click();
+  await page.getByTestId("session-count").fill("216");
+  await page.getByTestId("session-save").click();
+  const rows = page.getByTestId("session-row");
+  await expect(rows).toHaveCount(2);
+  await expect(rows.filter({ hasText: /\d:\d\d/ })).toHaveText([/108.*13:00/]);
+});
+
 test("an out-of-range count shows its limits and keeps the typed text", async ({ page }) => {
   await openApp(page, "/log", { now, sessions });
   await page.getByTestId("session-edit").click();

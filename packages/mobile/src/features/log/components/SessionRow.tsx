@@ -11,6 +11,8 @@ import { useFormatters } from "@/i18n/useFormatters";
 import type { PracticeSession } from "@/lib/practice/practiceSession";
 import { SPACE } from "@/theme/tokens";
 
+import { hasKnownStartTime } from "../lib/hasKnownStartTime";
+
 type SessionRowProps = { session: PracticeSession; onEdit: () => void; onDelete: () => void };
 
 export function SessionRow({ session, onEdit, onDelete }: SessionRowProps) {
@@ -29,9 +31,11 @@ export function SessionRow({ session, onEdit, onDelete }: SessionRowProps) {
         <AppText variant="label" style={styles.title}>
           {title}
         </AppText>
-        <AppText variant="caption" color="muted">
-          {formatTime(start.getHours(), start.getMinutes())}
-        </AppText>
+        {hasKnownStartTime(session) && (
+          <AppText variant="caption" color="muted">
+            {formatTime(start.getHours(), start.getMinutes())}
+          </AppText>
+        )}
         {phrase && (
           <AppText variant="caption" color="muted" language={phrase.language}>
             {phrase.text}

@@ -8,6 +8,8 @@ import {
 } from "@/lib/practice/practiceSession";
 import { MS_PER_DAY } from "@/lib/timeUnits";
 
+import { MANUAL_ID_PREFIX } from "./hasKnownStartTime";
+
 export const COUNT_RANGE: IntegerRange = { min: 1, max: 1_000_000 };
 export const MINUTES_RANGE: IntegerRange = { min: 1, max: 1440 };
 
@@ -24,11 +26,15 @@ export type SessionFormResult =
   | { session: PracticeSession }
   | { invalidFields: ("count" | "minutes")[] };
 
-/** The starting point of a manual entry: noon on `localDate`, but never in the future. */
-export function createBlankSession(id: string, localDate: IsoDate, nowMs: number): PracticeSession {
+/** A new manual entry. Its placeholder start is noon on `localDate`, but never in the future. */
+export function createBlankSession(
+  uuid: string,
+  localDate: IsoDate,
+  nowMs: number,
+): PracticeSession {
   const startedAt = new Date(Math.min(nowMs, getLocalEpochMs(localDate, 12, 0))).toISOString();
   return {
-    id,
+    id: MANUAL_ID_PREFIX + uuid,
     type: "mala",
     startedAt,
     endedAt: startedAt,
