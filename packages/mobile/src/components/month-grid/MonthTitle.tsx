@@ -7,6 +7,7 @@ import { getFirstDate, type IsoMonth } from "@/lib/isoMonth";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTROL_SIZE, RADIUS, SPACE } from "@/theme/tokens";
 
+import { ChangeAnnouncement } from "../change-announcement/ChangeAnnouncement";
 import { AppText } from "../ui/app-text/AppText";
 import { Glyph } from "../ui/glyph/Glyph";
 
@@ -21,19 +22,19 @@ export function MonthTitle({ month, subtitle, onPress, testID }: MonthTitleProps
   const { formatDate } = useFormatters();
   const { isCompact } = useLayout();
   const styles = useStyles();
+  const title = formatDate(getFirstDate(month), "monthYear");
   const content = (
     <>
       <View style={styles.row}>
         <AppText
           role="heading"
           aria-level={2}
-          aria-live="polite"
           variant={isCompact ? "captionBold" : "subheading"}
           align="center"
           style={styles.text}
           testID={testID}
         >
-          {formatDate(getFirstDate(month), "monthYear")}
+          {title}
         </AppText>
         {onPress && <Glyph name="chevron-down" size={16} color="muted" />}
       </View>
@@ -41,15 +42,21 @@ export function MonthTitle({ month, subtitle, onPress, testID }: MonthTitleProps
     </>
   );
 
-  if (!onPress) return <View style={styles.title}>{content}</View>;
   return (
-    <Pressable
-      role="button"
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.title, pressed && styles.pressed]}
-    >
-      {content}
-    </Pressable>
+    <>
+      {onPress ? (
+        <Pressable
+          role="button"
+          onPress={() => onPress()}
+          style={({ pressed }) => [styles.title, pressed && styles.pressed]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View style={styles.title}>{content}</View>
+      )}
+      <ChangeAnnouncement value={month} text={title} />
+    </>
   );
 }
 

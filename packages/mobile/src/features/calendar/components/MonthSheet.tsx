@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { ChangeAnnouncement } from "@/components/change-announcement/ChangeAnnouncement";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { Chip } from "@/components/ui/chip/Chip";
 import { RoundButton } from "@/components/ui/round-button/RoundButton";
@@ -41,9 +42,7 @@ export function MonthSheet({ month, onChange, onClose }: MonthSheetProps) {
           disabled={year <= parseIsoDate(SUPPORTED_RANGE.from).year}
           onPress={() => setYear(year - 1)}
         />
-        <AppText aria-live="polite" variant="title">
-          {formatDigits(year)}
-        </AppText>
+        <AppText variant="title">{formatDigits(year)}</AppText>
         <RoundButton
           variant="washed"
           glyph="chevron-right"
@@ -51,6 +50,7 @@ export function MonthSheet({ month, onChange, onClose }: MonthSheetProps) {
           disabled={year >= parseIsoDate(SUPPORTED_RANGE.to).year}
           onPress={() => setYear(year + 1)}
         />
+        <ChangeAnnouncement value={year} text={formatDigits(year)} />
       </View>
       <View role="radiogroup" aria-label={formatDigits(year)} style={styles.months}>
         {options.map((option) => (

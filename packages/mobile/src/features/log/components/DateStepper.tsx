@@ -2,6 +2,7 @@ import { addDays, type IsoDate } from "@pinegate/calendar/civilDate";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { ChangeAnnouncement } from "@/components/change-announcement/ChangeAnnouncement";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { RoundButton } from "@/components/ui/round-button/RoundButton";
 import { useToday } from "@/hooks/useToday";
@@ -17,6 +18,7 @@ export function DateStepper({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
+  const dateText = formatDate(date, "full");
   return (
     <View style={styles.row}>
       <RoundButton
@@ -25,8 +27,8 @@ export function DateStepper({
         label={t("log.previousDay")}
         onPress={() => onChange(addDays(date, -1))}
       />
-      <AppText variant="label" align="center" aria-live="polite" style={styles.date}>
-        {formatDate(date, "full")}
+      <AppText variant="label" align="center" style={styles.date}>
+        {dateText}
       </AppText>
       <RoundButton
         variant="washed"
@@ -35,6 +37,7 @@ export function DateStepper({
         disabled={date >= today}
         onPress={() => onChange(addDays(date, 1))}
       />
+      <ChangeAnnouncement value={date} text={dateText} />
     </View>
   );
 }

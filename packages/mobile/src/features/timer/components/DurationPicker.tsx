@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 
+import { ChangeAnnouncement } from "@/components/change-announcement/ChangeAnnouncement";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { getTextStyle } from "@/components/ui/app-text/getTextStyle";
 import { Chip } from "@/components/ui/chip/Chip";
@@ -21,12 +22,16 @@ const NUMERAL_SIZE = 60;
 
 export function DurationPicker({ form, onChange }: TimerFormProps) {
   const { t } = useTranslation();
-  const { formatDigits } = useFormatters();
+  const { formatDigits, formatDuration } = useFormatters();
   const { colors } = useTheme();
   const styles = useStyles();
   const numeralStyle = getTextStyle("display", useLanguage(), NUMERAL_SIZE / getFontScale());
   const durationMin = form.isOpenEnded ? null : parseNumberField(form, "durationMin");
   const isInvalid = durationMin === null && !form.isOpenEnded;
+  const caption = isInvalid
+    ? t("common.numberRange", DURATION_MIN_RANGE)
+    : t(form.isOpenEnded ? "timer.noEndHint" : "timer.duration");
+  const spokenText = durationMin === null ? caption : formatDuration(durationMin * 60);
 
   const setText = (text: string) => onChange({ ...form, durationMin: text, isOpenEnded: false });
   const setMinutes = (minutes: number) => setText(formatDigits(minutes));
@@ -61,16 +66,10 @@ export function DurationPicker({ form, onChange }: TimerFormProps) {
           onPress={() => setMinutes(stepDuration(form.durationMin, 1))}
         />
       </View>
-      <AppText
-        aria-live="polite"
-        variant="caption"
-        color={isInvalid ? "critical" : "muted"}
-        align="center"
-      >
-        {isInvalid
-          ? t("common.numberRange", DURATION_MIN_RANGE)
-          : t(form.isOpenEnded ? "timer.noEndHint" : "timer.duration")}
+      <AppText variant="caption" color={isInvalid ? "critical" : "muted"} align="center">
+        {caption}
       </AppText>
+      <ChangeAnnouncement value={spokenText} text={spokenText} />
       <View role="radiogroup" aria-label={t("timer.duration")} style={styles.chips}>
         {COMMON_DURATIONS_MIN.map((minutes) => (
           <Chip
