@@ -46,6 +46,24 @@ test("undoing a deletion restores the streak", async ({ page }) => {
   await expect(page.getByTestId("log-streak")).toHaveText("3");
 });
 
+test("deleting a day's only session replaces its totals with the empty state", async ({ page }) => {
+  await openApp(page, "/log", { now, sessions });
+  await page.getByTestId("session-delete").click();
+  await expect(page.getByText("No practice is logged for this day.")).toBeVisible();
+  await expect(page.getByTestId("log-today-mala")).toHaveCount(0);
+});
+
+test("the week chart shows the minutes of each day with practice", async ({ page }) => {
+  await openApp(page, "/log", { now, sessions: [...sessions, buildSession()] });
+  await expect(page.getByTestId("log-chart-value")).toHaveText(["5", "5", "10"]);
+});
+
+test("the month chart's scale line shows the largest daily total", async ({ page }) => {
+  await openApp(page, "/log", { now, sessions: [...sessions, buildSession()] });
+  await page.getByTestId("log-period-month").click();
+  await expect(page.getByTestId("log-chart-scale")).toHaveText("10 min");
+});
+
 for (const [path, loadedCellTestID] of [
   ["/log", "log-2027-01-08"],
   ["/calendar", "calendar-2027-01-08"],

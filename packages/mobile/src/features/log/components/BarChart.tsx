@@ -2,34 +2,71 @@ import type { IsoDate } from "@pinegate/calendar/civilDate";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text/AppText";
+import { useLayout } from "@/hooks/useLayout";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, SPACE } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import type { ChartBar } from "../lib/chartBars";
+import { MonthAxis, WeekAxis } from "./ChartAxes";
 
 type BarChartProps = {
   bars: ChartBar[];
-  /** The number of bars that share one axis label. */
-  barsPerLabel: number;
-  formatLabel: (date: IsoDate) => string;
+  period: "week" | "month";
+  selectedDate: IsoDate;
+  /** Names the unit that `formatBarValue` omits. */
+  unitLabel: string;
+  formatBarValue: (total: number) => string;
+  formatScaleValue: (total: number) => string;
   description: string;
 };
 
 const PLOT_HEIGHT = 132;
+/** A longer number is wider than a bar's column on a small phone. */
+const MAX_BAR_VALUE_LENGTH = 6;
 
-export function BarChart({ bars, barsPerLabel, formatLabel, description }: BarChartProps) {
+/** Shows each bar's value where there is room, and otherwise a scale line at the tallest bar. */
+export function BarChart({
+  bars,
+  period,
+  selectedDate,
+  unitLabel,
+  formatBarValue,
+  formatScaleValue,
+  description,
+}: BarChartProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const maxTotal = Math.max(1, ...bars.map(({ total }) => total));
-  const labelledBars = bars.filter(
-    (_, index) => index % barsPerLabel === 0 && index + barsPerLabel <= bars.length,
-  );
+  const { isCompact } = useLayout();
+  const dates = bars.map(({ date }) => date);
+  const maxTotal = Math.max(...bars.map(({ total }) => total));
+  const hasBarValues =
+    period === "week" && !isCompact && formatBarValue(maxTotal).length <= MAX_BAR_VALUE_LENGTH;
+  const hasScaleLine = !hasBarValues && maxTotal > 0;
   return (
     <View accessible role="img" aria-label={description} testID="log-chart">
-      <View style={styles.plot}>
-        {bars.map(({ date, segments }) => (
+      <AppText variant="tinyBold" color="muted" testID="log-chart-scale">
+        {hasScaleLine ? formatScaleValue(maxTotal) : unitLabel}
+      </AppText>
+      <View
+        style={[
+          styles.plot,
+          hasBarValues && styles.plotWithValues,
+          hasScaleLine && styles.scaleLine,
+        ]}
+      >
+        {bars.map(({ date, total, segments }) => (
           <View key={date} style={styles.column}>
+            {hasBarValues && total > 0 && (
+              <AppText
+                variant={date === selectedDate ? "tinyBold" : "tiny"}
+                color={date === selectedDate ? "text" : "muted"}
+                align="center"
+                testID="log-chart-value"
+              >
+                {formatBarValue(total)}
+              </AppText>
+            )}
             <View style={styles.bar}>
               {segments.map(({ type, value }) => (
                 <View
@@ -45,26 +82,25 @@ export function BarChart({ bars, barsPerLabel, formatLabel, description }: BarCh
           </View>
         ))}
       </View>
-      <View style={styles.axis}>
-        {labelledBars.map(({ date }) => (
-          <AppText
-            key={date}
-            variant="tinyBold"
-            color="muted"
-            align={barsPerLabel === 1 ? "center" : "start"}
-            style={{ width: `${(100 * barsPerLabel) / bars.length}%` }}
-          >
-            {formatLabel(date)}
-          </AppText>
-        ))}
-      </View>
+      {period === "week" ? (
+        <WeekAxis dates={dates} selectedDate={selectedDate} />
+      ) : (
+        <MonthAxis dates={dates} />
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  plot: { flexDirection: "row", alignItems: "flex-end", height: PLOT_HEIGHT },
-  column: { flex: 1, alignItems: "center" },
+  plot: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    minHeight: PLOT_HEIGHT,
+    marginVertical: SPACE.xs,
+  },
+  plotWithValues: { minHeight: PLOT_HEIGHT + SPACE.xxl },
+  scaleLine: { borderTopWidth: 1, borderColor: colors.rule },
+  column: { flex: 1, alignItems: "center", gap: SPACE.xs },
   bar: {
     flexDirection: "column-reverse",
     width: "64%",
@@ -74,5 +110,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.small,
     backgroundColor: colors.rule,
   },
-  axis: { flexDirection: "row", marginTop: SPACE.sm },
 }));

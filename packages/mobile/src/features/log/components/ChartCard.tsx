@@ -1,4 +1,4 @@
-import { getWeekday, type IsoDate, parseIsoDate } from "@pinegate/calendar/civilDate";
+import type { IsoDate } from "@pinegate/calendar/civilDate";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -25,20 +25,22 @@ const PERIODS = ["week", "month"] as const;
 /** Charts the week or month that contains `date`. */
 export function ChartCard({ date, totalsByDate }: { date: IsoDate; totalsByDate: TotalsByDate }) {
   const { t } = useTranslation();
-  const { formatDate, formatDigits, formatDuration, formatNumber, formatWeekday } = useFormatters();
+  const { formatDate, formatDuration, formatNumber } = useFormatters();
   const firstWeekday = useFirstWeekday();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>("week");
   const [chosenMetric, setChosenMetric] = useState<ChartMetric | null>(null);
 
-  const isWeek = period === "week";
-  const dates = isWeek
-    ? getWeekDates(date, firstWeekday)
-    : buildMonthWeeks(getIsoMonth(date), firstWeekday)
-        .flat()
-        .filter((cell) => cell !== null);
+  const dates =
+    period === "week"
+      ? getWeekDates(date, firstWeekday)
+      : buildMonthWeeks(getIsoMonth(date), firstWeekday)
+          .flat()
+          .filter((cell) => cell !== null);
   const metric = chosenMetric ?? getDefaultMetric(dates, totalsByDate);
   const bars = buildChartBars(dates, totalsByDate, metric);
-  const formatValue = metric === "time" ? formatDuration : formatNumber;
+  const periodTotal = bars.reduce((sum, { total }) => sum + total, 0);
+  const isTime = metric === "time";
+  const formatValue = isTime && periodTotal > 0 ? formatDuration : formatNumber;
   const rangeText = [dates[0] ?? date, dates.at(-1) ?? date]
     .map((end) => formatDate(end, "dayMonth"))
     .join(" – ");
@@ -46,10 +48,9 @@ export function ChartCard({ date, totalsByDate }: { date: IsoDate; totalsByDate:
     .filter(({ total }) => total > 0)
     .map((bar) => `${formatDate(bar.date, "dayMonth")}: ${formatValue(bar.total)}`);
 
-  function formatAxisLabel(barDate: IsoDate): string {
-    return isWeek
-      ? formatWeekday(getWeekday(barDate), "narrow")
-      : formatDigits(parseIsoDate(barDate).day);
+  function formatMinutes(durationSec: number): string {
+    const minuteCount = Math.floor(durationSec / 60);
+    return minuteCount > 0 ? formatNumber(minuteCount) : formatDuration(durationSec);
   }
 
   return (
@@ -62,15 +63,14 @@ export function ChartCard({ date, totalsByDate }: { date: IsoDate; totalsByDate:
           onChange={setPeriod}
           testIDPrefix="log-period"
         />
-        <Figure
-          value={formatValue(bars.reduce((sum, { total }) => sum + total, 0))}
-          caption={rangeText}
-          testID="log-chart-total"
-        />
+        <Figure value={formatValue(periodTotal)} caption={rangeText} testID="log-chart-total" />
         <BarChart
           bars={bars}
-          barsPerLabel={isWeek ? 1 : 7}
-          formatLabel={formatAxisLabel}
+          period={period}
+          selectedDate={date}
+          unitLabel={t(isTime ? "log.minutes" : "log.count")}
+          formatBarValue={isTime ? formatMinutes : formatNumber}
+          formatScaleValue={formatValue}
           description={[rangeText, ...barDescriptions].join(", ")}
         />
         <Segments

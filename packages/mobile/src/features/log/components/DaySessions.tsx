@@ -19,7 +19,7 @@ import { createBlankSession } from "../lib/sessionForm";
 import { SessionRow } from "./SessionRow";
 import { SessionSheet } from "./SessionSheet";
 
-export function DaySessions({ date }: { date: IsoDate }) {
+export function DaySessions({ date, title }: { date: IsoDate; title?: string }) {
   const { t } = useTranslation();
   const { createId } = useServices();
   const { deleteSession } = useSessionActions();
@@ -36,7 +36,7 @@ export function DaySessions({ date }: { date: IsoDate }) {
   if (isFuture && !sessions?.length) return null;
   return (
     <>
-      <RowGroup title={t("common.screens.practice")}>
+      <RowGroup title={title ?? t("common.screens.practice")}>
         {!sessions && <Spinner />}
         {sessions?.length === 0 && (
           <AppText color="muted" style={styles.padded}>

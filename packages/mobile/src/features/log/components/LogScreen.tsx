@@ -26,6 +26,8 @@ function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
   const [chosenDate, setChosenDate] = useState<IsoDate | null>(null);
   const date = chosenDate ?? today;
   const isToday = date === today;
+  const dayTitle = isToday ? t("common.today") : formatDate(date, "full");
+  const dayTotals = totalsByDate[date];
 
   return (
     <Columns
@@ -43,12 +45,14 @@ function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
             }
             testIDPrefix="log"
           />
-          <TotalsGroup
-            title={isToday ? t("common.today") : formatDate(date, "full")}
-            totals={totalsByDate[date]}
-            testIDPrefix={isToday ? "log-today" : "log-day"}
-          />
-          <DaySessions date={date} />
+          {dayTotals && (
+            <TotalsGroup
+              title={dayTitle}
+              totals={dayTotals}
+              testIDPrefix={isToday ? "log-today" : "log-day"}
+            />
+          )}
+          <DaySessions date={date} title={dayTotals ? undefined : dayTitle} />
         </>
       }
       secondary={
