@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmBox } from "@/components/ui/confirm-box/ConfirmBox";
+import { Glyph } from "@/components/ui/glyph/Glyph";
 import { ListRow } from "@/components/ui/list-row/ListRow";
 import { RowGroup } from "@/components/ui/list-row/RowGroup";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
@@ -30,7 +31,7 @@ export function ResetDataGroup() {
     <>
       <RowGroup>
         <ListRow
-          glyph="trash-2"
+          leading={<Glyph name="trash-2" color="critical" />}
           title={t("backup.reset.title")}
           onPress={() => setIsConfirming(true)}
           testID="reset-data"
