@@ -53,7 +53,7 @@ export function OnboardingScreen({ reminderOptions }: { reminderOptions: ReactNo
           <PillButton
             variant="bare"
             label={t("onboarding.restore")}
-            onPress={() => router.push("/backup")}
+            onPress={() => router.navigate("/backup")}
             testID="onboarding-restore"
           />
         ) : (
