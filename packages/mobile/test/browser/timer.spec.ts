@@ -11,14 +11,22 @@ async function expectNoAxeViolations(page: Page): Promise<void> {
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 }
 
+async function pressEndAfterFiveMinutes(page: Page): Promise<void> {
+  await page.getByTestId("timer-start").click();
+  await expect(page.getByTestId("meditation-label")).toHaveText("Settling");
+  await page.clock.fastForward("05:10");
+  await expect(page.getByTestId("meditation-label")).not.toHaveText("Settling");
+  await page.getByTestId("meditation-end").click();
+}
+
 test("a sit schedules its start, interval and ending bells on the audio clock", async ({
   page,
 }) => {
   const readProbe = await installAudioProbe(page);
   await openApp(page, "/practice/timer");
   await page.getByTestId("timer-duration").fill("2");
-  await page.getByLabel("Settling time (seconds)").fill("1");
-  await page.getByLabel("Interval bell (minutes)").fill("1");
+  await page.getByRole("textbox", { name: "Settling time (seconds)" }).fill("1");
+  await page.getByRole("textbox", { name: "Interval bell (minutes)" }).fill("1");
   await page.getByTestId("timer-start").click();
 
   await expect.poll(async () => (await readProbe()).peakLevel).toBeGreaterThan(0.05);
@@ -54,10 +62,48 @@ test("a sit under a minute says that it was not logged", async ({ page }) => {
   );
 });
 
+test.describe("pressing End five minutes into a timed sit", () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, "/practice/timer", { now: NOW });
+    await pressEndAfterFiveMinutes(page);
+  });
+
+  test("logs the five minutes when confirmed", async ({ page }) => {
+    await page.getByTestId("confirm-accept").click();
+    await expect(page.getByTestId("meditation-outcome")).toHaveText("Saved to your log.");
+
+    await page.goto("/log");
+    await expect(page.getByTestId("log-today-meditation")).toHaveText("5");
+  });
+
+  test("leaves the sit running when cancelled", async ({ page }) => {
+    await page.getByTestId("confirm-cancel").click();
+
+    await expect(page.getByRole("dialog")).toBeHidden();
+    await expect(page.getByTestId("meditation-label")).toHaveText("Remaining");
+  });
+});
+
+test("a sit with no set end ends without confirmation", async ({ page }) => {
+  await openApp(page, "/practice/timer", { now: NOW });
+  await page.getByRole("radio", { name: "No set end" }).click();
+  await pressEndAfterFiveMinutes(page);
+
+  await expect(page.getByTestId("meditation-outcome")).toHaveText("Saved to your log.");
+});
+
+test("an interval option sets the interval without typing", async ({ page }) => {
+  const name = "Interval bell (minutes)";
+  await openApp(page, "/practice/timer");
+  await page.getByRole("radiogroup", { name }).getByRole("radio", { name: "10" }).click();
+
+  await expect(page.getByRole("textbox", { name })).toHaveValue("10");
+});
+
 test("an out-of-range number keeps its text and names the range", async ({ page }) => {
   await openApp(page, "/practice/timer");
   await page.getByTestId("timer-duration").fill("241");
-  await page.getByLabel("Settling time (seconds)").fill("301");
+  await page.getByRole("textbox", { name: "Settling time (seconds)" }).fill("301");
 
   await expect(page.getByText("Enter a whole number from 1 to 240.")).toBeVisible();
   await expect(page.getByText("Enter a whole number from 0 to 300.")).toBeVisible();

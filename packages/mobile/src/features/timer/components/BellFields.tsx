@@ -20,6 +20,9 @@ import { parseTimerForm } from "../lib/timerForm";
 import { NumberField } from "./NumberField";
 import type { TimerFormProps } from "./timerFormProps";
 
+const COMMON_INTERVALS_MIN = [5, 10, 15, 30];
+const COMMON_SETTLE_TIMES_SEC = [10, 20, 30, 60];
+
 export function BellFields({ form, onChange }: TimerFormProps) {
   const { t } = useTranslation();
   const { formatDigits } = useFormatters();
@@ -81,9 +84,16 @@ export function BellFields({ form, onChange }: TimerFormProps) {
         onChange={onChange}
         name="intervalMin"
         label={t("timer.interval")}
+        commonValues={COMMON_INTERVALS_MIN}
         hint={isIntervalIgnored ? t("timer.intervalIgnored") : undefined}
       />
-      <NumberField form={form} onChange={onChange} name="settleSec" label={t("timer.settle")} />
+      <NumberField
+        form={form}
+        onChange={onChange}
+        name="settleSec"
+        label={t("timer.settle")}
+        commonValues={COMMON_SETTLE_TIMES_SEC}
+      />
     </>
   );
 }

@@ -1,26 +1,101 @@
 import { useTranslation } from "react-i18next";
+import { TextInput, View } from "react-native";
 
-import { Field } from "@/components/ui/field/Field";
+import { AlertText } from "@/components/ui/announcement/AlertText";
+import { AppText } from "@/components/ui/app-text/AppText";
+import { getTextStyle } from "@/components/ui/app-text/getTextStyle";
+import { Segments } from "@/components/ui/segments/Segments";
+import { useFormatters } from "@/i18n/useFormatters";
+import { useLanguage } from "@/i18n/useLanguage";
+import { createThemedStyles } from "@/theme/createThemedStyles";
+import { getFontScale } from "@/theme/fontScale";
+import { CONTROL_SIZE, RADIUS, SPACE } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
 import { NUMBER_FIELD_RANGES, parseNumberField, type NumberFieldName } from "../lib/timerForm";
 import type { TimerFormProps } from "./timerFormProps";
 
-type NumberFieldProps = TimerFormProps & { name: NumberFieldName; label: string; hint?: string };
+type NumberFieldProps = TimerFormProps & {
+  name: NumberFieldName;
+  label: string;
+  /** Offered after Off as options that need no keyboard. */
+  commonValues: number[];
+  hint?: string;
+};
 
-export function NumberField({ form, onChange, name, label, hint }: NumberFieldProps) {
+const INPUT_WIDTH = 72;
+
+export function NumberField({ form, onChange, name, label, commonValues, hint }: NumberFieldProps) {
   const { t } = useTranslation();
-  const isValid = parseNumberField(form, name) !== null;
+  const { formatDigits } = useFormatters();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const textStyle = getTextStyle("heading", useLanguage());
+  const parsedValue = parseNumberField(form, name);
+  const isInvalid = parsedValue === null;
+  const setText = (text: string) => onChange({ ...form, [name]: text });
+
   return (
-    <Field
-      label={label}
-      hint={hint}
-      error={isValid ? undefined : t("common.numberRange", NUMBER_FIELD_RANGES[name])}
-      placeholder={t("common.off")}
-      inputMode="numeric"
-      enterKeyHint="done"
-      selectTextOnFocus
-      value={form[name]}
-      onChangeText={(text) => onChange({ ...form, [name]: text })}
-    />
+    <View style={styles.field}>
+      <View style={styles.header}>
+        <AppText variant="label" style={styles.label}>
+          {label}
+        </AppText>
+        <TextInput
+          aria-label={label}
+          aria-invalid={isInvalid}
+          inputMode="numeric"
+          enterKeyHint="done"
+          selectTextOnFocus
+          placeholder={formatDigits(0)}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.brand}
+          value={form[name]}
+          onChangeText={setText}
+          style={[
+            textStyle,
+            styles.input,
+            { width: INPUT_WIDTH * getFontScale() },
+            isInvalid && styles.invalid,
+          ]}
+        />
+      </View>
+      {isInvalid && (
+        <AlertText variant="caption" color="critical">
+          {t("common.numberRange", NUMBER_FIELD_RANGES[name])}
+        </AlertText>
+      )}
+      <Segments
+        label={label}
+        options={[
+          { value: 0, label: t("common.off") },
+          ...commonValues.map((value) => ({ value, label: formatDigits(value) })),
+        ]}
+        value={parsedValue}
+        onChange={(value) => setText(value ? formatDigits(value) : "")}
+      />
+      {hint ? (
+        <AppText variant="caption" color="muted">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: SPACE.sm },
+  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.sm },
+  label: { flexGrow: 1, flexBasis: "60%" },
+  input: {
+    minHeight: CONTROL_SIZE.regular,
+    padding: 0,
+    borderRadius: RADIUS.field,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    backgroundColor: colors.raised,
+    color: colors.brand,
+    textAlign: "center",
+  },
+  invalid: { borderColor: colors.critical },
+}));

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { MeditationControls } from "@/components/meditation/MeditationControls";
 import { MeditationDial } from "@/components/meditation/MeditationDial";
 import { MeditationPage } from "@/components/meditation/MeditationPage";
 import { AlertText } from "@/components/ui/announcement/AlertText";
@@ -12,6 +11,7 @@ import { useSitClock } from "../hooks/useSitClock";
 import { getRingProgress } from "../lib/getRingProgress";
 import { getSitReading } from "../lib/getSitReading";
 import type { Sit } from "../lib/sit";
+import { SitControls } from "./SitControls";
 import { SitFigures } from "./SitFigures";
 
 export function RunningSit({ sit }: { sit: Sit }) {
@@ -23,14 +23,7 @@ export function RunningSit({ sit }: { sit: Sit }) {
   return (
     <MeditationPage
       title={t("practice.timer.title")}
-      controls={
-        <MeditationControls
-          isPaused={label === "paused"}
-          onPause={controller.pauseSit}
-          onResume={controller.resumeSit}
-          onEnd={controller.endSit}
-        />
-      }
+      controls={<SitControls sit={sit} nowMs={nowMs} />}
       testID="timer-running"
     >
       <MeditationDial
