@@ -105,7 +105,8 @@ test("an out-of-range number keeps its text and names the range", async ({ page 
   await page.getByTestId("timer-duration").fill("241");
   await page.getByRole("textbox", { name: "Settling time (seconds)" }).fill("301");
 
-  await expect(page.getByText("Enter a whole number from 1 to 240.")).toBeVisible();
+  // The second match is the screen reader's announcement.
+  await expect(page.getByText("Enter a whole number from 1 to 240.").first()).toBeVisible();
   await expect(page.getByText("Enter a whole number from 0 to 300.")).toBeVisible();
   await expect(page.getByTestId("timer-duration")).toHaveValue("241");
   await expect(page.getByTestId("timer-start")).toBeDisabled();
