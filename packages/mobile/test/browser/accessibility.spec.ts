@@ -1,6 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
 import { expect, test } from "../support/appTest";
+import { findBrokenWords } from "../support/findBrokenWords";
 import { findOverflowingText } from "../support/findOverflowingText";
 import { openApp, setTextScale } from "../support/openApp";
 import { FULL_TOUR, runPointerTour, runTour } from "../support/screenTour";
@@ -89,6 +90,17 @@ test.describe("with 200% text on a 320x568 screen", () => {
       await runPointerTour(page, FULL_TOUR, async (name) => {
         expect.soft(await findOverflowingText(page), name).toEqual([]);
       });
+    });
+  }
+
+  for (const [locale, path, word] of [
+    ["fr", "/log", "Prosternations"],
+    ["es", "/practice", "Temporizador"],
+  ] as const) {
+    test(`${path} in ${locale} keeps "${word}" on one line`, async ({ page }) => {
+      await openApp(page, path, { settings: { locale } });
+      await page.getByText(word).first().waitFor();
+      expect(await findBrokenWords(page)).not.toContain(word);
     });
   }
 

@@ -1,4 +1,6 @@
-import { Pressable } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
+
+import { useLayout } from "@/hooks/useLayout";
 
 import { Glyph } from "../ui/glyph/Glyph";
 import { useRowStyles } from "../ui/list-row/useRowStyles";
@@ -13,14 +15,19 @@ type PhraseRowProps = {
 };
 
 export function PhraseRow({ phrase, onPress, isSelected, testID }: PhraseRowProps) {
-  const styles = useRowStyles();
+  const rowStyles = useRowStyles();
+  const { isCompact } = useLayout();
   return (
     <Pressable
       role={isSelected === undefined ? "button" : "radio"}
       aria-checked={isSelected}
       onPress={() => onPress()}
       testID={testID}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        rowStyles.row,
+        isCompact && styles.compactRow,
+        pressed && rowStyles.pressed,
+      ]}
     >
       <PhraseText phrase={phrase} />
       {isSelected && <Glyph name="check" color="brand" />}
@@ -28,3 +35,7 @@ export function PhraseRow({ phrase, onPress, isSelected, testID }: PhraseRowProp
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  compactRow: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
+});

@@ -15,7 +15,7 @@ export function PhraseText({ phrase }: { phrase: PhraseContent }) {
   const { isCompact } = useLayout();
   const { text, language, romanisation, meaningKey } = phrase;
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, isCompact && styles.fullWidth]}>
       <AppText
         variant="subheading"
         fontSize={romanisation && !isCompact ? 21 : undefined}
@@ -46,5 +46,6 @@ export function PhraseText({ phrase }: { phrase: PhraseContent }) {
 
 const styles = StyleSheet.create({
   column: { flex: 1, alignItems: "flex-start" },
+  fullWidth: { minWidth: "100%" },
   text: { maxWidth: "100%" },
 });

@@ -7,6 +7,11 @@ import { Sheet } from "@/components/ui/sheet/Sheet";
 
 import LICENCES from "../data/licences.json";
 
+/** Browsers do not wrap at the slash of a scoped package, so this adds a zero-width space. */
+function allowBreakAfterScope(packageName: string): string {
+  return packageName.replace("/", "/\u200b");
+}
+
 export function LicenceList() {
   const [selected, setSelected] = useState<(typeof LICENCES)[number] | null>(null);
   return (
@@ -15,7 +20,7 @@ export function LicenceList() {
         {LICENCES.map((entry) => (
           <ListRow
             key={entry.name}
-            title={entry.name}
+            title={allowBreakAfterScope(entry.name)}
             titleLanguage="en"
             detail={entry.licence}
             detailLanguage="en"

@@ -84,7 +84,13 @@ export function AccumulationCard({ accumulation, progress, onEdit }: Accumulatio
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    alignItems: "center",
+    gap: SPACE.md,
+  },
   count: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.sm },
   figures: {
     flexDirection: "row",

@@ -34,7 +34,7 @@ export function GuidedCard({ meditationId, disabled, onPress }: GuidedCardProps)
       <View style={styles.row}>
         <View style={styles.text}>
           <View style={styles.titleRow}>
-            <AppText variant="subheading" style={styles.title}>
+            <AppText variant={isCompact ? "label" : "subheading"} style={styles.title}>
               {t(`guided.${meditationId}.title`)}
             </AppText>
             <AppText variant="captionBold" color="brand">

@@ -5,6 +5,7 @@ import { MarkIcon } from "@/components/marks/MarkIcon";
 import { PRACTICE_MARKS } from "@/components/marks/practiceMarks";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { RowGroup } from "@/components/ui/list-row/RowGroup";
+import { useLayout } from "@/hooks/useLayout";
 import { useFormatters } from "@/i18n/useFormatters";
 import { isCountedType, PRACTICE_TYPES } from "@/lib/practice/practiceSession";
 import type { PracticeTotals } from "@/lib/practice/practiceTotals";
@@ -15,6 +16,7 @@ type TotalsGroupProps = { title: string; totals: PracticeTotals; testIDPrefix: s
 /** One row for each type, which is also the legend of the month's marks. */
 export function TotalsGroup({ title, totals, testIDPrefix }: TotalsGroupProps) {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const { formatNumber } = useFormatters();
   return (
     <RowGroup title={title}>
@@ -25,7 +27,7 @@ export function TotalsGroup({ title, totals, testIDPrefix }: TotalsGroupProps) {
         return (
           <View key={type} accessible style={styles.row}>
             <MarkIcon mark={PRACTICE_MARKS[type]} />
-            <AppText style={styles.name}>
+            <AppText style={[styles.name, isCompact && styles.compactName]}>
               {isCountedType(type) ? typeName : t("log.inMinutes", { practice: typeName })}
             </AppText>
             <AppText
@@ -47,8 +49,11 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    justifyContent: "flex-end",
     columnGap: SPACE.md,
     paddingVertical: SPACE.sm,
   },
   name: { flex: 1, minWidth: "50%" },
+  // Leaves no room for the value, which wraps below the name.
+  compactName: { minWidth: "85%" },
 });

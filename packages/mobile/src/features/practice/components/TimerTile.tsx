@@ -5,6 +5,7 @@ import Svg, { Circle, Path } from "react-native-svg";
 
 import { AppText } from "@/components/ui/app-text/AppText";
 import { Glyph } from "@/components/ui/glyph/Glyph";
+import { useLayout } from "@/hooks/useLayout";
 import { useIsRightToLeft } from "@/i18n/useIsRightToLeft";
 import { LIGHT_PALETTE } from "@/theme/palettes";
 import { PRESSED_TRANSFORM, RADIUS, SPACE, THEMES } from "@/theme/tokens";
@@ -19,6 +20,7 @@ const RIDGE_PATHS = [
 /** A night landscape, which keeps the light palette's pine green in both themes. */
 export function TimerTile() {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const isRightToLeft = useIsRightToLeft();
   return (
     <ThemeContext value={THEMES.light}>
@@ -35,14 +37,15 @@ export function TimerTile() {
             viewBox="0 0 640 132"
             preserveAspectRatio="xMaxYMax slice"
           >
-            <Circle cx={574} cy={48} r={24} fill={LIGHT_PALETTE.highlight} />
+            {/* A large title would overlap the moon and lose its contrast. */}
+            {!isCompact && <Circle cx={574} cy={48} r={24} fill={LIGHT_PALETTE.highlight} />}
             {["#3a775f", "#1c503e", "#12382b"].map((fill, index) => (
               <Path key={fill} d={RIDGE_PATHS[index]} fill={fill} />
             ))}
           </Svg>
         </View>
         <Glyph name="timer" size={30} color="brandLabel" />
-        <AppText variant="heading" color="brandLabel">
+        <AppText variant={isCompact ? "subheading" : "heading"} color="brandLabel">
           {t("practice.timer.title")}
         </AppText>
         <AppText variant="caption" color="brandLabel">

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { Emblem } from "@/components/emblem/Emblem";
 import { AppText } from "@/components/ui/app-text/AppText";
+import { useLayout } from "@/hooks/useLayout";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS, SPACE } from "@/theme/tokens";
 
@@ -12,6 +13,7 @@ import { useIsOnline } from "../hooks/useIsOnline";
 
 export function Banner() {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const styles = useStyles();
   const isOnline = useIsOnline();
   const entitlement = useEntitlement();
@@ -19,7 +21,7 @@ export function Banner() {
   if (!isFocused || !isOnline || !entitlement || entitlement.adFree) return null;
   return (
     <View style={styles.banner} testID="banner">
-      <Emblem size={32} />
+      {!isCompact && <Emblem size={32} />}
       <AppText variant="caption" color="muted" style={styles.text}>
         {t("subscription.banner")}
       </AppText>
