@@ -7,6 +7,7 @@ import { readValidated } from "@/services/storage/readValidated";
 
 import type { StorageHealth } from "../storageHealth";
 import type { PracticeLog } from "./practiceLog";
+import { createSessionMover, MOVE_KEY_PREFIX } from "./sessionMover";
 import { decodeSession, encodeSession, sessionRowSchema } from "./sessionRows";
 
 const DRAFT_KEY_PREFIX = "draft/v1/";
@@ -28,6 +29,7 @@ export function createPracticeRecorder(
   health: StorageHealth,
 ) {
   const enqueue = createTaskQueue();
+  const { replaceSession, recoverMove } = createSessionMover(storage, log);
   // Holds only the latest write for each session, so slow storage skips intermediate counts.
   const pendingWrites = new Map<string, PendingWrite>();
   const ownDraftKeys = new Set<string>();
@@ -89,10 +91,12 @@ export function createPracticeRecorder(
     );
   }
 
+  /** Commits the drafts and completes the moves that a killed process left. */
   async function recoverDrafts(): Promise<void> {
     try {
       for (const key of await storage.getAllKeys()) {
         if (key.startsWith(DRAFT_KEY_PREFIX) && !ownDraftKeys.has(key)) await recoverDraft(key);
+        if (key.startsWith(MOVE_KEY_PREFIX)) await recoverMove(key);
       }
       health.clearFailure(DRAFT_KEY_PREFIX);
     } catch {
@@ -122,6 +126,7 @@ export function createPracticeRecorder(
     /** Removes a session's draft and its log entry, whichever exist. */
     deleteSession: (session: PracticeSession) =>
       scheduleWrite(session.id, { action: "delete", session }),
+    replaceSession,
     recoverDrafts,
     discardAllDrafts,
   };

@@ -29,7 +29,7 @@ type SessionSheetProps = { title: string; original: PracticeSession; onClose: ()
 
 export function SessionSheet({ title, original, onClose }: SessionSheetProps) {
   const { t } = useTranslation();
-  const { saveSession } = useSessionActions();
+  const { replaceSession } = useSessionActions();
   const [changes, setChanges] = useState<Partial<SessionForm>>({});
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
@@ -47,7 +47,7 @@ export function SessionSheet({ title, original, onClose }: SessionSheetProps) {
   function submitForm(): void {
     setHasSubmitted(true);
     if ("session" in result)
-      saveSession(result.session, original).then(onClose, () => setHasSaveFailed(true));
+      replaceSession(original, result.session).then(onClose, () => setHasSaveFailed(true));
   }
 
   return (

@@ -1,20 +1,12 @@
 import { useTranslation } from "react-i18next";
 
 import { useRuntime } from "@/hooks/useRuntime";
-import { getIsoMonth } from "@/lib/isoMonth";
 import type { PracticeSession } from "@/lib/practice/practiceSession";
 import { showSnack } from "@/store/snackStore";
 
 export function useSessionActions() {
   const { t } = useTranslation();
   const { practiceLog, recorder } = useRuntime();
-
-  async function saveSession(session: PracticeSession, original: PracticeSession): Promise<void> {
-    // Saving before deleting means that a failure in between cannot lose the session.
-    await practiceLog.saveSessions([session]);
-    if (getIsoMonth(session.localDate) !== getIsoMonth(original.localDate))
-      await practiceLog.deleteSessions([original]);
-  }
 
   function deleteSession(session: PracticeSession): void {
     const undoAction = {
@@ -27,5 +19,5 @@ export function useSessionActions() {
     );
   }
 
-  return { saveSession, deleteSession };
+  return { replaceSession: recorder.replaceSession, deleteSession };
 }
