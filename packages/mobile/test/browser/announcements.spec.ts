@@ -10,19 +10,16 @@ function getAnnouncements(page: Page) {
   return page.getByRole("status").filter({ hasText: /./ });
 }
 
-test("the calendar announces a month only once it is turned", async ({ page }) => {
+test("the calendar announces its month and year only when they change", async ({ page }) => {
   await openApp(page, "/calendar", { now });
   await expect(page.getByTestId("calendar-month")).toBeVisible();
   await expect(getAnnouncements(page)).toHaveCount(0);
   await page.getByRole("button", { name: "Next month" }).click();
   await expect(getAnnouncements(page)).toHaveText("February 2027");
-});
 
-test("the month sheet announces a year step", async ({ page }) => {
-  await openApp(page, "/calendar", { now });
   await page.getByTestId("calendar-month").click();
   await page.getByRole("button", { name: "Next year" }).click();
-  await expect(getAnnouncements(page)).toHaveText("2028");
+  await expect(getAnnouncements(page).last()).toHaveText("2028");
 });
 
 test("the session form announces a date step", async ({ page }) => {

@@ -21,7 +21,7 @@ function listAudibility(tabs: Tab[]): Promise<boolean[]> {
 async function openSitInTwoTabs(page: Page): Promise<[Tab, Tab]> {
   const firstTab = await probeTab(page);
   await openApp(page, "/practice/timer");
-  await page.getByLabel("Settling time (seconds)").fill("300");
+  await page.getByRole("textbox", { name: "Settling time (seconds)" }).fill("300");
   await page.getByTestId("timer-start").click();
   await waitForScheduledBells(firstTab);
 
