@@ -1,8 +1,9 @@
 // Sculpts the statue as a distance field, and writes a simplified mesh to assets/temple/buddha.json.
 import { writeFileSync } from "node:fs";
 
-import { MeshoptSimplifier } from "meshoptimizer";
+import { MeshoptEncoder, MeshoptSimplifier } from "meshoptimizer";
 
+import { encodeDeltas } from "../../src/features/temple/scene/geometry/deltaEncoding";
 import { addScaled, type Vector } from "../../src/features/temple/scene/geometry/vector";
 import { clamp } from "../../src/lib/clamp";
 import { BODY } from "./buddha/body";
@@ -12,6 +13,8 @@ import { HEAD } from "./buddha/head";
 
 const TRIANGLE_COUNT = 7500;
 const CELL_SIZE = 0.0035;
+const POSITION_PRECISION = 0.0005;
+const SHADING_PRECISION = 0.02;
 const OCCLUSION_RANGES = [0.006, 0.014, 0.03, 0.06, 0.1];
 const statue = blendFields(0.008, BODY, HEAD);
 
@@ -27,10 +30,6 @@ function getExposure(point: Vector, normal: Vector): number {
 function getImportance([, y, z]: Vector): number {
   if (z < -0.04) return 0.05;
   return y > 0.66 && y < 0.89 ? 2 : 1;
-}
-
-function roundValues(values: number[], digitCount: number): number[] {
-  return values.map((value) => Number(value.toFixed(digitCount)));
 }
 
 const { points, indices } = extractSurface(
@@ -57,20 +56,27 @@ const [simplified] = MeshoptSimplifier.simplifyWithAttributes(
   1,
 );
 const keptVertices = [...new Set(simplified)];
+await MeshoptEncoder.ready;
+// This renumbers `simplified` in place so that neighbours have close indices, which keeps deltas small.
+const [newIndices] = MeshoptEncoder.reorderMesh(simplified, true, true);
+keptVertices.sort((left, right) => newIndices[left]! - newIndices[right]!);
 
 const model = {
-  positions: roundValues(
-    keptVertices.flatMap((vertex) => points[vertex]!),
-    4,
+  positions: encodeDeltas(
+    keptVertices.map((vertex) => points[vertex]!),
+    POSITION_PRECISION,
   ),
-  normals: roundValues(
-    keptVertices.flatMap((vertex) => normals[vertex]!),
-    2,
+  normals: encodeDeltas(
+    keptVertices.map((vertex) => normals[vertex]!),
+    SHADING_PRECISION,
   ),
-  exposures: roundValues(
-    keptVertices.map((vertex) => getExposure(points[vertex]!, normals[vertex]!)),
-    2,
+  exposures: encodeDeltas(
+    keptVertices.map((vertex) => [getExposure(points[vertex]!, normals[vertex]!)]),
+    SHADING_PRECISION,
   ),
-  indices: Array.from(simplified, (vertex) => keptVertices.indexOf(vertex)),
+  indices: encodeDeltas(
+    Array.from(simplified, (vertex) => [vertex]),
+    1,
+  ),
 };
 writeFileSync(new URL("../../assets/temple/buddha.json", import.meta.url), JSON.stringify(model));

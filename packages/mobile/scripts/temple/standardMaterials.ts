@@ -7,7 +7,7 @@ import {
   MeshStandardMaterial,
   type Scene,
   type ShaderMaterial,
-} from "three";
+} from "three/src/Three.js";
 
 import { MOON_DIRECTION } from "../../src/features/temple/scene/lighting/presets";
 import {

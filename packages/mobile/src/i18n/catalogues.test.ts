@@ -7,7 +7,6 @@ import { LANGUAGE_CODES } from "./languages";
 import { getScript } from "./scripts";
 
 const PLACEHOLDER_PATTERN = /\{\{.*?\}\}/g;
-const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
 const PROPER_NAME_PATTERN =
   /Pinegate|Insight Timer|Meditation Assistant|SuttaCentral|Mahāsaṅgīti|\.ics/g;
 const CYRILLIC_LANGUAGES = ["mn", "ru", "uk"];
@@ -22,22 +21,7 @@ function readCatalogue(language) {
 
 const ENGLISH = readCatalogue("en");
 
-/** A message that uses `count` needs one key for each of the language's plural categories. */
-function listExpectedKeys(language) {
-  const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
-  const keys = [...ENGLISH].flatMap(([key, text]) =>
-    text.includes("{{count")
-      ? pluralCategories.map((category) => `${key.replace(PLURAL_SUFFIX_PATTERN, "")}_${category}`)
-      : key,
-  );
-  return [...new Set(keys)].sort();
-}
-
-function getEnglishText(key) {
-  return ENGLISH.get(key.replace(PLURAL_SUFFIX_PATTERN, "_other")) ?? "";
-}
-
-function listPlaceholders(text) {
+function listPlaceholders(text = "") {
   return (text.match(PLACEHOLDER_PATTERN) ?? []).sort().join();
 }
 
@@ -46,21 +30,26 @@ function isEnglish(language, key, text) {
   if (getScript(language) !== "latin" || CYRILLIC_LANGUAGES.includes(language))
     return /[a-z]{3}/.test(prose);
   // Names such as "Magha Puja" are the same in many languages, but have no lower-case word.
-  return text === getEnglishText(key) && /\p{L} [a-z]{2}/u.test(prose);
+  return text === ENGLISH.get(key) && /\p{L} [a-z]{2}/u.test(prose);
 }
+
+// Hermes has no Intl.PluralRules, so i18next would apply English plurals to every language.
+test("no message uses i18next's plural placeholder", () => {
+  expect([...ENGLISH].filter(([, text]) => /\{\{count\b/.test(text))).toEqual([]);
+});
 
 describe.each(LANGUAGE_CODES)("the %s catalogue", (language) => {
   const entries = [...readCatalogue(language)];
 
-  test("has every key and plural form", () => {
+  test("has every key", () => {
     const keys = entries.filter(([, text]) => text.trim()).map(([key]) => key);
-    expect(keys.sort()).toEqual(listExpectedKeys(language));
+    expect(keys.sort()).toEqual([...ENGLISH.keys()].sort());
   });
 
   test("has the English placeholders", () => {
     expect(
       entries.filter(
-        ([key, text]) => listPlaceholders(text) !== listPlaceholders(getEnglishText(key)),
+        ([key, text]) => listPlaceholders(text) !== listPlaceholders(ENGLISH.get(key)),
       ),
     ).toEqual([]);
   });

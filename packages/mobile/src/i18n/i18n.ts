@@ -1,4 +1,3 @@
-import "./pluralRules";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 

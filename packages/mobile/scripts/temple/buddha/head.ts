@@ -1,7 +1,6 @@
-import { Vector3 } from "three";
-
 import { smoothstep } from "../../../src/features/temple/lib/interpolation";
 import { STATUE_TO_HEAD } from "../../../src/features/temple/scene/structures/buddhaHead";
+import { Vector3 } from "../../../src/features/temple/scene/three";
 import {
   blendFields,
   carveField,

@@ -1,5 +1,3 @@
-import { Group, Mesh, type Object3D } from "three";
-
 import { createGeometry, createMeshBuilder } from "./geometry/meshBuilder";
 import { createSpriteBuilder } from "./geometry/spriteBuilder";
 import type { Builders } from "./kit/builders";
@@ -33,6 +31,7 @@ import { addStonePagoda } from "./structures/stonePagoda";
 import { addSutraLibrary } from "./structures/sutraLibrary";
 import { addWaterBasin } from "./structures/waterBasin";
 import type { SiteMap } from "./textures/siteMap";
+import { Group, Mesh, type Object3D } from "./three";
 
 /** Structures that are merged, drawn and culled together. */
 type Batch = ((builders: Builders) => void)[];

@@ -1,4 +1,3 @@
-import { InstancedMesh, Mesh, type ShaderMaterial, Vector3 } from "three";
 import { describe, expect, it } from "vitest";
 
 import { runInSlices } from "@/lib/runInSlices";
@@ -9,6 +8,7 @@ import { createWalker } from "../lib/navigation/createWalker";
 import { buildWorld } from "./buildWorld";
 import type { FrameState } from "./frameState";
 import { LOG } from "./structures/greatBell";
+import { InstancedMesh, Mesh, type ShaderMaterial, Vector3 } from "./three";
 
 const world = await runInSlices(buildWorld());
 

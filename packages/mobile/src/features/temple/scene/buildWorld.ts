@@ -1,5 +1,3 @@
-import { Mesh, type Object3D, Scene, Uniform, type WebGLRenderer } from "three";
-
 import { buildScenery } from "./buildScenery";
 import type { FrameState } from "./frameState";
 import { blendLighting, createLightingUniforms } from "./lighting/lightingUniforms";
@@ -14,6 +12,7 @@ import { SOLID_PROGRAM } from "./shaders/solid";
 import { createNoiseTexture } from "./textures/noise";
 import { buildPatternTexture } from "./textures/patterns";
 import { createSiteMap } from "./textures/siteMap";
+import { Mesh, type Object3D, Scene, Uniform, type WebGLRenderer } from "./three";
 import { buildVisitors } from "./visitors/buildVisitors";
 
 export type World = {

@@ -1,9 +1,9 @@
-import { Vector3 } from "three";
 import { expect, it } from "vitest";
 
 import { createWalker } from "../lib/navigation/createWalker";
 import { getDistance } from "../lib/planGeometry";
 import { createCamera, pickGround, setCameraAspect, setCameraPose } from "./camera";
+import { Vector3 } from "./three";
 
 function createGateCamera(aspect: number) {
   const camera = createCamera();

@@ -1,8 +1,7 @@
-import { MathUtils, PerspectiveCamera, Vector3 } from "three";
-
 import type { CameraPose } from "../lib/navigation/cameraRig";
 import { intersectGround } from "../lib/navigation/intersectGround";
 import type { Point } from "../lib/planGeometry";
+import { MathUtils, PerspectiveCamera, Vector3 } from "./three";
 
 const HORIZONTAL_FOV_DEGREES = 47;
 const VERTICAL_FOV_DEGREES = { minimum: 65, maximum: 84 };

@@ -1,4 +1,4 @@
-import { WebGLRenderer } from "three";
+import { WebGLRenderer } from "./three";
 
 /** Phones have no canvas, so three gets the few members that it uses. The view owns the real size. */
 export function createRenderer(gl: WebGL2RenderingContext): WebGLRenderer {

@@ -1,7 +1,7 @@
-import { Object3D } from "three";
 import { expect, it } from "vitest";
 
 import { sortByDistance } from "./sortByDistance";
+import { Object3D } from "./three";
 
 it.each([[[12, 4, 9, -1]], [[9, 12, 4, -1]], [[-1, 4, 12, 9]]])(
   "orders objects at x = %j from far to near",

@@ -1,6 +1,5 @@
-import type { Object3D } from "three";
-
 import type { Point } from "../lib/planGeometry";
+import type { Object3D } from "./three";
 
 function isNearer(left: Point, right: Point, origin: Point): boolean {
   return (

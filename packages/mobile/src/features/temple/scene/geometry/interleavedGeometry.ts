@@ -6,7 +6,7 @@ import {
   InterleavedBufferAttribute,
   Sphere,
   Vector3,
-} from "three";
+} from "../three";
 
 /** Attribute names and their component counts, in order. `position` comes first. */
 type VertexLayout = Record<string, number>;

@@ -1,9 +1,8 @@
-import type { BufferGeometry } from "three";
-
 import { createRandom } from "../../lib/createRandom";
 import { lerp } from "../../lib/interpolation";
 import { createInterleavedGeometry } from "../geometry/interleavedGeometry";
 import { FULL_TURN } from "../geometry/vector";
+import type { BufferGeometry } from "../three";
 
 const SEGMENT_COUNT = 200;
 const PEAK_FREQUENCIES = [2.5, 5.5, 11.5, 24];

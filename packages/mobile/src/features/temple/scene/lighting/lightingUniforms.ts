@@ -1,7 +1,6 @@
-import { Uniform } from "three";
-
 import { DAY_PHASES, getPhaseWeight } from "../../lib/dayPhase";
 import { addScaled, normalize, ORIGIN, type Vector } from "../geometry/vector";
+import { Uniform } from "../three";
 import { LIGHTING_PRESETS, type LightingLevels, type LightingVectors } from "./presets";
 
 // Tuples, because V8 allocates each component when three compares a Vector3 with its uniform cache.

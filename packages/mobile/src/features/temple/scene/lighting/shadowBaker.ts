@@ -1,3 +1,5 @@
+import type { Vector } from "../geometry/vector";
+import { SITE_MAP_AREA } from "../textures/siteMap";
 import {
   DepthTexture,
   LessEqualCompare,
@@ -11,10 +13,7 @@ import {
   Vector3,
   type WebGLRenderer,
   WebGLRenderTarget,
-} from "three";
-
-import type { Vector } from "../geometry/vector";
-import { SITE_MAP_AREA } from "../textures/siteMap";
+} from "../three";
 
 export const SHADOW_MAP_SIZE = 2048;
 export const SHADOW_RADIUS = 48;

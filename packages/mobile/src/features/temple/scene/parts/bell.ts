@@ -1,5 +1,3 @@
-import { Group, type Material, Mesh } from "three";
-
 import { BELL_PAVILION, SIDES } from "../../data/sitePlan";
 import { createGeometry } from "../geometry/meshBuilder";
 import type { ScenePart } from "../scenePart";
@@ -11,6 +9,7 @@ import {
   BELL_RADIUS,
   LOG,
 } from "../structures/greatBell";
+import { Group, type Material, Mesh } from "../three";
 
 const BELL_OFFSET = -0.3;
 const LOG_REST_Z = BELL_OFFSET + BELL_RADIUS + LOG.gap + LOG.length / 2;

@@ -1,5 +1,3 @@
-import { Mesh } from "three";
-
 import { TREES } from "../../data/garden";
 import { createRandom } from "../../lib/createRandom";
 import { mixColors } from "../color";
@@ -9,6 +7,7 @@ import { getTerrainHeight } from "../landscape/terrain";
 import type { ScenePart } from "../scenePart";
 import { createMaterial, type Uniforms } from "../shaders/createMaterial";
 import { FALLING_LEAF_PROGRAM } from "../shaders/sprite";
+import { Mesh } from "../three";
 
 const LEAVES_PER_TREE = 14;
 const LEAF_SIZE = 0.12;

@@ -1,5 +1,3 @@
-import { Group, type Material, Mesh, PlaneGeometry, Uniform } from "three";
-
 import { addLathe } from "../geometry/curvedSurfaces";
 import { createGeometry } from "../geometry/meshBuilder";
 import { ORIGIN } from "../geometry/vector";
@@ -8,6 +6,7 @@ import type { ScenePart } from "../scenePart";
 import { createMaterial, type Uniforms } from "../shaders/createMaterial";
 import { SMOKE_PROGRAM } from "../shaders/smoke";
 import { BURNER_MOUTH } from "../structures/offerings";
+import { Group, type Material, Mesh, PlaneGeometry, Uniform } from "../three";
 
 const STICK = { radius: 0.006, height: 0.26, emberHeight: 0.025 };
 /** The shader shapes the ribbon, so its size only sets the bounds for culling. */

@@ -1,5 +1,3 @@
-import { BoxGeometry, type BufferGeometry, Group, Mesh } from "three";
-
 import { createRandom } from "../../lib/createRandom";
 import { getPhaseWeight } from "../../lib/dayPhase";
 import { dimColor, mixColors } from "../color";
@@ -10,6 +8,7 @@ import { MOON_DIRECTION } from "../lighting/presets";
 import type { ScenePart } from "../scenePart";
 import { createMaterial, type Program, type Uniforms } from "../shaders/createMaterial";
 import { MOON_PROGRAM, RIDGE_PROGRAM, SKY_PROGRAM, STAR_PROGRAM } from "../shaders/sky";
+import { BoxGeometry, type BufferGeometry, Group, Mesh } from "../three";
 
 const STAR_COUNT = 340;
 /** Sizes in the sky are in radians. The moon's includes its halo. */

@@ -1,11 +1,10 @@
-import { type Material, Mesh } from "three";
-
 import { getGroundHeight } from "../../lib/navigation/ground";
 import { addLathe, type Profile } from "../geometry/curvedSurfaces";
 import { createGeometry } from "../geometry/meshBuilder";
 import { ORIGIN } from "../geometry/vector";
 import { createSurface } from "../kit/surfaces";
 import type { ScenePart } from "../scenePart";
+import { type Material, Mesh } from "../three";
 
 /** Raised above the paving, and tall enough to be seen edge-on from a distance. */
 const RING_PROFILE: Profile = [

@@ -1,5 +1,4 @@
-import { type IUniform, ShaderMaterial, type ShaderMaterialParameters } from "three";
-
+import { type IUniform, ShaderMaterial, type ShaderMaterialParameters } from "../three";
 import { COMMON_GLSL } from "./common";
 
 export type Uniforms = Record<string, IUniform>;

@@ -1,5 +1,4 @@
-import { AdditiveBlending, BackSide, DoubleSide } from "three";
-
+import { AdditiveBlending, BackSide, DoubleSide } from "../three";
 import type { Program } from "./createMaterial";
 
 /** Projects a direction onto the far plane, wherever the camera stands. */

@@ -1,5 +1,4 @@
-import { DoubleSide } from "three";
-
+import { DoubleSide } from "../three";
 import type { Program } from "./createMaterial";
 
 /** Buildings, stone and trunks. Light is computed per vertex, and only looked up per pixel. */

@@ -1,5 +1,4 @@
-import { AdditiveBlending } from "three";
-
+import { AdditiveBlending } from "../three";
 import type { Program } from "./createMaterial";
 
 /** Turns a sprite towards the camera's position, so that it stays still as the user looks around. */

@@ -1,15 +1,15 @@
-import { BufferAttribute, BufferGeometry, Mesh, Vector3 } from "three";
-
 import model from "@/assets/temple/buddha.json";
 
 import { lerp, smoothstep } from "../../lib/interpolation";
 import { addGrid } from "../geometry/curvedSurfaces";
+import { decodeDeltas } from "../geometry/deltaEncoding";
 import type { MeshBuilder, Surface } from "../geometry/meshBuilder";
 import { FULL_TURN, type Pair, sampleRange } from "../geometry/vector";
 import type { Builders } from "../kit/builders";
 import { createSurface } from "../kit/surfaces";
 import { createMaterial, type Uniforms } from "../shaders/createMaterial";
 import { GILT_PROGRAM } from "../shaders/gilt";
+import { BufferAttribute, BufferGeometry, Mesh, Vector3 } from "../three";
 import { BUDDHA } from "./altar";
 import { HEAD_TO_STATUE } from "./buddhaHead";
 
@@ -79,10 +79,10 @@ export function addBuddhaHair({ mesh }: Builders): void {
 /** Shakyamuni in the lotus posture, touching the earth with his right hand. */
 export function createBuddha(uniforms: Uniforms): Mesh {
   const geometry = new BufferGeometry()
-    .setAttribute("position", new BufferAttribute(new Float32Array(model.positions), 3))
-    .setAttribute("normal", new BufferAttribute(new Float32Array(model.normals), 3))
-    .setAttribute("exposure", new BufferAttribute(new Float32Array(model.exposures), 1))
-    .setIndex(model.indices);
+    .setAttribute("position", new BufferAttribute(decodeDeltas(model.positions), 3))
+    .setAttribute("normal", new BufferAttribute(decodeDeltas(model.normals), 3))
+    .setAttribute("exposure", new BufferAttribute(decodeDeltas(model.exposures), 1))
+    .setIndex(new BufferAttribute(new Uint16Array(decodeDeltas(model.indices)), 1));
   const mesh = new Mesh(geometry, createMaterial(GILT_PROGRAM, uniforms));
   mesh.position.set(BUDDHA.x, BUDDHA.y, BUDDHA.z);
   mesh.scale.setScalar(BUDDHA.scale);

@@ -1,4 +1,4 @@
-import { Matrix4 } from "three";
+import { Matrix4 } from "../three";
 
 const CHIN_Y = 0.706;
 const SCALE = 1.2;

@@ -1,4 +1,4 @@
-import { LinearFilter, LinearMipmapLinearFilter, RepeatWrapping, type Texture } from "three";
+import { LinearFilter, LinearMipmapLinearFilter, RepeatWrapping, type Texture } from "../three";
 
 /** Makes a data texture repeat, with trilinear filtering. */
 export function enableTiling<Tiled extends Texture>(texture: Tiled): Tiled {

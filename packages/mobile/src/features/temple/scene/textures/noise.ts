@@ -1,6 +1,5 @@
-import { DataTexture, RGFormat } from "three";
-
 import { createRandom, type Random } from "../../lib/createRandom";
+import { DataTexture, RGFormat } from "../three";
 import { enableTiling } from "./enableTiling";
 
 const SIZE = 128;

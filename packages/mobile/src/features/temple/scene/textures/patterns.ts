@@ -1,6 +1,5 @@
-import { DataArrayTexture } from "three";
-
 import { createRandom, type Random } from "../../lib/createRandom";
+import { DataArrayTexture } from "../three";
 import {
   paintBeam,
   paintBracket,

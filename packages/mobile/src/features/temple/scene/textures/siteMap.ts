@@ -1,6 +1,5 @@
-import { DataTexture, LinearFilter } from "three";
-
 import { getEdges, type Point, type Rectangle } from "../../lib/planGeometry";
+import { DataTexture, LinearFilter } from "../three";
 
 export const SITE_MAP_AREA: Rectangle = { x: -2, z: 5, width: 80, depth: 80 };
 

@@ -1,13 +1,3 @@
-import {
-  DynamicDrawUsage,
-  Group,
-  InstancedBufferAttribute,
-  InstancedMesh,
-  Mesh,
-  PlaneGeometry,
-  Uniform,
-} from "three";
-
 import { MAIN_HALL } from "../../data/sitePlan";
 import { LIVE_ROUTES, RESIDENT_ROUTES, type VisitorRoute } from "../../data/visitorRoutes";
 import { getGroundHeight } from "../../lib/navigation/ground";
@@ -22,6 +12,15 @@ import type { ScenePart } from "../scenePart";
 import { createMaterial, type Uniforms } from "../shaders/createMaterial";
 import { FOOTPRINT_PROGRAM, VISITOR_PROGRAM } from "../shaders/visitor";
 import { sortByDistance } from "../sortByDistance";
+import {
+  DynamicDrawUsage,
+  Group,
+  InstancedBufferAttribute,
+  InstancedMesh,
+  Mesh,
+  PlaneGeometry,
+  Uniform,
+} from "../three";
 import { createFigure, type Figure, type Outfit } from "./figure";
 
 const MONK: Outfit = {

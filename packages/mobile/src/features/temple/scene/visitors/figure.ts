@@ -1,5 +1,3 @@
-import { BufferGeometry, Sphere, Vector3 } from "three";
-
 import { SIDES } from "../../data/sitePlan";
 import type { Posture } from "../../lib/visitorTimeline";
 import { dimColor, type HexColor } from "../color";
@@ -7,6 +5,7 @@ import { addLathe, addTube, type Profile } from "../geometry/curvedSurfaces";
 import { createMeshBuilder, type MeshBuilder } from "../geometry/meshBuilder";
 import { addScaled, lerpVectors, type Vector } from "../geometry/vector";
 import { createSurface, SURFACES } from "../kit/surfaces";
+import { BufferGeometry, Sphere, Vector3 } from "../three";
 import { getLimbs, type Skeleton, SKELETONS } from "./skeletons";
 
 /** `overgarment` is a lay visitor's long waistcoat, or a monk's kasaya, which covers the left arm. */
