@@ -1,11 +1,11 @@
-import { LocaleProvider, Stack } from "expo-router";
+import { LocaleProvider } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect } from "react";
 
 import { getDirection } from "@/i18n/scripts";
 import { useLanguage } from "@/i18n/useLanguage";
-import { useTheme } from "@/theme/useTheme";
 
+import { ScreenStack } from "./ScreenStack";
 import { SnackHost } from "./SnackHost";
 import { StorageNotice } from "./StorageNotice";
 import { useBrowserTabSync } from "./useBrowserTabSync";
@@ -13,7 +13,6 @@ import { useReloadOnTimeZoneChange } from "./useReloadOnTimeZoneChange";
 import { useSpaceKeyActivation } from "./useSpaceKeyActivation";
 
 export function RootNavigator() {
-  const { colors } = useTheme();
   const direction = getDirection(useLanguage());
   useSpaceKeyActivation();
   useBrowserTabSync();
@@ -21,9 +20,7 @@ export function RootNavigator() {
   useEffect(() => hideSplashScreen(), []);
   return (
     <LocaleProvider direction={direction}>
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
-      />
+      <ScreenStack />
       <StorageNotice />
       <SnackHost />
     </LocaleProvider>

@@ -1,4 +1,4 @@
-import { Activity, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
@@ -9,8 +9,9 @@ import { SPACE } from "@/theme/tokens";
 
 import { Panel } from "../ui/panel/Panel";
 import { RoundButton } from "../ui/round-button/RoundButton";
-import { MonthGrid, type MonthGridProps } from "./MonthGrid";
+import type { MonthGridProps } from "./MonthGrid";
 import { MonthTitle } from "./MonthTitle";
+import { PreloadedMonthGrids } from "./PreloadedMonthGrids";
 
 type MonthCardProps = MonthGridProps & {
   onChangeMonth: (month: IsoMonth) => void;
@@ -68,12 +69,7 @@ export function MonthCard({
       </View>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false}>
-          {/* React renders the hidden months while idle, so a turn only has to reveal one. */}
-          {[addMonths(month, -1), month, addMonths(month, 1)].map((gridMonth) => (
-            <Activity key={gridMonth} mode={gridMonth === month ? "visible" : "hidden"}>
-              <MonthGrid {...gridProps} month={gridMonth} />
-            </Activity>
-          ))}
+          <PreloadedMonthGrids {...gridProps} />
         </View>
       </GestureDetector>
       {legend}

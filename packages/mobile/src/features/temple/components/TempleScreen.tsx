@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from "react";
-import { type LayoutChangeEvent, type LayoutRectangle, View } from "react-native";
+import { type LayoutRectangle, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { SafeAreaView } from "react-native-safe-area-context";
 
@@ -52,18 +52,18 @@ export function TempleScreen({
     return store.subscribe((state) => onHallDistanceChange(state.hallDistanceMetres));
   }, [store, onHallDistanceChange]);
 
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    // A hidden tab has no size, and its scene keeps the last one.
-    if (nativeEvent.layout.height > 0) setLayout(nativeEvent.layout);
-  }
-
   function walkToScreenPoint(x: number, y: number): void {
     const target = layout && scene?.pickGround(x / layout.width, y / layout.height);
     if (target) walkTo(target);
   }
 
   return (
-    <View role="main" style={styles.screen} onLayout={handleLayout} testID="temple-screen">
+    <View
+      role="main"
+      style={styles.screen}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
+      testID="temple-screen"
+    >
       {layout && (
         <SceneView
           scene={scene}

@@ -1,0 +1,71 @@
+import { Pressable, View } from "react-native";
+
+import { useLayout } from "@/hooks/useLayout";
+import { createThemedStyles } from "@/theme/createThemedStyles";
+import { PRESSED_TRANSFORM, RADIUS, SPACE } from "@/theme/tokens";
+
+import { AppText } from "../app-text/AppText";
+import { Glyph } from "../glyph/Glyph";
+import type { GlyphName } from "../glyph/glyphRegistry";
+
+type BottomNavTabProps = {
+  value: string;
+  label: string;
+  glyph: GlyphName;
+  isSelected: boolean;
+  onSelect: (value: string) => void;
+  testID: string;
+};
+
+export function BottomNavTab({
+  value,
+  label,
+  glyph,
+  isSelected,
+  onSelect,
+  testID,
+}: BottomNavTabProps) {
+  const styles = useStyles();
+  const { isCompact } = useLayout();
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={() => onSelect(value)}
+      testID={testID}
+      style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+    >
+      <View style={[styles.glyph, isSelected && styles.selectedGlyph]}>
+        <Glyph name={glyph} size={22} color={isSelected ? "brandLabel" : "muted"} />
+      </View>
+      {!isCompact && (
+        <AppText
+          variant="tinyBold"
+          color={isSelected ? "brand" : "muted"}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: 6, paddingBottom: SPACE.xs },
+  pressed: { opacity: 0.7, transform: PRESSED_TRANSFORM },
+  glyph: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: 38,
+    height: 38,
+    overflow: "hidden",
+    borderRadius: RADIUS.pill,
+  },
+  selectedGlyph: { backgroundColor: colors.brand },
+  label: { alignSelf: "stretch" },
+}));

@@ -1,0 +1,88 @@
+import {
+  type NavigatorContentProps,
+  unstable_useReconcileTabHistory as useReconcileTabHistory,
+} from "expo-router";
+import { startTransition, useEffect, useEffectEvent, useOptimistic } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { BottomNav } from "@/components/ui/bottom-nav/BottomNav";
+import { BottomNavTab } from "@/components/ui/bottom-nav/BottomNavTab";
+import { HideableView } from "@/components/ui/hideable-view/HideableView";
+
+import { TABS } from "./tabs";
+
+type TabActions = {
+  focusTab: (routeName: string) => void;
+  preloadTab: (routeName: string) => void;
+};
+type TabViewProps = NavigatorContentProps<object, Record<string, never>, object, TabActions>;
+
+// These render in the background once start-up is over. The temple is built only when it is opened.
+const PRELOADED_TABS = TABS.filter(({ screen }) => screen !== "temple");
+const PRELOAD_DELAY_MS = 3000;
+
+/** A component of its own, so that React Compiler skips the screen when only visibility changes. */
+function TabScreen({ descriptor }: { descriptor: TabViewProps["descriptors"][string] }) {
+  return <>{descriptor.render()}</>;
+}
+
+export function TabView({ state, descriptors, focusTab, preloadTab }: TabViewProps) {
+  const { t } = useTranslation();
+  // A pressed tab shows at once, and the router's slower update follows in a transition.
+  const [visibleRouteName, setVisibleRouteName] = useOptimistic(state.routes[state.index]!.name);
+  useReconcileTabHistory();
+
+  function isMounted(routeName: string): boolean {
+    return state.routes.some(({ name }) => name === routeName);
+  }
+
+  function selectTab(routeName: string): void {
+    Keyboard.dismiss();
+    if (!isMounted(routeName)) return focusTab(routeName);
+    startTransition(() => {
+      setVisibleRouteName(routeName);
+      focusTab(routeName);
+    });
+  }
+
+  const preloadTabs = useEffectEvent(() => {
+    for (const { routeName } of PRELOADED_TABS) if (!isMounted(routeName)) preloadTab(routeName);
+  });
+
+  useEffect(() => {
+    const timeout = setTimeout(() => preloadTabs(), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  return (
+    <View style={styles.fill}>
+      <View style={styles.fill}>
+        {state.routes.map(({ key, name }) => (
+          <HideableView
+            key={key}
+            isHidden={name !== visibleRouteName}
+            style={StyleSheet.absoluteFill}
+          >
+            <TabScreen descriptor={descriptors[key]!} />
+          </HideableView>
+        ))}
+      </View>
+      <BottomNav>
+        {TABS.map(({ routeName, screen, glyph }) => (
+          <BottomNavTab
+            key={routeName}
+            value={routeName}
+            label={t(`common.screens.${screen}`)}
+            glyph={glyph}
+            isSelected={routeName === visibleRouteName}
+            onSelect={selectTab}
+            testID={`tab-${screen}`}
+          />
+        ))}
+      </BottomNav>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1, overflow: "hidden" } });
