@@ -46,11 +46,11 @@ test("undoing a deletion restores the streak", async ({ page }) => {
   await expect(page.getByTestId("log-streak")).toHaveText("3");
 });
 
-test("deleting a day's only session replaces its totals with the empty state", async ({ page }) => {
+test("deleting today's only session sets its total to zero", async ({ page }) => {
   await openApp(page, "/log", { now, sessions });
   await page.getByTestId("session-delete").click();
   await expect(page.getByText("No practice is logged for this day.")).toBeVisible();
-  await expect(page.getByTestId("log-today-mala")).toHaveCount(0);
+  await expect(page.getByTestId("log-today-mala")).toHaveText("0");
 });
 
 test("the week chart shows the minutes of each day with practice", async ({ page }) => {

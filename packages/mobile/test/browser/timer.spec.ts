@@ -11,14 +11,6 @@ async function expectNoAxeViolations(page: Page): Promise<void> {
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 }
 
-async function pressEndAfterFiveMinutes(page: Page): Promise<void> {
-  await page.getByTestId("timer-start").click();
-  await expect(page.getByTestId("meditation-label")).toHaveText("Settling");
-  await page.clock.fastForward("05:10");
-  await expect(page.getByTestId("meditation-label")).not.toHaveText("Settling");
-  await page.getByTestId("meditation-end").click();
-}
-
 test("a sit schedules its start, interval and ending bells on the audio clock", async ({
   page,
 }) => {
@@ -62,34 +54,16 @@ test("a sit under a minute says that it was not logged", async ({ page }) => {
   );
 });
 
-test.describe("pressing End five minutes into a timed sit", () => {
-  test.beforeEach(async ({ page }) => {
-    await openApp(page, "/practice/timer", { now: NOW });
-    await pressEndAfterFiveMinutes(page);
-  });
-
-  test("logs the five minutes when confirmed", async ({ page }) => {
-    await page.getByTestId("confirm-accept").click();
-    await expect(page.getByTestId("meditation-outcome")).toHaveText("Saved to your log.");
-
-    await page.goto("/log");
-    await expect(page.getByTestId("log-today-meditation")).toHaveText("5");
-  });
-
-  test("leaves the sit running when cancelled", async ({ page }) => {
-    await page.getByTestId("confirm-cancel").click();
-
-    await expect(page.getByRole("dialog")).toBeHidden();
-    await expect(page.getByTestId("meditation-label")).toHaveText("Remaining");
-  });
-});
-
-test("a sit with no set end ends without confirmation", async ({ page }) => {
+test("a sit that is ended early logs the minutes sat", async ({ page }) => {
   await openApp(page, "/practice/timer", { now: NOW });
-  await page.getByRole("radio", { name: "No set end" }).click();
-  await pressEndAfterFiveMinutes(page);
-
+  await page.getByTestId("timer-start").click();
+  await expect(page.getByTestId("meditation-label")).toHaveText("Settling");
+  await page.clock.fastForward("05:10");
+  await page.getByTestId("meditation-end").click();
   await expect(page.getByTestId("meditation-outcome")).toHaveText("Saved to your log.");
+
+  await page.goto("/log");
+  await expect(page.getByTestId("log-today-meditation")).toHaveText("5");
 });
 
 test("an interval option sets the interval without typing", async ({ page }) => {

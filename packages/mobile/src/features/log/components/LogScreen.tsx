@@ -28,6 +28,7 @@ function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
   const isToday = date === today;
   const dayTitle = isToday ? t("common.today") : formatDate(date, "full");
   const dayTotals = totalsByDate[date];
+  const showsTotals = isToday || dayTotals !== undefined;
 
   return (
     <Columns
@@ -45,14 +46,14 @@ function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
             }
             testIDPrefix="log"
           />
-          {dayTotals && (
+          {showsTotals && (
             <TotalsGroup
               title={dayTitle}
               totals={dayTotals}
               testIDPrefix={isToday ? "log-today" : "log-day"}
             />
           )}
-          <DaySessions date={date} title={dayTotals ? undefined : dayTitle} />
+          <DaySessions date={date} title={showsTotals ? undefined : dayTitle} />
         </>
       }
       secondary={

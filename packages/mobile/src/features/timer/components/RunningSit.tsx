@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { MeditationControls } from "@/components/meditation/MeditationControls";
 import { MeditationDial } from "@/components/meditation/MeditationDial";
 import { MeditationPage } from "@/components/meditation/MeditationPage";
 import { AlertText } from "@/components/ui/announcement/AlertText";
@@ -11,7 +12,6 @@ import { useSitClock } from "../hooks/useSitClock";
 import { getRingProgress } from "../lib/getRingProgress";
 import { getSitReading } from "../lib/getSitReading";
 import type { Sit } from "../lib/sit";
-import { SitControls } from "./SitControls";
 import { SitFigures } from "./SitFigures";
 
 export function RunningSit({ sit }: { sit: Sit }) {
@@ -23,7 +23,14 @@ export function RunningSit({ sit }: { sit: Sit }) {
   return (
     <MeditationPage
       title={t("practice.timer.title")}
-      controls={<SitControls sit={sit} nowMs={nowMs} />}
+      controls={
+        <MeditationControls
+          isPaused={label === "paused"}
+          onPause={controller.pauseSit}
+          onResume={controller.resumeSit}
+          onEnd={controller.endSit}
+        />
+      }
       testID="timer-running"
     >
       <MeditationDial
