@@ -20,6 +20,7 @@ export const DATE_FORMAT_OVERRIDES: Partial<Record<LanguageCode, DateFormatOverr
   si: {
     months: "ජනවාරි|පෙබරවාරි|මාර්තු|අප්‍රේල්|මැයි|ජූනි|ජූලි|අගෝස්තු|සැප්තැම්බර්|ඔක්තෝබර්|නොවැම්බර්|දෙසැම්බර්",
   },
+  fil: { narrowWeekdays: "L|L|M|M|H|B|S" },
   my: {
     narrowWeekdays: "နွေ|လာ|ဂါ|ဟူး|တေး|ကြာ|နေ",
     patterns: {

@@ -32,6 +32,7 @@ export function LanguagePicker() {
       options={LANGUAGE_OPTIONS}
       value={language}
       onChange={selectLanguage}
+      isJustified
       testIDPrefix="language"
     />
   );

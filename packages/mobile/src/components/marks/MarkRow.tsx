@@ -8,6 +8,8 @@ export type Mark = { path: string; color: ColorRole; size: number };
 
 export const MARK_GRID_SIZE = 12;
 const GAP = 1;
+/** Keeps a full row clear of the cell's rounded corners. */
+const SIDE_MARGIN = 4;
 
 function getRowWidth(marks: Mark[]): number {
   return marks.reduce((width, { size }) => width + size + GAP, 0);
@@ -21,7 +23,7 @@ export function MarkRow({ marks }: { marks: Mark[] }) {
       aria-hidden
       width="100%"
       height={MARK_GRID_SIZE}
-      viewBox={`0 0 ${getRowWidth(marks) - GAP} ${MARK_GRID_SIZE}`}
+      viewBox={`${-SIDE_MARGIN} 0 ${getRowWidth(marks) - GAP + 2 * SIDE_MARGIN} ${MARK_GRID_SIZE}`}
     >
       {marks.map(({ path, color, size }, index) => {
         const x = getRowWidth(marks.slice(0, index));

@@ -1,6 +1,10 @@
 import { useState } from "react";
+import { View } from "react-native";
 
-import { RowGroup } from "../ui/list-row/RowGroup";
+import { createThemedStyles } from "@/theme/createThemedStyles";
+import { SPACE } from "@/theme/tokens";
+
+import { getFieldBoxStyle } from "../ui/field/getFieldBoxStyle";
 import { Section } from "../ui/section/Section";
 import { PhraseOptions } from "./PhraseOptions";
 import { PhraseRow } from "./PhraseRow";
@@ -16,6 +20,7 @@ type PhraseSelectProps = {
 
 /** A form field that shows the selected phrase, and expands into the options when pressed. */
 export function PhraseSelect({ label, nullLabel, value, onChange, testID }: PhraseSelectProps) {
+  const styles = useStyles();
   const phrase = usePhraseContent(value, nullLabel);
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -29,10 +34,14 @@ export function PhraseSelect({ label, nullLabel, value, onChange, testID }: Phra
       {isExpanded ? (
         <PhraseOptions value={value} onChange={selectOption} nullLabel={nullLabel} />
       ) : (
-        <RowGroup>
+        <View style={styles.box}>
           <PhraseRow phrase={phrase} onPress={() => setIsExpanded(true)} testID={testID} />
-        </RowGroup>
+        </View>
       )}
     </Section>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  box: { ...getFieldBoxStyle(colors), paddingHorizontal: SPACE.md },
+}));

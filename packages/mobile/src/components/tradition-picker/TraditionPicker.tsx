@@ -19,6 +19,7 @@ export function TraditionPicker({ value, onChange }: TraditionPickerProps) {
         options={traditions.map(({ id, nameKey }) => ({ value: id, label: t(nameKey) }))}
         value={value}
         onChange={onChange}
+        isJustified
         testIDPrefix="tradition"
       />
     </Section>

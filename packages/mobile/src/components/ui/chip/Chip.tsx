@@ -1,4 +1,4 @@
-import { Pressable } from "react-native";
+import { Pressable, type StyleProp, type ViewStyle } from "react-native";
 
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTROL_SIZE, PRESSED_TRANSFORM, RADIUS, SPACE } from "@/theme/tokens";
@@ -11,10 +11,19 @@ type ChipProps = {
   onPress: () => void;
   role?: "radio" | "checkbox";
   language?: string;
+  style?: StyleProp<ViewStyle>;
   testID?: string;
 };
 
-export function Chip({ label, isSelected, onPress, role = "radio", language, testID }: ChipProps) {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  role = "radio",
+  language,
+  style,
+  testID,
+}: ChipProps) {
   const styles = useStyles();
   return (
     <Pressable
@@ -26,6 +35,7 @@ export function Chip({ label, isSelected, onPress, role = "radio", language, tes
         styles.chip,
         pressed && styles.pressed,
         isSelected && styles.selected,
+        style,
       ]}
     >
       <AppText

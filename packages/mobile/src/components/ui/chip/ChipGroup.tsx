@@ -5,13 +5,19 @@ import { SPACE } from "@/theme/tokens";
 import { Chip } from "./Chip";
 import type { ChoiceProps } from "./choice";
 
+type ChipGroupProps<Value> = ChoiceProps<Value> & {
+  /** Stretches the chips to fill each row, which then holds three at most. */
+  isJustified?: boolean;
+};
+
 export function ChipGroup<Value>({
   label,
   options,
   value,
   onChange,
+  isJustified,
   testIDPrefix,
-}: ChoiceProps<Value>) {
+}: ChipGroupProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -21,6 +27,7 @@ export function ChipGroup<Value>({
           language={option.language}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          style={isJustified && styles.justified}
           testID={testIDPrefix && `${testIDPrefix}-${option.value}`}
         />
       ))}
@@ -30,4 +37,5 @@ export function ChipGroup<Value>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  justified: { flexGrow: 1, minWidth: "30%", paddingHorizontal: SPACE.sm },
 });

@@ -2,13 +2,14 @@ import { TextInput, type TextInputProps, View } from "react-native";
 
 import { useLanguage } from "@/i18n/useLanguage";
 import { createThemedStyles } from "@/theme/createThemedStyles";
-import { CONTROL_SIZE, RADIUS, SPACE } from "@/theme/tokens";
+import { CONTROL_SIZE, SPACE } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { AlertText } from "../announcement/AlertText";
 import { AppText } from "../app-text/AppText";
 import { getAppLanguageProps } from "../app-text/getLanguageProps";
 import { getTextStyle } from "../app-text/getTextStyle";
+import { getFieldBoxStyle } from "./getFieldBoxStyle";
 
 type FieldProps = Omit<TextInputProps, "style"> & {
   label: string;
@@ -57,10 +58,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: CONTROL_SIZE.regular,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
-    borderRadius: RADIUS.field,
-    borderWidth: 1.5,
-    borderColor: colors.outline,
-    backgroundColor: colors.raised,
+    ...getFieldBoxStyle(colors),
     color: colors.text,
   },
   invalid: { borderColor: colors.critical },

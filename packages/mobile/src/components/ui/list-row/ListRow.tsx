@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { Pressable } from "react-native";
 
+import { useLayout } from "@/hooks/useLayout";
+
 import { Glyph } from "../glyph/Glyph";
 import { RowContent, type RowContentProps } from "./RowContent";
 import { useRowStyles } from "./useRowStyles";
@@ -23,6 +25,7 @@ export function ListRow({
   ...content
 }: ListRowProps) {
   const styles = useRowStyles();
+  const { isCompact } = useLayout();
   const isOption = isSelected !== undefined;
   return (
     <Pressable
@@ -36,7 +39,7 @@ export function ListRow({
       <RowContent {...content} />
       {trailing}
       {isSelected && <Glyph name="check" color="brand" />}
-      {!isOption && <Glyph name="chevron-right" size={18} color="outline" />}
+      {!isOption && !isCompact && <Glyph name="chevron-right" size={18} color="outline" />}
     </Pressable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { useLayout } from "@/hooks/useLayout";
 import { SPACE } from "@/theme/tokens";
 
 import { AppText } from "../app-text/AppText";
@@ -18,8 +19,9 @@ type MessageCardProps = {
 
 /** An empty, denied or error state. `children` holds its action. */
 export function MessageCard({ glyph, title, message, children, testID }: MessageCardProps) {
+  const { isCompact } = useLayout();
   return (
-    <Panel style={styles.card} testID={testID}>
+    <Panel style={[styles.card, isCompact && styles.compactCard]} testID={testID}>
       <GlyphBadge name={glyph} size={48} />
       <AppText variant="subheading" align="center" style={styles.text}>
         {title}
@@ -36,5 +38,6 @@ export function MessageCard({ glyph, title, message, children, testID }: Message
 
 const styles = StyleSheet.create({
   card: { alignItems: "center", padding: SPACE.xxl },
+  compactCard: { paddingHorizontal: SPACE.sm },
   text: { alignSelf: "stretch" },
 });

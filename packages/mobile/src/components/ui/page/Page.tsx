@@ -60,7 +60,11 @@ export function Page({
         ) : (
           <View style={[column, styles.content, styles.fill]}>{content}</View>
         )}
-        {footer && <View style={[column, styles.footer]}>{footer}</View>}
+        {footer && (
+          <View style={styles.footerEdge}>
+            <View style={[column, styles.footer]}>{footer}</View>
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -72,5 +76,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   column: { alignSelf: "center", width: "100%" },
   content: { gap: SPACE.lg, paddingTop: SPACE.xs, paddingHorizontal: SPACE.lg },
   scrollContent: { flexGrow: 1, paddingBottom: SPACE.xxl },
+  footerEdge: { borderTopWidth: 1, borderTopColor: colors.rule },
   footer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 }));

@@ -59,7 +59,7 @@ export function PillButton({
         styles.button,
         isCompact && styles.compactButton,
         { minHeight: CONTROL_SIZE[size] },
-        roles.fill && { backgroundColor: colors[roles.fill] },
+        variant !== "bare" && roles.fill && { backgroundColor: colors[roles.fill] },
         variant === "outlined" && { borderWidth: 1.5, borderColor: colors.outline },
         variant === "floating" && { boxShadow: shadows.floating },
         pressed && { backgroundColor: colors[roles.pressedFill], transform: PRESSED_TRANSFORM },

@@ -11,7 +11,7 @@ import { isCountedType, PRACTICE_TYPES } from "@/lib/practice/practiceSession";
 import type { PracticeTotals } from "@/lib/practice/practiceTotals";
 import { SPACE } from "@/theme/tokens";
 
-type TotalsGroupProps = { title: string; totals: PracticeTotals; testIDPrefix: string };
+type TotalsGroupProps = { title: string; totals: PracticeTotals | undefined; testIDPrefix: string };
 
 /** One row for each type, which is also the legend of the month's marks. */
 export function TotalsGroup({ title, totals, testIDPrefix }: TotalsGroupProps) {
@@ -21,7 +21,7 @@ export function TotalsGroup({ title, totals, testIDPrefix }: TotalsGroupProps) {
   return (
     <RowGroup title={title}>
       {PRACTICE_TYPES.map((type) => {
-        const { count = 0, durationSec = 0 } = totals.byType[type] ?? {};
+        const { count = 0, durationSec = 0 } = totals?.byType[type] ?? {};
         const typeName = t(`common.practiceTypes.${type}`);
         const value = isCountedType(type) ? count : Math.floor(durationSec / 60);
         return (

@@ -4,12 +4,13 @@ import { TextInput, View } from "react-native";
 import { AlertText } from "@/components/ui/announcement/AlertText";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { getTextStyle } from "@/components/ui/app-text/getTextStyle";
+import { getFieldBoxStyle } from "@/components/ui/field/getFieldBoxStyle";
 import { Segments } from "@/components/ui/segments/Segments";
 import { useFormatters } from "@/i18n/useFormatters";
 import { useLanguage } from "@/i18n/useLanguage";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { getFontScale } from "@/theme/fontScale";
-import { CONTROL_SIZE, RADIUS, SPACE } from "@/theme/tokens";
+import { CONTROL_SIZE, SPACE } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
 import { NUMBER_FIELD_RANGES, parseNumberField, type NumberFieldName } from "../lib/timerForm";
@@ -90,10 +91,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   input: {
     minHeight: CONTROL_SIZE.regular,
     padding: 0,
-    borderRadius: RADIUS.field,
-    borderWidth: 1.5,
-    borderColor: colors.outline,
-    backgroundColor: colors.raised,
+    ...getFieldBoxStyle(colors),
     color: colors.brand,
     textAlign: "center",
   },
