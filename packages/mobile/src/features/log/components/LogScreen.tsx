@@ -1,5 +1,5 @@
 import type { IsoDate } from "@pinegate/calendar/civilDate";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MonthCard } from "@/components/month-grid/MonthCard";
@@ -28,6 +28,8 @@ function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
   const isToday = date === today;
   const dayTitle = isToday ? t("common.today") : formatDate(date, "full");
   const dayTotals = totalsByDate[date];
+  // The chart is below the fold, so the month appears first.
+  const showsChart = useDeferredValue(true, false);
   const showsTotals = isToday || dayTotals !== undefined;
 
   return (
@@ -57,14 +59,16 @@ function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
         </>
       }
       secondary={
-        <>
-          <ChartCard date={date} totalsByDate={totalsByDate} />
-          <TotalsGroup
-            title={t("log.lifetime")}
-            totals={sumTotals(Object.values(totalsByDate))}
-            testIDPrefix="log-lifetime"
-          />
-        </>
+        showsChart && (
+          <>
+            <ChartCard date={date} totalsByDate={totalsByDate} />
+            <TotalsGroup
+              title={t("log.lifetime")}
+              totals={sumTotals(Object.values(totalsByDate))}
+              testIDPrefix="log-lifetime"
+            />
+          </>
+        )
       }
     />
   );

@@ -12,15 +12,17 @@ import { applyGracePeriod } from "../lib/applyGracePeriod";
 import { ENTITLEMENT_DOCUMENT } from "../store/entitlementDocument";
 import { useIsOnline } from "./useIsOnline";
 
+const skipSubscription = () => () => {};
+
 /** Returns the cached entitlement, or null while it loads, and refreshes it from the store. */
 export function useEntitlement(): Entitlement | null {
   const { billing } = useServices();
   const { value: cached, isLoaded, update } = useDocument(ENTITLEMENT_DOCUMENT);
-  const nowMinute = useSyncExternalStore(subscribeToClock, () =>
+  const isFocused = useIsFocused();
+  const nowMinute = useSyncExternalStore(isFocused ? subscribeToClock : skipSubscription, () =>
     Math.floor(Date.now() / MS_PER_MINUTE),
   );
   const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const shouldRefresh = isOnline && isFocused && isForeground;
 

@@ -22,7 +22,7 @@ export type TempleScene = {
   dispose(): void;
 };
 
-// Android destroys the GL context whenever the tab is left, so the geometry outlives each scene.
+// Android destroys the GL context whenever another screen covers the tabs, so the geometry outlives each scene.
 let worldPromise: Promise<World> | undefined;
 
 /** Builds the temple in slices, yielding to the event loop between them. */
