@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { useRuntime } from "@/hooks/useRuntime";
 
 import { TABS } from "./tabs";
-import { TabView } from "./TabView";
+import { type PreloadingProps, TabView } from "./TabView";
 
 const Tabs = createStandardRouterNavigator(TabView, TabRouter, {
   createProps: ({ state, dispatch, dispatchSync }) => ({
@@ -15,7 +15,7 @@ const Tabs = createStandardRouterNavigator(TabView, TabRouter, {
   }),
 });
 
-export function TabNavigator() {
+export function TabNavigator({ isPreloadingPaused }: PreloadingProps) {
   // Unreadable settings are not a first launch, so they do not restart onboarding.
   const needsOnboarding = useStore(
     useRuntime().settings.store,
@@ -24,7 +24,7 @@ export function TabNavigator() {
 
   if (needsOnboarding) return <Redirect href="/onboarding" />;
   return (
-    <Tabs>
+    <Tabs isPreloadingPaused={isPreloadingPaused}>
       {TABS.map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />
       ))}

@@ -12,22 +12,35 @@ import { HideableView } from "@/components/ui/hideable-view/HideableView";
 
 import { TABS } from "./tabs";
 
+export type PreloadingProps = { isPreloadingPaused: boolean };
+
 type TabActions = {
   focusTab: (routeName: string) => void;
   preloadTab: (routeName: string) => void;
 };
-type TabViewProps = NavigatorContentProps<object, Record<string, never>, object, TabActions>;
+type TabViewProps = NavigatorContentProps<
+  object,
+  Record<string, never>,
+  PreloadingProps,
+  TabActions
+>;
 
-// These render in the background once start-up is over. The temple is built only when it is opened.
+// These render in the background, one at a time. The temple is built only when it is opened.
 const PRELOADED_TABS = TABS.filter(({ screen }) => screen !== "temple");
-const PRELOAD_DELAY_MS = 3000;
+const PRELOAD_INTERVAL_MS = 100;
 
 /** A component of its own, so that React Compiler skips the screen when only visibility changes. */
 function TabScreen({ descriptor }: { descriptor: TabViewProps["descriptors"][string] }) {
   return <>{descriptor.render()}</>;
 }
 
-export function TabView({ state, descriptors, focusTab, preloadTab }: TabViewProps) {
+export function TabView({
+  state,
+  descriptors,
+  isPreloadingPaused,
+  focusTab,
+  preloadTab,
+}: TabViewProps) {
   const { t } = useTranslation();
   // A pressed tab shows at once, and the router's slower update follows in a transition.
   const [visibleRouteName, setVisibleRouteName] = useOptimistic(state.routes[state.index]!.name);
@@ -46,14 +59,14 @@ export function TabView({ state, descriptors, focusTab, preloadTab }: TabViewPro
     });
   }
 
-  const preloadTabs = useEffectEvent(() => {
-    for (const { routeName } of PRELOADED_TABS) if (!isMounted(routeName)) preloadTab(routeName);
-  });
+  const nextPreloadName = PRELOADED_TABS.find(({ routeName }) => !isMounted(routeName))?.routeName;
+  const preloadNextTab = useEffectEvent(() => nextPreloadName && preloadTab(nextPreloadName));
 
   useEffect(() => {
-    const timeout = setTimeout(() => preloadTabs(), PRELOAD_DELAY_MS);
+    if (isPreloadingPaused) return;
+    const timeout = setTimeout(() => preloadNextTab(), PRELOAD_INTERVAL_MS);
     return () => clearTimeout(timeout);
-  }, []);
+  }, [nextPreloadName, isPreloadingPaused]);
 
   return (
     <View style={styles.fill}>

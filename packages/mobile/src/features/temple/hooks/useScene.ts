@@ -30,7 +30,7 @@ async function loadScene(
 
 /** Builds a scene for each GL context that `setContext` receives. null means no usable context. */
 export function useScene() {
-  const { frame } = useVisit();
+  const { frame, setSceneLoading } = useVisit();
   const [context, setContext] = useState<GlContext | null>();
   const [result, setResult] = useState<{ context: GlContext; scene: LoadedScene | null }>();
 
@@ -57,5 +57,6 @@ export function useScene() {
   }
 
   const status = getStatus();
+  useEffect(() => setSceneLoading(status === "loading"), [setSceneLoading, status]);
   return { status, scene: status === "ready" && result ? result.scene : null, setContext };
 }

@@ -21,6 +21,7 @@ export type VisitState = {
   hallDistanceMetres: number;
   isSeated: boolean;
   isIncenseLit: boolean;
+  isSceneLoading: boolean;
 };
 
 export type TempleVisit = ReturnType<typeof createTempleVisit>;
@@ -35,6 +36,7 @@ export function createTempleVisit() {
     hallDistanceMetres: getHallDistance(walker.getZone()),
     isSeated: false,
     isIncenseLit: false,
+    isSceneLoading: false,
   }));
   let destination: ZoneId | null = null;
   let turnAxis = 0;
@@ -75,6 +77,7 @@ export function createTempleVisit() {
     store,
     frame: frame as Readonly<FrameState>,
     rotateView: walker.rotateView,
+    setSceneLoading: (isSceneLoading: boolean) => store.setState({ isSceneLoading }),
     setFramesFast(areFast: boolean): void {
       areFramesFast = areFast;
     },
