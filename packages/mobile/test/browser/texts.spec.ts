@@ -5,30 +5,24 @@ import { openApp } from "../support/openApp";
 import { waitForStoredText } from "../support/waitForStoredText";
 
 /** Counts the loaded scripts that contain the body of a text. */
-function countLoadedTexts(page: Page, untilMs = Infinity): Promise<number> {
-  return page.evaluate(async (untilMs) => {
+function countLoadedTexts(page: Page): Promise<number> {
+  return page.evaluate(async () => {
     const urls = performance
       .getEntriesByType("resource")
-      .filter(({ startTime }) => startTime < untilMs)
       .map(({ name }) => name)
       .filter((url) => url.endsWith(".js"));
     const scripts = await Promise.all(
       [...new Set(urls)].map(async (url) => (await fetch(url)).text()),
     );
     return scripts.filter((script) => script.includes("body:[{number:")).length;
-  }, untilMs);
+  });
 }
 
-test("start-up needs no text", async ({ page }) => {
+test("start-up loads no text, and browsing the contents loads only the day's", async ({ page }) => {
   await openApp(page, "/practice");
-  const startUpMs = await page.waitForFunction(
-    () => document.querySelector("[data-testid=practice-screen]") && performance.now(),
-  );
-  expect(await countLoadedTexts(page, await startUpMs.jsonValue())).toBe(0);
-});
-
-test("browsing the contents loads only the day's text", async ({ page }) => {
-  await openApp(page, "/texts");
+  await expect(page.getByTestId("texts-screen")).toBeAttached();
+  expect(await countLoadedTexts(page)).toBe(0);
+  await page.getByTestId("tab-texts").click();
   await expect(page.getByTestId("verse-of-the-day")).toBeVisible();
   await page.getByTestId("collection-suttas").click();
   await expect(page.getByTestId(/^text-/)).toHaveCount(20);

@@ -1,16 +1,21 @@
+import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 
 export type Loadable<Value> = { value: Value | undefined; hasFailed: boolean; retry: () => void };
 
 type Outcome<Value> = { load: () => Promise<Value>; value?: Value; hasFailed: boolean };
 
-/** Calls `load` whenever its identity changes, so callers memoise it. */
+/**
+ * Calls `load` whenever its identity changes, so callers memoise it. A preloaded screen loads
+ * nothing until it has focus.
+ */
 export function useLoadedValue<Value>(load: () => Promise<Value>): Loadable<Value> {
   const [outcome, setOutcome] = useState<Outcome<Value> | null>(null);
+  const isFocused = useIsFocused();
   const isSettled = outcome?.load === load;
 
   useEffect(() => {
-    if (isSettled) return;
+    if (isSettled || !isFocused) return;
     let isCurrent = true;
     load().then(
       (value) => {
@@ -23,7 +28,7 @@ export function useLoadedValue<Value>(load: () => Promise<Value>): Loadable<Valu
     return () => {
       isCurrent = false;
     };
-  }, [load, isSettled]);
+  }, [load, isSettled, isFocused]);
 
   return {
     value: isSettled ? outcome.value : undefined,
