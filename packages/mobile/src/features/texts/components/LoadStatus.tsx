@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { MessageCard } from "@/components/ui/message-card/MessageCard";
@@ -9,7 +10,9 @@ import type { Loadable } from "../hooks/useLoadedValue";
 /** Shows a spinner or a failure, and nothing once the value is loaded. */
 export function LoadStatus({ loadable }: { loadable: Loadable<unknown> }) {
   const { t } = useTranslation();
-  if (loadable.value !== undefined) return null;
+  // Nothing loads without focus, so a spinner would animate unseen.
+  const isFocused = useIsFocused();
+  if (!isFocused || loadable.value !== undefined) return null;
   if (!loadable.hasFailed) return <Spinner />;
   return (
     <MessageCard glyph="circle-alert" title={t("texts.loadFailed")}>
