@@ -71,7 +71,7 @@ export function CalendarScreen({ banner, renderPractice }: CalendarScreenProps) 
             today={today}
             onPressDate={openDate}
           />
-          <CalendarActions traditionId={traditionId} month={deferredMonth} />
+          <CalendarActions traditionId={traditionId} month={month} />
           {banner}
         </>
       )}
