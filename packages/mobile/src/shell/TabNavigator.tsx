@@ -7,11 +7,11 @@ import { TABS } from "./tabs";
 import { type PreloadingProps, TabView } from "./TabView";
 
 const Tabs = createStandardRouterNavigator(TabView, TabRouter, {
-  createProps: ({ state, dispatch, dispatchSync }) => ({
-    // `dispatch` queues the action for an effect, which would run outside the caller's transition.
+  createProps: ({ state, dispatchSync }) => ({
+    // `dispatch` would queue the action for a later render, and the previous tab would flash.
     focusTab: (name: string) =>
       dispatchSync({ type: "NAVIGATE", payload: { name }, target: state.key }),
-    preloadTab: (name: string) => dispatch({ type: "PRELOAD", payload: { name } }),
+    preloadTab: (name: string) => dispatchSync({ type: "PRELOAD", payload: { name } }),
   }),
 });
 

@@ -2,7 +2,7 @@ import {
   type NavigatorContentProps,
   unstable_useReconcileTabHistory as useReconcileTabHistory,
 } from "expo-router";
-import { startTransition, useEffect, useEffectEvent, useOptimistic } from "react";
+import { useDeferredValue, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
@@ -29,9 +29,16 @@ type TabViewProps = NavigatorContentProps<
 const PRELOADED_TABS = TABS.filter(({ screen }) => screen !== "temple");
 const PRELOAD_INTERVAL_MS = 100;
 
-/** A component of its own, so that React Compiler skips the screen when only visibility changes. */
-function TabScreen({ descriptor }: { descriptor: TabViewProps["descriptors"][string] }) {
-  return <>{descriptor.render()}</>;
+type TabScreenProps = { descriptor: TabViewProps["descriptors"][string]; isHidden: boolean };
+
+function TabScreen({ descriptor, isHidden }: TabScreenProps) {
+  const isPreloaded = useDeferredValue(true, !isHidden);
+  const screen = descriptor.render();
+  return (
+    <HideableView isHidden={isHidden} style={StyleSheet.absoluteFill}>
+      {(isPreloaded || !isHidden) && screen}
+    </HideableView>
+  );
 }
 
 export function TabView({
@@ -42,8 +49,8 @@ export function TabView({
   preloadTab,
 }: TabViewProps) {
   const { t } = useTranslation();
-  // A pressed tab shows at once, and the router's slower update follows in a transition.
-  const [visibleRouteName, setVisibleRouteName] = useOptimistic(state.routes[state.index]!.name);
+  const [pressedRouteName, setPressedRouteName] = useState<string | null>(null);
+  const visibleRouteName = pressedRouteName ?? state.routes[state.index]!.name;
   useReconcileTabHistory();
 
   function isMounted(routeName: string): boolean {
@@ -52,10 +59,12 @@ export function TabView({
 
   function selectTab(routeName: string): void {
     Keyboard.dismiss();
-    if (!isMounted(routeName)) return focusTab(routeName);
-    startTransition(() => {
-      setVisibleRouteName(routeName);
+    // The tab is painted before the router's slower update. That update is not a transition,
+    // because a navigation that overtook it would add its browser history entry twice.
+    if (isMounted(routeName)) setPressedRouteName(routeName);
+    requestAnimationFrame(() => {
       focusTab(routeName);
+      setPressedRouteName((name) => (name === routeName ? null : name));
     });
   }
 
@@ -72,13 +81,11 @@ export function TabView({
     <View style={styles.fill}>
       <View style={styles.fill}>
         {state.routes.map(({ key, name }) => (
-          <HideableView
+          <TabScreen
             key={key}
+            descriptor={descriptors[key]!}
             isHidden={name !== visibleRouteName}
-            style={StyleSheet.absoluteFill}
-          >
-            <TabScreen descriptor={descriptors[key]!} />
-          </HideableView>
+          />
         ))}
       </View>
       <BottomNav>

@@ -37,3 +37,17 @@ test("a tab keeps its scroll position", async ({ page }) => {
   await page.getByTestId("tab-practice").click();
   await expect(lastRow).toBeInViewport();
 });
+
+test("opening a screen one frame after its tab adds one history entry", async ({ page }) => {
+  const session = await page.context().newCDPSession(page);
+  await session.send("Emulation.setCPUThrottlingRate", { rate: 10 });
+  const entryCount = await page.evaluate(() => history.length);
+  await page.evaluate(async () => {
+    document.querySelector("[data-testid=tab-more]").click();
+    await new Promise(requestAnimationFrame);
+    document.querySelector("[data-testid=more-settings]").click();
+  });
+  await page.getByTestId("page-back").click();
+  await expect(page).toHaveURL("/more");
+  expect(await page.evaluate(() => history.length)).toBe(entryCount + 1);
+});
