@@ -2,7 +2,7 @@ import {
   type NavigatorContentProps,
   unstable_useReconcileTabHistory as useReconcileTabHistory,
 } from "expo-router";
-import { useDeferredValue, useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
@@ -29,16 +29,9 @@ type TabViewProps = NavigatorContentProps<
 const PRELOADED_TABS = TABS.filter(({ screen }) => screen !== "temple");
 const PRELOAD_INTERVAL_MS = 100;
 
-type TabScreenProps = { descriptor: TabViewProps["descriptors"][string]; isHidden: boolean };
-
-function TabScreen({ descriptor, isHidden }: TabScreenProps) {
-  const isPreloaded = useDeferredValue(true, !isHidden);
-  const screen = descriptor.render();
-  return (
-    <HideableView isHidden={isHidden} style={StyleSheet.absoluteFill}>
-      {(isPreloaded || !isHidden) && screen}
-    </HideableView>
-  );
+/** A component of its own, so that React Compiler skips the screen when only visibility changes. */
+function TabScreen({ descriptor }: { descriptor: TabViewProps["descriptors"][string] }) {
+  return <>{descriptor.render()}</>;
 }
 
 export function TabView({
@@ -81,11 +74,13 @@ export function TabView({
     <View style={styles.fill}>
       <View style={styles.fill}>
         {state.routes.map(({ key, name }) => (
-          <TabScreen
+          <HideableView
             key={key}
-            descriptor={descriptors[key]!}
             isHidden={name !== visibleRouteName}
-          />
+            style={StyleSheet.absoluteFill}
+          >
+            <TabScreen descriptor={descriptors[key]!} />
+          </HideableView>
         ))}
       </View>
       <BottomNav>
