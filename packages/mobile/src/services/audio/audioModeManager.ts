@@ -1,6 +1,12 @@
 import type { AudioDriver, AudioMode } from "./audioDriver";
 
-const USAGES_BY_PRIORITY = ["meditation", "privateListening", "instrument", "temple"] as const;
+const USAGES_BY_PRIORITY = [
+  "meditation",
+  "privateListening",
+  "mixingBell",
+  "instrument",
+  "temple",
+] as const;
 export type AudioUsage = (typeof USAGES_BY_PRIORITY)[number];
 
 const BACKGROUND_MODE: AudioMode = {
@@ -12,6 +18,11 @@ const BACKGROUND_MODE: AudioMode = {
 const MODES: Record<AudioUsage, AudioMode> = {
   meditation: BACKGROUND_MODE,
   privateListening: BACKGROUND_MODE,
+  mixingBell: {
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: "mixWithOthers",
+  },
   instrument: {
     playsInSilentMode: true,
     shouldPlayInBackground: false,

@@ -9,7 +9,7 @@ import {
 } from "./meditationPlayer";
 import type { Track } from "./playlist";
 import { startRhythm, type Rhythm } from "./rhythm";
-import { createSoundPool, type SoundPool, type SoundUsage } from "./soundPool";
+import { createSoundPool, type PoolUsage, type SoundPool } from "./soundPool";
 import type { NarrationId, SoundId } from "./sounds";
 
 /** Plays all of the app's audio, and is the only owner of the global audio mode. */
@@ -17,7 +17,7 @@ export type AudioService = {
   chant: ChantPlayer;
   canPlayFile: (uri: string) => Promise<boolean>;
   /** Preloads one-shot sounds. The caller must release the pool. */
-  loadSounds: <Id extends SoundId>(usage: SoundUsage, soundIds: readonly Id[]) => SoundPool<Id>;
+  loadSounds: <Id extends SoundId>(usage: PoolUsage, soundIds: readonly Id[]) => SoundPool<Id>;
   /** Strikes the wooden fish at an integer `bpm` until stopped. */
   startRhythm: (bpm: number, onStatus?: StatusListener) => Rhythm;
   playPlaylist: (tracks: readonly Track[], options: MeditationOptions) => MeditationPlayer;

@@ -7,6 +7,9 @@ const VOICES_PER_SOUND = 4;
 /** "temple" obeys the silent switch and "instrument" ignores it. Neither pauses other apps. */
 export type SoundUsage = "temple" | "instrument";
 
+/** "mixingBell" is like "instrument", but continues in the background. */
+export type PoolUsage = SoundUsage | "mixingBell";
+
 export type SoundPool<Id extends SoundId = SoundId> = {
   /** Overlaps earlier strikes of the same sound. `volume` is 0 to 1. */
   play: (soundId: Id, volume?: number) => void;
@@ -42,7 +45,7 @@ function createVoice(driver: AudioDriver, soundId: SoundId) {
 export function createSoundPool<Id extends SoundId>(
   driver: AudioDriver,
   modeManager: AudioModeManager,
-  usage: SoundUsage,
+  usage: PoolUsage,
   soundIds: readonly Id[],
 ): SoundPool<Id> {
   const releaseLease = modeManager.acquireLease(usage);

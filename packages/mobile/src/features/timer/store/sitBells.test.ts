@@ -226,6 +226,36 @@ describe("keeping other audio playing", () => {
     expect(listBellTimesSec(phone)).toEqual([0, 60, 120]);
   });
 
+  it("lets the starting bell decay when the screen locks during it", async () => {
+    const phone = createFakePhone();
+    await startSit(phone, { settleSec: 0 }, { keepOtherAudio: true });
+    phone.lockScreen();
+    await phone.advanceTime(10);
+
+    expect(phone.audioDriver.listAudiblePlayers()).toMatchObject([{ name: "bowl" }]);
+  });
+
+  it.each([1, 2])("rings a starting bell due in %i s as a notification", async (settleSec) => {
+    const phone = createFakePhone();
+    await startSit(phone, { settleSec }, { keepOtherAudio: true });
+    phone.lockScreen();
+    await phone.advanceTime(10);
+
+    expect(phone.listHeardBells()).toEqual([{ atSec: 3, sound: "bowl", channel: "notification" }]);
+  });
+
+  it("rings an ending bell due 1 s after Resume as a notification", async () => {
+    const phone = createFakePhone();
+    const config = { durationMin: 1, startBell: false };
+    const { controller } = await startSit(phone, config, { keepOtherAudio: true });
+    await phone.advanceTime(59);
+    controller.pauseSit();
+    controller.resumeSit();
+    await phone.advanceTime(10);
+
+    expect(phone.listHeardBells()).toMatchObject([{ atSec: 62, channel: "notification" }]);
+  });
+
   it("refills the notifications while the app is on screen", async () => {
     const phone = createFakePhone();
     await startSit(phone, { durationMin: 55, intervalMin: 1 }, { keepOtherAudio: true });

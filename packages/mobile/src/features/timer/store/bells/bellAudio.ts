@@ -9,7 +9,7 @@ export type BellAudioOptions = {
   sit: Sit;
   bells: readonly Bell[];
   notifications: BellNotifications;
-  /** A bell that is too near to schedule as a notification, so audio must ring it. */
+  /** A bell that is too near for a punctual notification. Audio must ring it or release it. */
   imminentBell: Bell | null;
   isRelaunch: boolean;
   onStatus: () => void;
