@@ -120,6 +120,45 @@ describe("the chant", () => {
   });
 });
 
+describe("private listening that the system paused", () => {
+  async function pauseChantAndMeditate({ shouldResume = false } = {}) {
+    const fixture = createFixture();
+    const { driver, audio, advanceTime } = fixture;
+    audio.chant.play(PRIVATE);
+    await advanceTime(1);
+    driver.beginInterruption();
+    driver.endInterruption({ shouldResume });
+    await advanceTime(1);
+    audio.playNarration("breathing", NARRATION_OPTIONS).release();
+    return fixture;
+  }
+
+  it("stays paused after a meditation", async () => {
+    const { listAudibleNames } = await pauseChantAndMeditate();
+    expect(await listAudibleNames()).toEqual([]);
+  });
+
+  it("plays on request after a meditation", async () => {
+    const { audio, listAudibleNames } = await pauseChantAndMeditate();
+    audio.chant.play(PRIVATE);
+    expect(await listAudibleNames()).toEqual(["chant"]);
+  });
+
+  it("returns after a meditation during which it was requested again", async () => {
+    const { audio, advanceTime, listAudibleNames } = await pauseChantAndMeditate();
+    const narration = audio.playNarration("breathing", NARRATION_OPTIONS);
+    audio.chant.play(PRIVATE);
+    await advanceTime(1);
+    narration.release();
+    expect(await listAudibleNames()).toEqual(["chant"]);
+  });
+
+  it("returns after a meditation if the system had resumed it", async () => {
+    const { listAudibleNames } = await pauseChantAndMeditate({ shouldResume: true });
+    expect(await listAudibleNames()).toEqual(["chant"]);
+  });
+});
+
 describe("the rhythm", () => {
   it("accumulates its position across loops", async () => {
     const { audio, advanceTime } = createFixture();

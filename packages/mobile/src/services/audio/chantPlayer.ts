@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { AudioDriver, BackgroundPlayer, PlaybackState } from "./audioDriver";
+import type { AudioDriver, BackgroundPlayer, PlaybackState, PlaybackStatus } from "./audioDriver";
 import type { AudioModeManager } from "./audioModeManager";
 
 export type ChantRequest = {
@@ -28,6 +28,14 @@ export function createChantPlayer(driver: AudioDriver, modeManager: AudioModeMan
   let releaseLease: (() => void) | null = null;
   let lockScreenTitle: string | null = null;
   let gain = 0;
+  // Outlives the player, so that the end of a sit does not undo a pause by unplugged headphones.
+  let isPausedBySystem = false;
+
+  function handleStatus({ state, positionSec }: PlaybackStatus): void {
+    // A player also reports "paused" at position 0, between loading and its first playback.
+    isPausedBySystem = state === "paused" && positionSec > 0;
+    store.setState({ state });
+  }
 
   function releasePlayer(state: ChantState): void {
     // Pausing is not enough: iOS restarts a paused player when the app returns to the foreground.
@@ -49,7 +57,7 @@ export function createChantPlayer(driver: AudioDriver, modeManager: AudioModeMan
     player ??= driver.createStreamPlayer(
       request.uri === null ? { id: "chant" } : { uri: request.uri },
       { isLooping: true },
-      ({ state }) => store.setState({ state }),
+      handleStatus,
     );
     const title = request.privateListening?.lockScreenTitle ?? null;
     if (title !== lockScreenTitle) {
@@ -73,7 +81,7 @@ export function createChantPlayer(driver: AudioDriver, modeManager: AudioModeMan
   modeManager.addLeaseListener(() => {
     if (!request) return;
     if (isPreempted(request)) releasePlayer("suspended");
-    else if (!player) void startPlayback();
+    else if (!player && !isPausedBySystem) void startPlayback();
   });
 
   return {
@@ -82,6 +90,7 @@ export function createChantPlayer(driver: AudioDriver, modeManager: AudioModeMan
       const needsNewPlayer =
         nextRequest.uri !== request?.uri || store.getState().state === "failed";
       if (needsNewPlayer) releasePlayer("loading");
+      isPausedBySystem = false;
       replaceRequest(nextRequest);
       void startPlayback();
     },
