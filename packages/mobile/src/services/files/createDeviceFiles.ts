@@ -21,7 +21,8 @@ export function createDeviceFiles(): Files {
         name: asset.name,
         sizeBytes: file.size,
         uri: asset.uri,
-        readText: () => file.text(),
+        // On iOS, `file.text()` rejects invalid UTF-8 instead of substituting U+FFFD.
+        readText: async () => new TextDecoder().decode(await file.bytes()),
       };
     },
   };

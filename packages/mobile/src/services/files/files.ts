@@ -6,7 +6,7 @@ export type PickedFile = {
   sizeBytes: number;
   /** Temporary: a cache file on a phone, an object URL in a browser. */
   uri: string;
-  /** Decodes the file as UTF-8. */
+  /** Decodes the file as UTF-8, with U+FFFD for each invalid sequence. */
   readText: () => Promise<string>;
 };
 
