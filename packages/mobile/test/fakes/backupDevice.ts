@@ -29,6 +29,7 @@ export function createBackupDevice(storage = createFakeStorage()) {
       pickFile: async () => null,
       async saveTextFile({ text }) {
         savedText = text;
+        return "saved";
       },
     },
   });

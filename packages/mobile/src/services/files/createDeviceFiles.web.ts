@@ -13,6 +13,7 @@ export function createDeviceFiles(): Files {
       link.download = name;
       link.click();
       setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+      return "unknown";
     },
     pickFile: async (mimeTypes) => {
       // With the default `base64: true` the picker reads the whole file.

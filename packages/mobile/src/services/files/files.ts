@@ -10,9 +10,12 @@ export type PickedFile = {
   readText: () => Promise<string>;
 };
 
+/** A share sheet or a download does not report whether the file was saved, hence "unknown". */
+export type SaveOutcome = "saved" | "cancelled" | "unknown";
+
 export type Files = {
-  /** Opens the share sheet on a phone and starts a download in a browser. */
-  saveTextFile: (file: TextFile) => Promise<void>;
+  /** Asks for a directory on Android, opens the share sheet on iOS and downloads in a browser. */
+  saveTextFile: (file: TextFile) => Promise<SaveOutcome>;
   /** Offers every type if `mimeTypes` is omitted. Resolves to null if the user cancels. */
   pickFile: (mimeTypes?: string[]) => Promise<PickedFile | null>;
 };

@@ -28,7 +28,7 @@ export function BackupScreen({ onRemindersRestored }: BackupScreenProps) {
   const hasOnboarded = useSetting("hasOnboarded");
   const goBack = useGoBack("/");
   useBlockReload(useIsBackupBusy() || preview !== null);
-  useEffect(() => controller.clearPreviewAndError, [controller]);
+  useEffect(() => controller.clearPreviewAndStatus, [controller]);
 
   async function confirmImport(confirmedPreview: ImportPreview): Promise<void> {
     if (!(await controller.confirmImport())) return;

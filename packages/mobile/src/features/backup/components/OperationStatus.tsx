@@ -17,20 +17,27 @@ function getErrorKey(kind: BackupErrorKind) {
   return `backup.errors.${kind}` as const;
 }
 
-/** The progress of the running operation, or the error of the last one. */
+/** The progress of the running operation, or the outcome of the last one. */
 export function OperationStatus() {
   const { t } = useTranslation();
   const styles = useStyles();
   const progress = useBackupState("progress");
   const error = useBackupState("error");
+  const savedFileName = useBackupState("savedFileName");
   const errorText = error ? t(getErrorKey(error.kind)) : "";
   return (
     <>
-      <Announcement text={errorText} />
+      <Announcement text={savedFileName ? t("common.done") : errorText} />
       {progress !== null && (
         <View style={styles.box} testID="backup-progress">
           <AppText variant="captionBold">{t("backup.working")}</AppText>
           <Meter fraction={progress} label={t("common.loading")} />
+        </View>
+      )}
+      {savedFileName !== null && (
+        <View style={styles.box}>
+          <AppText variant="captionBold">{t("common.done")}</AppText>
+          <AppText>{savedFileName}</AppText>
         </View>
       )}
       {error && (

@@ -17,7 +17,7 @@ import { SummaryRow } from "./SummaryRow";
 export function PreviewSummary({ preview }: { preview: ImportPreview }) {
   const { t } = useTranslation();
   const { formatDate, formatDuration, formatNumber } = useFormatters();
-  const { clearPreviewAndError } = useBackupController();
+  const { clearPreviewAndStatus } = useBackupController();
   const isBusy = useIsBackupBusy();
   const totalsByDate = usePracticeTotals();
   const today = usePracticeDate();
@@ -38,7 +38,7 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }) {
             glyph="x"
             label={t("common.cancel")}
             disabled={isBusy}
-            onPress={clearPreviewAndError}
+            onPress={clearPreviewAndStatus}
             testID="import-cancel"
           />
         }

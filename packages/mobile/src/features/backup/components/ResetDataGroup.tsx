@@ -18,7 +18,7 @@ export function ResetDataGroup() {
 
   function closeDialog(): void {
     setIsConfirming(false);
-    controller.clearPreviewAndError();
+    controller.clearPreviewAndStatus();
   }
 
   async function resetRecords(): Promise<void> {

@@ -116,6 +116,23 @@ test("a second confirmation during an import is ignored", async () => {
   ]);
 });
 
+test("a saved backup is confirmed by its file name", async () => {
+  const device = createBackupDevice();
+  await device.controller.exportFile("backup");
+  expect(device.getState().savedFileName).toMatch(/^pinegate-backup-.+\.json$/);
+});
+
+test.each(["cancelled", "unknown"] as const)(
+  "a save whose outcome is %s shows neither a confirmation nor an error",
+  async (outcome) => {
+    const device = createBackupDevice();
+    await device.controller.exportFile("csv");
+    device.runtime.services.files.saveTextFile = async () => outcome;
+    await device.controller.exportFile("backup");
+    expect(device.getState()).toMatchObject({ savedFileName: null, error: null });
+  },
+);
+
 test("progress rises in steps while a long file is read", async () => {
   const { controller } = createBackupDevice();
   const fractions: number[] = [];

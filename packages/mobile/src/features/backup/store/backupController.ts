@@ -16,6 +16,8 @@ export type BackupState = {
   /** From 0 to 1 while an operation runs, and null otherwise. */
   progress: number | null;
   error: BackupError | null;
+  /** Set if the last operation was an export that is known to have been saved. */
+  savedFileName: string | null;
   preview: ImportPreview | null;
   /** The import that can be undone. */
   lastImport: ImportTransaction | null;
@@ -25,6 +27,7 @@ function createBackupController(runtime: AppRuntime) {
   const store = createStore<BackupState>(() => ({
     progress: null,
     error: null,
+    savedFileName: null,
     preview: null,
     lastImport: null,
   }));
@@ -37,7 +40,7 @@ function createBackupController(runtime: AppRuntime) {
   /** Resolves to false if `operation` fails, or if another one is running. */
   async function runOperation(operation: () => Promise<void>): Promise<boolean> {
     if (store.getState().progress !== null) return false;
-    store.setState({ progress: 0, error: null });
+    store.setState({ progress: 0, error: null, savedFileName: null });
     try {
       await operation();
       return true;
@@ -55,8 +58,10 @@ function createBackupController(runtime: AppRuntime) {
     return runOperation(async () => {
       const { buildExportFile } = await import("./fileOperations");
       const { isComplete, ...file } = await buildExportFile(runtime, format, setProgress);
-      await runtime.services.files.saveTextFile(file);
+      const outcome = await runtime.services.files.saveTextFile(file);
+      if (outcome === "cancelled") return;
       if (!isComplete) throw new BackupError("incompleteExport");
+      if (outcome === "saved") store.setState({ savedFileName: file.name });
     });
   }
 
@@ -74,7 +79,7 @@ function createBackupController(runtime: AppRuntime) {
       const file = await runtime.services.files.pickFile();
       if (file) await previewFile(file);
     } catch {
-      store.setState({ error: new BackupError("fileUnreadable") });
+      store.setState({ error: new BackupError("fileUnreadable"), savedFileName: null });
     }
   }
 
@@ -121,7 +126,8 @@ function createBackupController(runtime: AppRuntime) {
     confirmImport,
     undoImport,
     resetRecords,
-    clearPreviewAndError: () => store.setState({ preview: null, error: null }),
+    clearPreviewAndStatus: () =>
+      store.setState({ preview: null, error: null, savedFileName: null }),
   };
 }
 

@@ -87,6 +87,13 @@ describe("with an unreadable shard", () => {
     expect(device.getState().error?.kind).toBe("incompleteExport");
   });
 
+  test("cancelling a backup reports no error", async () => {
+    const device = createDeviceWithUnreadableShard();
+    device.runtime.services.files.saveTextFile = async () => "cancelled";
+    await device.controller.exportFile("backup");
+    expect(device.getState().error).toBeNull();
+  });
+
   test("the backup has the readable sessions and warns when it is restored", async () => {
     const text = await createDeviceWithUnreadableShard().exportText("backup");
     const target = createBackupDevice();
