@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
@@ -22,13 +23,15 @@ export function RoundControls({ counter, roundLength, onReset, testIDPrefix }: R
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const isEmpty = useStore(counter.store, (state) => state.totalCount === 0);
+  // The first count is painted before the buttons are enabled.
+  const isDisabled = useDeferredValue(isEmpty);
   const roundCount = useStore(counter.store, (state) => Math.floor(state.totalCount / roundLength));
   return (
     <View style={styles.row}>
       <CaptionedButton
         glyph="undo-2"
         label={t("common.undo")}
-        disabled={isEmpty}
+        disabled={isDisabled}
         onPress={counter.undoCount}
         testID={`${testIDPrefix}-undo`}
       />
@@ -40,7 +43,7 @@ export function RoundControls({ counter, roundLength, onReset, testIDPrefix }: R
       <CaptionedButton
         glyph="rotate-ccw"
         label={t("common.reset")}
-        disabled={isEmpty}
+        disabled={isDisabled}
         onPress={onReset}
         testID={`${testIDPrefix}-reset`}
       />

@@ -1,4 +1,10 @@
-import { type KeyboardEvent, type MouseEvent, type PointerEvent, useRef } from "react";
+import {
+  type KeyboardEvent,
+  type MouseEvent,
+  type PointerEvent,
+  type TouchEvent,
+  useRef,
+} from "react";
 
 const PRIMARY_BUTTON = 0;
 const POINTER_CLICK_WINDOW_MS = 100;
@@ -13,6 +19,10 @@ export function useTapHandlers(onTap: () => void) {
     },
     onPointerUp(event: PointerEvent) {
       pointerUpAtMsRef.current = event.timeStamp;
+    },
+    // Emulated mouse events would delay the next tap.
+    onTouchEnd(event: TouchEvent) {
+      if (event.cancelable) event.preventDefault();
     },
     onKeyDown(event: KeyboardEvent) {
       pointerUpAtMsRef.current = -Infinity;

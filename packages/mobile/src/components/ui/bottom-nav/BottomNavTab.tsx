@@ -1,6 +1,7 @@
 import { Pressable, View } from "react-native";
 
 import { useLayout } from "@/hooks/useLayout";
+import { useTouchPress } from "@/hooks/useTouchPress";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { PRESSED_TRANSFORM, RADIUS, SPACE } from "@/theme/tokens";
 
@@ -27,6 +28,7 @@ export function BottomNavTab({
 }: BottomNavTabProps) {
   const styles = useStyles();
   const { isCompact } = useLayout();
+  const touchPressProps = useTouchPress(() => onSelect(value));
   return (
     <Pressable
       role="tab"
@@ -35,6 +37,7 @@ export function BottomNavTab({
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={() => onSelect(value)}
+      {...touchPressProps}
       testID={testID}
       style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
     >

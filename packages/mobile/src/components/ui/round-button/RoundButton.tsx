@@ -1,5 +1,6 @@
 import { Pressable } from "react-native";
 
+import { useTouchPress } from "@/hooks/useTouchPress";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTROL_SIZE, PRESSED_TRANSFORM, RADIUS } from "@/theme/tokens";
 
@@ -37,6 +38,7 @@ export function RoundButton({
   testID,
 }: RoundButtonProps) {
   const styles = useStyles();
+  const touchPressProps = useTouchPress(onPress);
   const diameter = CONTROL_SIZE[size];
   const shownVariant = isOn && variant !== "floating" ? "solid" : variant;
   return (
@@ -46,6 +48,7 @@ export function RoundButton({
       aria-checked={isOn}
       disabled={disabled}
       onPress={() => onPress()}
+      {...(!disabled && touchPressProps)}
       testID={testID}
       style={({ pressed }) => [
         styles.button,

@@ -1,0 +1,4 @@
+/** On iOS and Android, a Pressable already calls `onPress` as the touch ends. */
+export function useTouchPress(_onPress: () => void) {
+  return {};
+}
