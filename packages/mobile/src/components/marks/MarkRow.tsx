@@ -3,10 +3,10 @@ import Svg, { Path } from "react-native-svg";
 import type { ColorRole } from "@/theme/palettes";
 import { useTheme } from "@/theme/useTheme";
 
-/** `path` is drawn in a 12-unit square, and `size` is its side in a calendar cell. */
+/** `path` fills a square whose side is `size`. Its commands are relative, so it moves without a transform. */
 export type Mark = { path: string; color: ColorRole; size: number };
 
-export const MARK_GRID_SIZE = 12;
+export const MARK_ROW_HEIGHT = 12;
 const GAP = 1;
 /** Keeps a full row clear of the cell's rounded corners. */
 const SIDE_MARGIN = 4;
@@ -22,20 +22,13 @@ export function MarkRow({ marks }: { marks: Mark[] }) {
     <Svg
       aria-hidden
       width="100%"
-      height={MARK_GRID_SIZE}
-      viewBox={`${-SIDE_MARGIN} 0 ${getRowWidth(marks) - GAP + 2 * SIDE_MARGIN} ${MARK_GRID_SIZE}`}
+      height={MARK_ROW_HEIGHT}
+      viewBox={`${-SIDE_MARGIN} 0 ${getRowWidth(marks) - GAP + 2 * SIDE_MARGIN} ${MARK_ROW_HEIGHT}`}
     >
       {marks.map(({ path, color, size }, index) => {
         const x = getRowWidth(marks.slice(0, index));
-        const y = (MARK_GRID_SIZE - size) / 2;
-        return (
-          <Path
-            key={index}
-            d={path}
-            fill={colors[color]}
-            transform={`translate(${x} ${y}) scale(${size / MARK_GRID_SIZE})`}
-          />
-        );
+        const y = (MARK_ROW_HEIGHT - size) / 2;
+        return <Path key={index} d={`M${x} ${y}${path}`} fill={colors[color]} />;
       })}
     </Svg>
   );

@@ -2,12 +2,12 @@ import type { PracticeType } from "@/lib/practice/practiceSession";
 
 import type { Mark } from "./MarkRow";
 
-const TRIANGLE_PATH = "M6 .6 12 11.4H0Z";
+const TRIANGLE_PATH = "m3.5 .35l3.5 6.3h-7z";
 const RING_PATH =
-  "M0 6a6 6 0 1 0 12 0A6 6 0 1 0 0 6ZM3.1 6a2.9 2.9 0 1 1 5.8 0 2.9 2.9 0 1 1-5.8 0Z";
-const DIAMOND_PATH = "M6 0l6 6-6 6-6-6Z";
-const DISC_PATH = "M.4 6a5.6 5.6 0 1 0 11.2 0A5.6 5.6 0 1 0 .4 6Z";
-const SQUARE_PATH = "M1 1h10v10H1Z";
+  "m0 3.5a3.5 3.5 0 1 0 7 0a3.5 3.5 0 1 0-7 0zm1.8 0a1.7 1.7 0 1 1 3.4 0a1.7 1.7 0 1 1-3.4 0z";
+const DIAMOND_PATH = "m3.5 0l3.5 3.5-3.5 3.5-3.5-3.5z";
+const DISC_PATH = "m.25 3.5a3.25 3.25 0 1 0 6.5 0a3.25 3.25 0 1 0-6.5 0z";
+const SQUARE_PATH = "m.6 .6h5.8v5.8h-5.8z";
 
 /** Each type has its own shape, so the marks do not depend on colour vision. */
 export const PRACTICE_MARKS: Record<PracticeType, Mark> = {

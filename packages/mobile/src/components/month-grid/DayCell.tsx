@@ -7,7 +7,7 @@ import { useFormatters } from "@/i18n/useFormatters";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTROL_SIZE, RADIUS, SPACE } from "@/theme/tokens";
 
-import { type Mark, MARK_GRID_SIZE, MarkRow } from "../marks/MarkRow";
+import { type Mark, MARK_ROW_HEIGHT, MarkRow } from "../marks/MarkRow";
 import { AppText } from "../ui/app-text/AppText";
 import { CellButton } from "./CellButton";
 
@@ -76,7 +76,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: "transparent",
   },
-  unmarked: { paddingBottom: SPACE.xs + MARK_GRID_SIZE },
+  unmarked: { paddingBottom: SPACE.xs + MARK_ROW_HEIGHT },
   dayNumber: { marginBottom: 2 },
   brandWash: { backgroundColor: colors.brandWash },
   highlightWash: { backgroundColor: colors.highlightWash },

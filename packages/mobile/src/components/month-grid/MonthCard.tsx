@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 
 import { useIsRightToLeft } from "@/i18n/useIsRightToLeft";
-import { addMonths, type IsoMonth } from "@/lib/isoMonth";
 import { SPACE } from "@/theme/tokens";
 
 import { Panel } from "../ui/panel/Panel";
@@ -14,7 +13,7 @@ import { MonthTitle } from "./MonthTitle";
 import { PreloadedMonthGrids } from "./PreloadedMonthGrids";
 
 type MonthCardProps = MonthGridProps & {
-  onChangeMonth: (month: IsoMonth) => void;
+  onStepMonth: (monthCount: 1 | -1) => void;
   onPressTitle?: () => void;
   subtitle?: ReactNode;
   legend?: ReactNode;
@@ -24,7 +23,7 @@ const SWIPE_ACTIVATION_DISTANCE = 20;
 const SWIPE_COMPLETION_DISTANCE = 50;
 
 export function MonthCard({
-  onChangeMonth,
+  onStepMonth,
   onPressTitle,
   subtitle,
   legend,
@@ -41,7 +40,7 @@ export function MonthCard({
     onDeactivate: ({ translationX }) => {
       if (Math.abs(translationX) < SWIPE_COMPLETION_DISTANCE) return;
       const isForward = isRightToLeft ? translationX > 0 : translationX < 0;
-      onChangeMonth(addMonths(month, isForward ? 1 : -1));
+      onStepMonth(isForward ? 1 : -1);
     },
   });
 
@@ -51,7 +50,7 @@ export function MonthCard({
         <RoundButton
           glyph="chevron-left"
           label={t("common.previousMonth")}
-          onPress={() => onChangeMonth(addMonths(month, -1))}
+          onPress={() => onStepMonth(-1)}
           testID={`${testIDPrefix}-previous-month`}
         />
         <MonthTitle
@@ -63,7 +62,7 @@ export function MonthCard({
         <RoundButton
           glyph="chevron-right"
           label={t("common.nextMonth")}
-          onPress={() => onChangeMonth(addMonths(month, 1))}
+          onPress={() => onStepMonth(1)}
           testID={`${testIDPrefix}-next-month`}
         />
       </View>

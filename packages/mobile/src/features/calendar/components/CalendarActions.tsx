@@ -1,5 +1,4 @@
-import { isSupportedDate, type TraditionId } from "@pinegate/calendar";
-import { parseIsoDate } from "@pinegate/calendar/civilDate";
+import type { TraditionId } from "@pinegate/calendar";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
@@ -7,23 +6,26 @@ import { ListRow } from "@/components/ui/list-row/ListRow";
 import { RowGroup } from "@/components/ui/list-row/RowGroup";
 import { useServices } from "@/hooks/useRuntime";
 import { useFormatters } from "@/i18n/useFormatters";
-import { getFirstDate, type IsoMonth } from "@/lib/isoMonth";
 import { showSnack } from "@/store/snackStore";
 
 import { buildYearIcs } from "../lib/buildYearIcs";
 
-type CalendarActionsProps = { traditionId: TraditionId; month: IsoMonth };
+type CalendarActionsProps = {
+  traditionId: TraditionId;
+  /** null outside the supported range. */
+  exportYear: number | null;
+};
 
-export function CalendarActions({ traditionId, month }: CalendarActionsProps) {
+export function CalendarActions({ traditionId, exportYear }: CalendarActionsProps) {
   const { t } = useTranslation();
   const { formatDigits } = useFormatters();
   const { files } = useServices();
-  const firstDate = getFirstDate(month);
-  const { year } = parseIsoDate(firstDate);
 
-  function exportYear(): void {
+  function saveIcsFile(year: number): void {
+    const file = buildYearIcs(traditionId, year, Date.now(), t);
     files
-      .saveTextFile(buildYearIcs(traditionId, year, Date.now(), t))
+      .saveTextFile(file)
+      .then((outcome) => outcome === "saved" && showSnack({ text: t("common.done") }))
       .catch(() => showSnack({ text: t("common.saveFailed") }));
   }
 
@@ -35,12 +37,12 @@ export function CalendarActions({ traditionId, month }: CalendarActionsProps) {
         onPress={() => router.navigate("/reminders")}
         testID="calendar-reminders"
       />
-      {isSupportedDate(firstDate) && (
+      {exportYear !== null && (
         <ListRow
           glyph="share-2"
-          title={t("calendar.export.title", { year: formatDigits(year) })}
+          title={t("calendar.export.title", { year: formatDigits(exportYear) })}
           detail={t("calendar.export.detail")}
-          onPress={exportYear}
+          onPress={() => saveIcsFile(exportYear)}
           testID="calendar-export"
         />
       )}

@@ -22,14 +22,20 @@ type CalendarMonthProps = {
   today: IsoDate;
   selectedDate?: IsoDate;
   onChangeMonth: (month: IsoMonth) => void;
+  onStepMonth: (monthCount: number) => void;
   onPressDate: (date: IsoDate) => void;
   onPressToday: () => void;
 };
 
-export function CalendarMonth({ traditionId, onPressToday, ...cardProps }: CalendarMonthProps) {
+export function CalendarMonth({
+  traditionId,
+  onChangeMonth,
+  onPressToday,
+  ...cardProps
+}: CalendarMonthProps) {
   const getDayContent = useCalendarDayContent(traditionId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { month, onChangeMonth } = cardProps;
+  const { month } = cardProps;
   const firstDate = getFirstDate(month);
   const lastDate = getLastDate(month);
   const isSupported = isSupportedDate(firstDate);

@@ -1,20 +1,19 @@
 import type { TraditionId } from "@pinegate/calendar";
 import type { IsoDate } from "@pinegate/calendar/civilDate";
 import { router } from "expo-router";
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { createStore } from "zustand";
 
 import { Page } from "@/components/ui/page/Page";
 import { useLayout } from "@/hooks/useLayout";
 import { useSetting } from "@/hooks/useSetting";
 import { useToday } from "@/hooks/useToday";
-import { getIsoMonth, type IsoMonth } from "@/lib/isoMonth";
+import type { IsoMonth } from "@/lib/isoMonth";
 
 import { getDayRoute } from "../lib/getDayRoute";
-import { Agenda } from "./Agenda";
-import { CalendarActions } from "./CalendarActions";
-import { CalendarMonth } from "./CalendarMonth";
 import { DayDetail, type RenderPractice } from "./DayDetail";
+import { MonthColumn } from "./MonthColumn";
 import { PreviewNotice } from "./PreviewNotice";
 import { SplitView } from "./SplitView";
 import { StreakBadge } from "./StreakBadge";
@@ -29,14 +28,12 @@ export function CalendarScreen({ banner, renderPractice }: CalendarScreenProps) 
   const ownTraditionId = useSetting("traditionId");
   // null follows the setting or the clock, which can change while the tab stays mounted.
   const [chosenTraditionId, setChosenTraditionId] = useState<TraditionId | null>(null);
-  const [chosenMonth, setChosenMonth] = useState<IsoMonth | null>(null);
   const [chosenDate, setChosenDate] = useState<IsoDate | null>(null);
+  // A store, so that a month turn renders the column and not the whole page.
+  const [chosenMonthStore] = useState(() => createStore<IsoMonth | null>(() => null));
 
   const traditionId = chosenTraditionId ?? ownTraditionId;
   const isPreview = traditionId !== ownTraditionId;
-  const month = chosenMonth ?? getIsoMonth(today);
-  // What is below the grid renders after it, so that the month appears first.
-  const deferredMonth = useDeferredValue<IsoMonth | null>(month, null);
   const selectedDate = chosenDate ?? today;
 
   function openDate(date: IsoDate): void {
@@ -45,7 +42,7 @@ export function CalendarScreen({ banner, renderPractice }: CalendarScreenProps) 
   }
 
   function showToday(): void {
-    setChosenMonth(null);
+    chosenMonthStore.setState(null);
     setChosenDate(null);
   }
 
@@ -54,27 +51,15 @@ export function CalendarScreen({ banner, renderPractice }: CalendarScreenProps) 
       {isPreview && (
         <PreviewNotice traditionId={traditionId} onEndPreview={() => setChosenTraditionId(null)} />
       )}
-      <CalendarMonth
+      <MonthColumn
         traditionId={traditionId}
-        month={month}
+        chosenMonthStore={chosenMonthStore}
         today={today}
         selectedDate={isWide ? selectedDate : undefined}
-        onChangeMonth={setChosenMonth}
+        banner={banner}
         onPressDate={openDate}
         onPressToday={showToday}
       />
-      {deferredMonth && (
-        <>
-          <Agenda
-            traditionId={traditionId}
-            month={deferredMonth}
-            today={today}
-            onPressDate={openDate}
-          />
-          <CalendarActions traditionId={traditionId} month={month} />
-          {banner}
-        </>
-      )}
     </>
   );
 

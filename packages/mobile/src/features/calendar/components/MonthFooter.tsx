@@ -1,4 +1,4 @@
-import { isSupportedDate, type TraditionId } from "@pinegate/calendar";
+import { isSupportedDate, type ObservanceKind, type TraditionId } from "@pinegate/calendar";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -20,6 +20,18 @@ type MonthFooterProps = {
   onPressToday: () => void;
 };
 
+function LegendEntry({ kind }: { kind: ObservanceKind }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.legendEntry}>
+      <MarkIcon mark={KIND_STYLES[kind].mark} />
+      <AppText variant="caption" color="muted" style={styles.legendLabel}>
+        {t(`calendar.kinds.${kind}`)}
+      </AppText>
+    </View>
+  );
+}
+
 export function MonthFooter({ traditionId, month, days, onPressToday }: MonthFooterProps) {
   const { t } = useTranslation();
   const firstDate = getFirstDate(month);
@@ -29,12 +41,7 @@ export function MonthFooter({ traditionId, month, days, onPressToday }: MonthFoo
       <View style={styles.row}>
         <View aria-hidden style={styles.legend}>
           {kinds.map((kind) => (
-            <View key={kind} style={styles.legendEntry}>
-              <MarkIcon mark={KIND_STYLES[kind].mark} />
-              <AppText variant="caption" color="muted" style={styles.legendLabel}>
-                {t(`calendar.kinds.${kind}`)}
-              </AppText>
-            </View>
+            <LegendEntry key={kind} kind={kind} />
           ))}
         </View>
         <PillButton

@@ -10,7 +10,7 @@ import { Spinner } from "@/components/ui/spinner/Spinner";
 import { usePracticeTotals } from "@/hooks/usePracticeTotals";
 import { usePracticeDate } from "@/hooks/useToday";
 import { useFormatters } from "@/i18n/useFormatters";
-import { getFirstDate, getIsoMonth } from "@/lib/isoMonth";
+import { addMonths, getFirstDate, getIsoMonth } from "@/lib/isoMonth";
 import { sumTotals, type TotalsByDate } from "@/lib/practice/practiceTotals";
 
 import { ChartCard } from "./ChartCard";
@@ -32,6 +32,11 @@ function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
   const showsChart = useDeferredValue(true, false);
   const showsTotals = isToday || dayTotals !== undefined;
 
+  function stepMonth(monthCount: number): void {
+    const month = addMonths(getIsoMonth(date), monthCount);
+    setChosenDate(month === getIsoMonth(today) ? null : getFirstDate(month));
+  }
+
   return (
     <Columns
       primary={
@@ -43,9 +48,7 @@ function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
             selectedDate={date}
             getDayContent={getDayContent}
             onPressDate={setChosenDate}
-            onChangeMonth={(month) =>
-              setChosenDate(month === getIsoMonth(today) ? null : getFirstDate(month))
-            }
+            onStepMonth={stepMonth}
             testIDPrefix="log"
           />
           {showsTotals && (
