@@ -5,7 +5,7 @@ import type { ColorRole } from "@/theme/palettes";
 import type { TextVariant } from "@/theme/typography";
 import { useTheme } from "@/theme/useTheme";
 
-import { getAppLanguageProps, getLanguageProps } from "./getLanguageProps";
+import { getInheritedLanguageProps, getLanguageProps } from "./getLanguageProps";
 import { getTextStyle } from "./getTextStyle";
 
 type AppTextProps = TextProps & {
@@ -32,7 +32,7 @@ export function AppText({
   return (
     <Text
       {...(languageTag === appLanguage
-        ? getAppLanguageProps(appLanguage)
+        ? getInheritedLanguageProps(appLanguage)
         : getLanguageProps(languageTag))}
       {...textProps}
       style={[

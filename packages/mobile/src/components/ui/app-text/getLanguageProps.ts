@@ -7,4 +7,4 @@ export function getLanguageProps(languageTag: string) {
   } as const;
 }
 
-export const getAppLanguageProps = getLanguageProps;
+export const getInheritedLanguageProps = getLanguageProps;

@@ -4,7 +4,7 @@ export function getLanguageProps(languageTag: string) {
   return { lang: languageTag, dir: getDirection(languageTag) };
 }
 
-/** `lang` is inherited, and react-native-web builds an Intl.Locale for each element that sets it. */
-export function getAppLanguageProps(languageTag: string) {
+/** For an element whose ancestor sets `lang`. react-native-web builds an Intl.Locale for each one. */
+export function getInheritedLanguageProps(languageTag: string) {
   return { dir: getDirection(languageTag) };
 }

@@ -1,15 +1,12 @@
-import { TextInput, type TextInputProps, View } from "react-native";
+import { StyleSheet, type TextInputProps, View } from "react-native";
 
 import { useLanguage } from "@/i18n/useLanguage";
-import { createThemedStyles } from "@/theme/createThemedStyles";
-import { CONTROL_SIZE, SPACE } from "@/theme/tokens";
-import { useTheme } from "@/theme/useTheme";
+import { SPACE } from "@/theme/tokens";
 
-import { AlertText } from "../announcement/AlertText";
 import { AppText } from "../app-text/AppText";
-import { getAppLanguageProps } from "../app-text/getLanguageProps";
 import { getTextStyle } from "../app-text/getTextStyle";
-import { getFieldBoxStyle } from "./getFieldBoxStyle";
+import { FieldInput } from "./FieldInput";
+import { FieldMessage } from "./FieldMessage";
 
 type FieldProps = Omit<TextInputProps, "style"> & {
   label: string;
@@ -20,46 +17,24 @@ type FieldProps = Omit<TextInputProps, "style"> & {
 };
 
 export function Field({ label, hint, error, ...inputProps }: FieldProps) {
-  const styles = useStyles();
-  const { colors } = useTheme();
   const language = useLanguage();
   return (
     <View style={styles.field}>
       <AppText variant="captionBold" color="muted">
         {label}
       </AppText>
-      <TextInput
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        placeholderTextColor={colors.muted}
-        selectionColor={colors.brand}
-        // Digits have no direction of their own from which to align the field.
-        {...(inputProps.inputMode === "numeric" && getAppLanguageProps(language))}
+      <FieldInput
+        label={label}
+        isInvalid={Boolean(error)}
         {...inputProps}
-        style={[getTextStyle("body", language, 17), styles.input, Boolean(error) && styles.invalid]}
+        style={[getTextStyle("body", language, 17), styles.input]}
       />
-      {error ? (
-        <AlertText variant="caption" color="critical">
-          {error}
-        </AlertText>
-      ) : null}
-      {hint && !error ? (
-        <AppText variant="caption" color="muted">
-          {hint}
-        </AppText>
-      ) : null}
+      <FieldMessage hint={hint} error={error} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   field: { gap: SPACE.xs },
-  input: {
-    minHeight: CONTROL_SIZE.regular,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
-    ...getFieldBoxStyle(colors),
-    color: colors.text,
-  },
-  invalid: { borderColor: colors.critical },
-}));
+  input: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+});

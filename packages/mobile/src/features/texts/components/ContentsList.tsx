@@ -1,15 +1,8 @@
-import { Pressable, View } from "react-native";
-
-import { AppText } from "@/components/ui/app-text/AppText";
-import { getLanguageProps } from "@/components/ui/app-text/getLanguageProps";
 import { RowGroup } from "@/components/ui/list-row/RowGroup";
-import { useRowStyles } from "@/components/ui/list-row/useRowStyles";
-import { useLayout } from "@/hooks/useLayout";
 import type { CatalogueEntry } from "@/lib/texts/textItem";
-import { createThemedStyles } from "@/theme/createThemedStyles";
 
-import { ScriptureText } from "./ScriptureText";
-import { TextDirectionView } from "./TextDirectionView";
+import { useStagedItems } from "../hooks/useStagedItems";
+import { ContentsRow } from "./ContentsRow";
 
 type ContentsListProps = {
   entries: CatalogueEntry[];
@@ -17,53 +10,22 @@ type ContentsListProps = {
   onSelect: (textId: string) => void;
 };
 
+/** Fills a phone's screen. */
+const INITIAL_ROW_COUNT = 12;
+
 export function ContentsList({ entries, currentId, onSelect }: ContentsListProps) {
-  const rowStyles = useRowStyles();
-  const styles = useStyles();
-  const { isCompact } = useLayout();
+  const stagedEntries = useStagedItems(entries, INITIAL_ROW_COUNT);
   return (
     <RowGroup>
-      {entries.map(({ id, language, title, originalTitle, reference }, index) => (
-        <TextDirectionView key={id} language={language}>
-          <Pressable
-            {...getLanguageProps(language)}
-            role="button"
-            aria-current={id === currentId}
-            onPress={() => onSelect(id)}
-            style={({ pressed }) => [
-              rowStyles.row,
-              id === currentId && styles.current,
-              pressed && rowStyles.pressed,
-            ]}
-            testID={`text-${id}`}
-          >
-            {!isCompact && (
-              <ScriptureText
-                text={String(index + 1)}
-                language={language}
-                fontSize={15}
-                color="highlightText"
-                align="center"
-                style={styles.number}
-              />
-            )}
-            <View style={styles.titles}>
-              <AppText variant="scriptureTitle" language={language} fontSize={17}>
-                {title}
-              </AppText>
-              <AppText variant="caption" color="muted" language="en">
-                {`${originalTitle} · ${reference.replace(" ", "\u00A0")}`}
-              </AppText>
-            </View>
-          </Pressable>
-        </TextDirectionView>
+      {stagedEntries.map((entry, index) => (
+        <ContentsRow
+          key={entry.id}
+          entry={entry}
+          rowNumber={index + 1}
+          isCurrent={entry.id === currentId}
+          onSelect={onSelect}
+        />
       ))}
     </RowGroup>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  current: { backgroundColor: colors.brandWash },
-  number: { minWidth: 24 },
-  titles: { flex: 1, gap: 2 },
-}));

@@ -14,9 +14,9 @@ import { MissingTextPage } from "./MissingTextPage";
 
 export function ContentsScreen() {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ collectionId: string }>();
+  const { collectionId: requestedId } = useLocalSearchParams<{ collectionId: string }>();
   const catalogue = useCatalogue();
-  const collectionId = COLLECTION_IDS.find((id) => id === params.collectionId);
+  const collectionId = COLLECTION_IDS.find((id) => id === requestedId);
   if (!collectionId) return <MissingTextPage />;
 
   const entries = listContents(catalogue.value ?? [], collectionId);

@@ -1,7 +1,12 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 
-export type Loadable<Value> = { value: Value | undefined; hasFailed: boolean; retry: () => void };
+export type Loadable<Value> = {
+  value: Value | undefined;
+  isLoading: boolean;
+  hasFailed: boolean;
+  retry: () => void;
+};
 
 type Outcome<Value> = { load: () => Promise<Value>; value?: Value; hasFailed: boolean };
 
@@ -13,9 +18,10 @@ export function useLoadedValue<Value>(load: () => Promise<Value>): Loadable<Valu
   const [outcome, setOutcome] = useState<Outcome<Value> | null>(null);
   const isFocused = useIsFocused();
   const isSettled = outcome?.load === load;
+  const isLoading = isFocused && !isSettled;
 
   useEffect(() => {
-    if (isSettled || !isFocused) return;
+    if (!isLoading) return;
     let isCurrent = true;
     load().then(
       (value) => {
@@ -28,10 +34,11 @@ export function useLoadedValue<Value>(load: () => Promise<Value>): Loadable<Valu
     return () => {
       isCurrent = false;
     };
-  }, [load, isSettled, isFocused]);
+  }, [load, isLoading]);
 
   return {
     value: isSettled ? outcome.value : undefined,
+    isLoading,
     hasFailed: isSettled && outcome.hasFailed,
     retry: () => setOutcome(null),
   };

@@ -62,5 +62,5 @@ export function useReadingPosition(text: TextItem, target: Passage | undefined, 
     if (position) queuePosition({ textItemId: text.id, ...position });
   }
 
-  return { scrollViewRef, handleBlockLayout, handleScroll };
+  return { scrollViewRef, initialAnchor, handleBlockLayout, handleScroll };
 }

@@ -1,17 +1,16 @@
 import { useTranslation } from "react-i18next";
-import { TextInput, View } from "react-native";
+import { View } from "react-native";
 
-import { AlertText } from "@/components/ui/announcement/AlertText";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { getTextStyle } from "@/components/ui/app-text/getTextStyle";
-import { getFieldBoxStyle } from "@/components/ui/field/getFieldBoxStyle";
+import { FieldInput } from "@/components/ui/field/FieldInput";
+import { FieldMessage } from "@/components/ui/field/FieldMessage";
 import { Segments } from "@/components/ui/segments/Segments";
 import { useFormatters } from "@/i18n/useFormatters";
 import { useLanguage } from "@/i18n/useLanguage";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { getFontScale } from "@/theme/fontScale";
-import { CONTROL_SIZE, SPACE } from "@/theme/tokens";
-import { useTheme } from "@/theme/useTheme";
+import { SPACE } from "@/theme/tokens";
 
 import { NUMBER_FIELD_RANGES, parseNumberField, type NumberFieldName } from "../lib/timerForm";
 import type { TimerFormProps } from "./timerFormProps";
@@ -29,7 +28,6 @@ const INPUT_WIDTH = 72;
 export function NumberField({ form, onChange, name, label, commonValues, hint }: NumberFieldProps) {
   const { t } = useTranslation();
   const { formatDigits } = useFormatters();
-  const { colors } = useTheme();
   const styles = useStyles();
   const textStyle = getTextStyle("heading", useLanguage());
   const parsedValue = parseNumberField(form, name);
@@ -42,30 +40,19 @@ export function NumberField({ form, onChange, name, label, commonValues, hint }:
         <AppText variant="label" style={styles.label}>
           {label}
         </AppText>
-        <TextInput
-          aria-label={label}
-          aria-invalid={isInvalid}
+        <FieldInput
+          label={label}
+          isInvalid={isInvalid}
           inputMode="numeric"
           enterKeyHint="done"
           selectTextOnFocus
           placeholder={formatDigits(0)}
-          placeholderTextColor={colors.muted}
-          selectionColor={colors.brand}
           value={form[name]}
           onChangeText={setText}
-          style={[
-            textStyle,
-            styles.input,
-            { width: INPUT_WIDTH * getFontScale() },
-            isInvalid && styles.invalid,
-          ]}
+          style={[textStyle, styles.input, { width: INPUT_WIDTH * getFontScale() }]}
         />
       </View>
-      {isInvalid && (
-        <AlertText variant="caption" color="critical">
-          {t("common.numberRange", NUMBER_FIELD_RANGES[name])}
-        </AlertText>
-      )}
+      {isInvalid && <FieldMessage error={t("common.numberRange", NUMBER_FIELD_RANGES[name])} />}
       <Segments
         label={label}
         options={[
@@ -75,11 +62,7 @@ export function NumberField({ form, onChange, name, label, commonValues, hint }:
         value={parsedValue}
         onChange={(value) => setText(value ? formatDigits(value) : "")}
       />
-      {hint ? (
-        <AppText variant="caption" color="muted">
-          {hint}
-        </AppText>
-      ) : null}
+      <FieldMessage hint={hint} />
     </View>
   );
 }
@@ -88,12 +71,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   field: { gap: SPACE.sm },
   header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.sm },
   label: { flexGrow: 1, flexBasis: "60%" },
-  input: {
-    minHeight: CONTROL_SIZE.regular,
-    padding: 0,
-    ...getFieldBoxStyle(colors),
-    color: colors.brand,
-    textAlign: "center",
-  },
-  invalid: { borderColor: colors.critical },
+  input: { padding: 0, color: colors.brand, textAlign: "center" },
 }));

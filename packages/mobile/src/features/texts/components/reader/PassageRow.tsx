@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text/AppText";
-import { getLanguageProps } from "@/components/ui/app-text/getLanguageProps";
+import { getInheritedLanguageProps } from "@/components/ui/app-text/getLanguageProps";
 import { Glyph } from "@/components/ui/glyph/Glyph";
 import { useSetting } from "@/hooks/useSetting";
 import { formatReference } from "@/lib/texts/formatReference";
@@ -52,7 +52,7 @@ export function PassageRow({
       testID={`passage-${passage.number}`}
     >
       <Pressable
-        {...getLanguageProps(entry.language)}
+        {...getInheritedLanguageProps(entry.language)}
         role="button"
         aria-label={isBookmarked ? `${reference}, ${t("texts.bookmarks.marked")}` : reference}
         onPress={() => onSelect(passage)}

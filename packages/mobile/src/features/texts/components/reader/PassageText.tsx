@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text/AppText";
-import { getLanguageProps } from "@/components/ui/app-text/getLanguageProps";
+import { getInheritedLanguageProps } from "@/components/ui/app-text/getLanguageProps";
 import type { CatalogueEntry, Passage } from "@/lib/texts/textItem";
 import { SPACE } from "@/theme/tokens";
 
@@ -29,7 +29,7 @@ export function PassageText({ entry, passage, terms, fontSize }: PassageTextProp
   // A passage is one stop for a screen reader. A chant has one for each line, in its own language.
   return (
     <View
-      {...getLanguageProps(language)}
+      {...getInheritedLanguageProps(language)}
       accessible={!isChant}
       style={[styles.text, styles[layout]]}
     >

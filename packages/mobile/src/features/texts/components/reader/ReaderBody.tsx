@@ -9,6 +9,7 @@ import { SPACE } from "@/theme/tokens";
 
 import { useBookmarks } from "../../hooks/useBookmarks";
 import { useReadingPosition } from "../../hooks/useReadingPosition";
+import { useStagedItems } from "../../hooks/useStagedItems";
 import { FOOTER_NUMBER, HEADER_NUMBER } from "../../lib/createScrollTracker";
 import { TextDirectionView } from "../TextDirectionView";
 import { Ornament } from "./Ornament";
@@ -19,6 +20,8 @@ import { TitleBlock } from "./TitleBlock";
 // The page's width in ems. Prose has about 65 characters a line, and verse stays under its title.
 const PROSE_WIDTH_EM = 34;
 const VERSE_WIDTH_EM = 29;
+/** Fills a phone's screen below the title. */
+const INITIAL_PASSAGE_COUNT = 4;
 
 type ReaderBodyProps = {
   entry: CatalogueEntry;
@@ -33,11 +36,14 @@ type ReaderBodyProps = {
 export function ReaderBody({ entry, text, target, terms, navigation }: ReaderBodyProps) {
   const fontSize = useSetting("readerFontSize");
   const { findBookmark } = useBookmarks();
-  const { scrollViewRef, handleBlockLayout, handleScroll } = useReadingPosition(
+  const { scrollViewRef, initialAnchor, handleBlockLayout, handleScroll } = useReadingPosition(
     text,
     target,
     terms,
   );
+  // Scrolling to any other position needs the heights of all passages.
+  const opensAtStart = initialAnchor.passageNumber === HEADER_NUMBER;
+  const passages = useStagedItems(text.body, opensAtStart ? INITIAL_PASSAGE_COUNT : Infinity);
   const [selectedPassage, setSelectedPassage] = useState<Passage | null>(null);
   const widthEm = text.body.some(({ kind }) => kind === "prose") ? PROSE_WIDTH_EM : VERSE_WIDTH_EM;
 
@@ -56,7 +62,7 @@ export function ReaderBody({ entry, text, target, terms, navigation }: ReaderBod
           <TitleBlock entry={entry} introduction={text.introduction} />
         </View>
         <TextDirectionView role="list" language={entry.language}>
-          {text.body.map((passage) => (
+          {passages.map((passage) => (
             <View
               key={passage.number}
               role="listitem"
@@ -76,13 +82,15 @@ export function ReaderBody({ entry, text, target, terms, navigation }: ReaderBod
             </View>
           ))}
         </TextDirectionView>
-        <View onLayout={(event) => handleBlockLayout(FOOTER_NUMBER, event)} style={styles.footer}>
-          <Ornament />
-          {navigation}
-          <AppText variant="caption" color="muted" align="center" language={entry.language}>
-            {text.translationNote}
-          </AppText>
-        </View>
+        {passages.length === text.body.length && (
+          <View onLayout={(event) => handleBlockLayout(FOOTER_NUMBER, event)} style={styles.footer}>
+            <Ornament />
+            {navigation}
+            <AppText variant="caption" color="muted" align="center" language={entry.language}>
+              {text.translationNote}
+            </AppText>
+          </View>
+        )}
       </ScrollView>
       {selectedPassage && (
         <PassageSheet
