@@ -40,7 +40,7 @@ export function TempleScreen({
   const [layout, setLayout] = useState<LayoutRectangle>();
   const [dockHeight, setDockHeight] = useState(0);
   const joystickActivation = useSharedValue(0);
-  const { scene, status, setContext } = useScene();
+  const { scene, status, setContext } = useScene(isVisible);
   const { fadeOpacity, walkTo, travelTo, setSeated } = useCameraMoves(scene !== null);
   const { logSwing, strikeBell } = useGreatBell();
   const visibleScene = isVisible ? scene : null;

@@ -29,10 +29,14 @@ async function loadScene(
 }
 
 /** Builds a scene for each GL context that `setContext` receives. null means no usable context. */
-export function useScene() {
+export function useScene(isVisible: boolean) {
   const { frame, setSceneLoading } = useVisit();
-  const [context, setContext] = useState<GlContext | null>();
+  const [latestContext, setContext] = useState<GlContext | null>();
+  const [context, adoptContext] = useState<GlContext | null>();
   const [result, setResult] = useState<{ context: GlContext; scene: LoadedScene | null }>();
+
+  // Android recreates the context on each return to the tabs, even if another tab is showing.
+  if (isVisible && context !== latestContext) adoptContext(latestContext);
 
   useEffect(() => {
     if (!context) return;
@@ -57,6 +61,7 @@ export function useScene() {
   }
 
   const status = getStatus();
-  useEffect(() => setSceneLoading(status === "loading"), [setSceneLoading, status]);
+  const isLoadingOnScreen = isVisible && status === "loading";
+  useEffect(() => setSceneLoading(isLoadingOnScreen), [setSceneLoading, isLoadingOnScreen]);
   return { status, scene: status === "ready" && result ? result.scene : null, setContext };
 }
