@@ -26,7 +26,7 @@ export const scheduledNotificationSchema = v.object({
   sound: v.nullable(v.picklist(NOTIFICATION_SOUNDS)),
   /** The translated name that Android's settings show for the channel of `sound`. */
   channelName: v.string(),
-  /** The route that a tap opens. */
+  /** The route that a tap opens. Not a tab, which would be pushed with a second tab bar. */
   route: v.string(),
   /** A pinned notification keeps its slot when nearer ones exceed the limit. */
   isPinned: v.boolean(),

@@ -86,7 +86,7 @@ export function planReminders(input: PlanInput): PlannedNotification[] {
     fireAtMs: lastFireAtMs + RENEWAL_DELAY_MS,
     title: t("reminders.notification.renewalTitle"),
     body: t("reminders.notification.renewalBody"),
-    route: "/calendar",
+    route: "/reminders",
     isPinned: true,
   };
   return [...reminders, renewal];
