@@ -11,6 +11,9 @@ import { createMediaPlayer } from "./web/createMediaPlayer";
 import { createTimelinePlayer, type Clip } from "./web/createTimelinePlayer";
 import { loadSoundBuffer } from "./web/loadSoundBuffer";
 
+/** Creating an AudioContext blocks the page, so the screen that needs it is painted first. */
+const CONTEXT_START_DELAY_MS = 250;
+
 /** The Audio Session API, which only Safari implements. It controls the silent switch. */
 type NavigatorWithAudioSession = Navigator & { audioSession?: { type: "ambient" | "playback" } };
 
@@ -59,7 +62,7 @@ export function createDeviceAudioDriver(): AudioDriver {
     createSoundPlayer(soundId, onStatus) {
       // Both are too slow to leave until the first tap.
       void loadSoundBuffer(soundId);
-      void getRunningContext();
+      setTimeout(() => void getRunningContext(), CONTEXT_START_DELAY_MS);
       const loadClips = async () => [await loadClip(soundId)];
       return createTimelinePlayer(
         { loadClips, durationSec: SOUND_DURATIONS_SEC[soundId] },
