@@ -20,7 +20,9 @@ const VARIANT_COLORS = {
   floating: { label: "text", fill: "panel", pressedFill: "rule" },
 } satisfies Record<string, ButtonColors>;
 
-const DISABLED_COLORS: ButtonColors = { label: "muted", fill: "rule", pressedFill: "rule" };
+function getDisabledColors(variant: keyof typeof VARIANT_COLORS): ButtonColors {
+  return { label: "muted", fill: variant === "bare" ? null : "rule", pressedFill: "rule" };
+}
 
 type PillButtonProps = {
   label: string;
@@ -47,7 +49,7 @@ export function PillButton({
 }: PillButtonProps) {
   const { colors, shadows } = useTheme();
   const { isCompact } = useLayout();
-  const roles = disabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
+  const roles = disabled ? getDisabledColors(variant) : VARIANT_COLORS[variant];
   return (
     <Pressable
       role="button"
@@ -59,7 +61,7 @@ export function PillButton({
         styles.button,
         isCompact && styles.compactButton,
         { minHeight: CONTROL_SIZE[size] },
-        variant !== "bare" && roles.fill && { backgroundColor: colors[roles.fill] },
+        roles.fill && { backgroundColor: colors[roles.fill] },
         variant === "outlined" && { borderWidth: 1.5, borderColor: colors.outline },
         variant === "floating" && { boxShadow: shadows.floating },
         pressed && { backgroundColor: colors[roles.pressedFill], transform: PRESSED_TRANSFORM },

@@ -1,6 +1,8 @@
 import { type ComponentProps, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useBlockReload } from "@/hooks/useBlockReload";
+
 import { NestedConfirmBox } from "../confirm-box/NestedConfirmBox";
 import { Sheet } from "./Sheet";
 
@@ -10,6 +12,7 @@ type FormSheetProps = ComponentProps<typeof Sheet> & { hasUnsavedChanges: boolea
 export function FormSheet({ hasUnsavedChanges, onClose, children, ...sheetProps }: FormSheetProps) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
+  useBlockReload(hasUnsavedChanges);
 
   function discardChanges(): void {
     setIsConfirming(false);

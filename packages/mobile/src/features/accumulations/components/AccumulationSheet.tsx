@@ -7,7 +7,6 @@ import { Field } from "@/components/ui/field/Field";
 import { ButtonRow } from "@/components/ui/pill-button/ButtonRow";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
 import { FormSheet } from "@/components/ui/sheet/FormSheet";
-import { useBlockReload } from "@/hooks/useBlockReload";
 import { useDocument } from "@/hooks/useDocument";
 import { useFormatters } from "@/i18n/useFormatters";
 import { type IntegerRange, parseIntegerInRange } from "@/lib/parseInteger";
@@ -40,7 +39,6 @@ export function AccumulationSheet({ accumulation, onClose }: AccumulationSheetPr
     phraseId !== accumulation.phraseId ||
     targetCount !== accumulation.targetCount ||
     openingCount !== accumulation.openingCount;
-  useBlockReload(hasUnsavedChanges);
 
   function getRangeError(value: number | null, range: IntegerRange): string | undefined {
     return hasSubmitted && value === null ? t("common.numberRange", range) : undefined;

@@ -7,7 +7,6 @@ import { ChipGroup } from "@/components/ui/chip/ChipGroup";
 import { Field } from "@/components/ui/field/Field";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
 import { FormSheet } from "@/components/ui/sheet/FormSheet";
-import { useBlockReload } from "@/hooks/useBlockReload";
 import {
   isCountedType,
   MAX_NOTE_LENGTH,
@@ -38,7 +37,6 @@ export function SessionSheet({ title, original, onClose }: SessionSheetProps) {
   const result = applySessionForm(form, original);
   const invalidFields = hasSubmitted && "invalidFields" in result ? result.invalidFields : [];
   const hasUnsavedChanges = Object.keys(changes).length > 0;
-  useBlockReload(hasUnsavedChanges);
 
   function updateForm(update: Partial<SessionForm>): void {
     setChanges((current) => ({ ...current, ...update }));

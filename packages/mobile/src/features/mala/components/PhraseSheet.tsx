@@ -5,7 +5,6 @@ import { PhraseOptions } from "@/components/phrase-options/PhraseOptions";
 import { ButtonRow } from "@/components/ui/pill-button/ButtonRow";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
 import { FormSheet } from "@/components/ui/sheet/FormSheet";
-import { useBlockReload } from "@/hooks/useBlockReload";
 import { useUpdateSettings } from "@/hooks/useSetting";
 import type { Phrase } from "@/lib/phrases/listPhrases";
 import { NO_PHRASE_ID } from "@/lib/phrases/selectPhrase";
@@ -29,7 +28,6 @@ export function PhraseSheet({ phrase, onClose }: PhraseSheetProps) {
   const initialText = editedPhrase?.text ?? "";
   const text = typedText ?? initialText;
   const hasUnsavedChanges = text !== initialText;
-  useBlockReload(hasUnsavedChanges);
 
   function changePhrase(phraseId: string | null): void {
     updateSettings({ malaPhraseId: phraseId ?? NO_PHRASE_ID });

@@ -6,7 +6,6 @@ import { Field } from "@/components/ui/field/Field";
 import { ButtonRow } from "@/components/ui/pill-button/ButtonRow";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
 import { FormSheet } from "@/components/ui/sheet/FormSheet";
-import { useBlockReload } from "@/hooks/useBlockReload";
 import { useDocument } from "@/hooks/useDocument";
 import { upsertById } from "@/lib/upsertById";
 import { showSnack } from "@/store/snackStore";
@@ -39,7 +38,6 @@ export function PresetSheet({ draft, onSave, onClose }: PresetSheetProps) {
   const config = parseTimerForm(form);
   const isNameChanged = nameText !== draft.name;
   const hasUnsavedChanges = isNameChanged || !shallow(form, draft.form);
-  useBlockReload(hasUnsavedChanges);
 
   const storePreset = (preset: TimerPreset) =>
     void update((current) => upsertById(current, preset));
