@@ -10,6 +10,7 @@ import { BottomNav } from "@/components/ui/bottom-nav/BottomNav";
 import { BottomNavTab } from "@/components/ui/bottom-nav/BottomNavTab";
 import { HideableView } from "@/components/ui/hideable-view/HideableView";
 
+import { PendingTab } from "./PendingTab";
 import { TABS } from "./tabs";
 
 export type PreloadingProps = { isPreloadingPaused: boolean };
@@ -54,7 +55,7 @@ export function TabView({
     Keyboard.dismiss();
     // The tab is painted before the router's slower update. That update is not a transition,
     // because a navigation that overtook it would add its browser history entry twice.
-    if (isMounted(routeName)) setPressedRouteName(routeName);
+    setPressedRouteName(routeName);
     requestAnimationFrame(() => {
       focusTab(routeName);
       setPressedRouteName((name) => (name === routeName ? null : name));
@@ -82,6 +83,7 @@ export function TabView({
             <TabScreen descriptor={descriptors[key]!} />
           </HideableView>
         ))}
+        {!isMounted(visibleRouteName) && <PendingTab routeName={visibleRouteName} />}
       </View>
       <BottomNav>
         {TABS.map(({ routeName, screen, glyph }) => (

@@ -9,7 +9,7 @@ import { CONTENT_WIDTH, SPACE } from "@/theme/tokens";
 import { PageHeader, type PageHeaderProps } from "./PageHeader";
 
 type PageProps = PageHeaderProps & {
-  children: ReactNode;
+  children?: ReactNode;
   /** Stays below the scrolling content, for the page's main action. */
   footer?: ReactNode;
   /** `wide` suits content that uses two columns in a wide window. */
