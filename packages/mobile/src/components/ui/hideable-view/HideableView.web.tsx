@@ -16,7 +16,7 @@ function keepLayoutCurrent(element: HTMLElement): () => void {
   }
 
   const observer = new MutationObserver(scheduleLayout);
-  observer.observe(element, { childList: true, subtree: true });
+  observer.observe(element, { childList: true, characterData: true, subtree: true });
   scheduleLayout();
   return () => {
     observer.disconnect();

@@ -24,7 +24,9 @@ function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
   const today = usePracticeDate();
   const getDayContent = usePracticeDayContent();
   const [chosenDate, setChosenDate] = useState<IsoDate | null>(null);
-  const date = chosenDate ?? today;
+  const month = getIsoMonth(chosenDate ?? today);
+  // A month turn is painted before the selection, the totals and the chart follow it.
+  const date = useDeferredValue(chosenDate ?? today);
   const isToday = date === today;
   const dayTitle = isToday ? t("common.today") : formatDate(date, "full");
   const dayTotals = totalsByDate[date];
@@ -33,8 +35,8 @@ function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
   const showsTotals = isToday || dayTotals !== undefined;
 
   function stepMonth(monthCount: number): void {
-    const month = addMonths(getIsoMonth(date), monthCount);
-    setChosenDate(month === getIsoMonth(today) ? null : getFirstDate(month));
+    const nextMonth = addMonths(month, monthCount);
+    setChosenDate(nextMonth === getIsoMonth(today) ? null : getFirstDate(nextMonth));
   }
 
   return (
@@ -43,7 +45,7 @@ function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
         <>
           <StreakCards />
           <MonthCard
-            month={getIsoMonth(date)}
+            month={month}
             today={today}
             selectedDate={date}
             getDayContent={getDayContent}
