@@ -6,7 +6,7 @@ const MAX_TAP_DISTANCE = 10;
  * Returns Pressable props that call `onPress` as a tap ends. The browser would first emulate mouse
  * and focus events, and only then click. Any other touch is left to the browser.
  */
-export function useTouchPress(onPress: () => void) {
+export function useTouchPress(onPress: () => void, isDisabled = false) {
   const startTouchRef = useRef<Touch>(undefined);
 
   return {
@@ -16,7 +16,7 @@ export function useTouchPress(onPress: () => void) {
     onTouchEnd(event: TouchEvent) {
       const start = startTouchRef.current;
       // A touch that scrolls the page or stops a fling is not cancelable.
-      if (!start || !event.cancelable) return;
+      if (isDisabled || !start || !event.cancelable) return;
       const end = event.changedTouches[0]!;
       const distance = Math.hypot(end.clientX - start.clientX, end.clientY - start.clientY);
       if (distance > MAX_TAP_DISTANCE) return;

@@ -1,6 +1,7 @@
 import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { useLayout } from "@/hooks/useLayout";
+import { useTouchPress } from "@/hooks/useTouchPress";
 import type { ColorRole } from "@/theme/palettes";
 import { CONTROL_SIZE, PRESSED_TRANSFORM, RADIUS, SPACE } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -49,6 +50,7 @@ export function PillButton({
 }: PillButtonProps) {
   const { colors, shadows } = useTheme();
   const { isCompact } = useLayout();
+  const touchPressProps = useTouchPress(onPress, disabled);
   const roles = disabled ? getDisabledColors(variant) : VARIANT_COLORS[variant];
   return (
     <Pressable
@@ -56,6 +58,7 @@ export function PillButton({
       aria-label={accessibilityLabel}
       disabled={disabled}
       onPress={() => onPress()}
+      {...touchPressProps}
       testID={testID}
       style={({ pressed }) => [
         styles.button,

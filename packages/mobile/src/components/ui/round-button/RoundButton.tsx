@@ -38,7 +38,7 @@ export function RoundButton({
   testID,
 }: RoundButtonProps) {
   const styles = useStyles();
-  const touchPressProps = useTouchPress(onPress);
+  const touchPressProps = useTouchPress(onPress, disabled);
   const diameter = CONTROL_SIZE[size];
   const shownVariant = isOn && variant !== "floating" ? "solid" : variant;
   return (
@@ -48,7 +48,7 @@ export function RoundButton({
       aria-checked={isOn}
       disabled={disabled}
       onPress={() => onPress()}
-      {...(!disabled && touchPressProps)}
+      {...touchPressProps}
       testID={testID}
       style={({ pressed }) => [
         styles.button,
