@@ -18,6 +18,17 @@ test("adding past practice closes a gap in the streak", async ({ page }) => {
   await expect(page.getByTestId("log-streak")).toHaveText("3");
 });
 
+test("a day pressed straight after a month turn stays selected", async ({ page }) => {
+  await openApp(page, "/log", { now, sessions: [buildSession({ localDate: "2026-12-15" })] });
+  await page.getByTestId("log-previous-month").evaluate(async (button) => {
+    button.click();
+    await Promise.resolve();
+    document.querySelector("[data-testid=log-2026-12-15]").click();
+  });
+  await expect(page.getByTestId("session-row")).toHaveCount(1);
+  await expect(page.getByTestId("log-month")).toHaveText("December 2026");
+});
+
 test("practice added by hand shows no time of day", async ({ page }) => {
   await openApp(page, "/day/2027-01-07", { now, sessions });
   await page.getByTestId("session-add").click();

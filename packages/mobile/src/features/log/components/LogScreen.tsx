@@ -1,5 +1,5 @@
 import type { IsoDate } from "@pinegate/calendar/civilDate";
-import { useDeferredValue, useState } from "react";
+import { startTransition, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MonthCard } from "@/components/month-grid/MonthCard";
@@ -10,7 +10,7 @@ import { Spinner } from "@/components/ui/spinner/Spinner";
 import { usePracticeTotals } from "@/hooks/usePracticeTotals";
 import { usePracticeDate } from "@/hooks/useToday";
 import { useFormatters } from "@/i18n/useFormatters";
-import { addMonths, getFirstDate, getIsoMonth } from "@/lib/isoMonth";
+import { addMonths, getFirstDate, getIsoMonth, type IsoMonth } from "@/lib/isoMonth";
 import { sumTotals, type TotalsByDate } from "@/lib/practice/practiceTotals";
 
 import { ChartCard } from "./ChartCard";
@@ -24,9 +24,9 @@ function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
   const today = usePracticeDate();
   const getDayContent = usePracticeDayContent();
   const [chosenDate, setChosenDate] = useState<IsoDate | null>(null);
-  const month = getIsoMonth(chosenDate ?? today);
-  // A month turn is painted before the selection, the totals and the chart follow it.
-  const date = useDeferredValue(chosenDate ?? today);
+  const [pendingMonth, setPendingMonth] = useState<IsoMonth | null>(null);
+  const date = chosenDate ?? today;
+  const month = pendingMonth ?? getIsoMonth(date);
   const isToday = date === today;
   const dayTitle = isToday ? t("common.today") : formatDate(date, "full");
   const dayTotals = totalsByDate[date];
@@ -36,7 +36,13 @@ function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
 
   function stepMonth(monthCount: number): void {
     const nextMonth = addMonths(month, monthCount);
-    setChosenDate(nextMonth === getIsoMonth(today) ? null : getFirstDate(nextMonth));
+    const isCurrentMonth = nextMonth === getIsoMonth(today);
+    setPendingMonth(nextMonth);
+    // The month is painted before the selection, the totals and the chart follow it.
+    startTransition(() => {
+      setChosenDate(isCurrentMonth ? null : getFirstDate(nextMonth));
+      setPendingMonth(null);
+    });
   }
 
   return (
