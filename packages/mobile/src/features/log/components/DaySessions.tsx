@@ -51,7 +51,8 @@ export function DaySessions({ date, title }: { date: IsoDate; title?: string }) 
             onDelete={() => deleteSession(session)}
           />
         ))}
-        {!isFuture && (
+        {/* Rows that load later would move the button from under a finger. */}
+        {sessions && !isFuture && (
           <PillButton
             variant="washed"
             glyph="plus"
