@@ -159,6 +159,33 @@ describe("private listening that the system paused", () => {
   });
 });
 
+describe("private listening that a meditation suspended", () => {
+  async function startMeditation() {
+    const fixture = createFixture();
+    fixture.audio.chant.play(PRIVATE);
+    const narration = fixture.audio.playNarration("breathing", NARRATION_OPTIONS);
+    await fixture.advanceTime(2);
+    return { ...fixture, narration };
+  }
+
+  it("stays paused if the system paused the meditation", async () => {
+    const { driver, narration, advanceTime, listAudibleNames } = await startMeditation();
+    driver.beginInterruption();
+    driver.endInterruption({ shouldResume: false });
+    await advanceTime(1);
+    narration.release();
+    expect(await listAudibleNames()).toEqual([]);
+  });
+
+  it("returns if the app paused the meditation", async () => {
+    const { narration, advanceTime, listAudibleNames } = await startMeditation();
+    narration.pause();
+    await advanceTime(1);
+    narration.release();
+    expect(await listAudibleNames()).toEqual(["chant"]);
+  });
+});
+
 describe("the rhythm", () => {
   it("accumulates its position across loops", async () => {
     const { audio, advanceTime } = createFixture();

@@ -27,21 +27,24 @@ export type AudioService = {
 
 export function createAudioService(driver: AudioDriver): AudioService {
   const modeManager = createAudioModeManager(driver);
+  const chant = createChantPlayer(driver, modeManager);
   return {
-    chant: createChantPlayer(driver, modeManager),
+    chant,
     canPlayFile: (uri) => canPlayFile(driver, modeManager, uri),
     loadSounds: (usage, soundIds) => createSoundPool(driver, modeManager, usage, soundIds),
     startRhythm: (bpm, onStatus) => startRhythm(driver, modeManager, bpm, onStatus),
     playPlaylist: (tracks, options) =>
       createMeditationPlayer(
-        driver.createPlaylistPlayer(tracks, options.onStatus),
+        (onStatus) => driver.createPlaylistPlayer(tracks, onStatus),
         modeManager,
+        chant,
         options,
       ),
     playNarration: (id, options) =>
       createMeditationPlayer(
-        driver.createStreamPlayer({ id }, { isLooping: false }, options.onStatus),
+        (onStatus) => driver.createStreamPlayer({ id }, { isLooping: false }, onStatus),
         modeManager,
+        chant,
         options,
       ),
     isVolumeZero: () => driver.getMediaVolume() === 0,

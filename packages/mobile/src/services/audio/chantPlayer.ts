@@ -18,6 +18,8 @@ export type ChantPlayer = {
   /** Starts the loop, switches its source or mode, or resumes it after the system paused it. */
   play: (request: ChantRequest) => void;
   setGain: (gain: number) => void;
+  /** Keeps a suspended chant from resuming until the next `play`. */
+  preventResume: () => void;
   stop: () => void;
 };
 
@@ -98,6 +100,9 @@ export function createChantPlayer(driver: AudioDriver, modeManager: AudioModeMan
       if (nextGain === gain) return;
       gain = nextGain;
       player?.setVolume(gain);
+    },
+    preventResume() {
+      isPausedBySystem = true;
     },
     stop() {
       releasePlayer("off");

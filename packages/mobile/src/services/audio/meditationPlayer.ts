@@ -1,5 +1,6 @@
-import type { BackgroundPlayer, StatusListener } from "./audioDriver";
+import type { BackgroundPlayer, PlaybackStatus, StatusListener } from "./audioDriver";
 import type { AudioModeManager } from "./audioModeManager";
+import type { ChantPlayer } from "./chantPlayer";
 
 export type MeditationOptions = {
   lockScreenTitle: string;
@@ -17,16 +18,26 @@ export type MeditationPlayer = {
   release: () => void;
 };
 
-/** Takes ownership of `player` and starts it. */
+/** Creates a player and starts it. */
 export function createMeditationPlayer(
-  player: BackgroundPlayer,
+  createPlayer: (onStatus: StatusListener) => BackgroundPlayer,
   modeManager: AudioModeManager,
-  { lockScreenTitle, startSec = 0 }: MeditationOptions,
+  chant: ChantPlayer,
+  { lockScreenTitle, startSec = 0, onStatus }: MeditationOptions,
 ): MeditationPlayer {
-  const releaseLease = modeManager.acquireLease("meditation");
-  let activePlayer: BackgroundPlayer | null = player;
   let shouldPlay = true;
   let isSeeking = false;
+  let wasPlaying = false;
+  let isPausedBySystem = false;
+  let activePlayer: BackgroundPlayer | null = createPlayer(handleStatus);
+  const releaseLease = modeManager.acquireLease("meditation");
+
+  function handleStatus(status: PlaybackStatus): void {
+    if (status.state !== "paused") isPausedBySystem = false;
+    else if (wasPlaying && shouldPlay) isPausedBySystem = true;
+    wasPlaying = status.state === "playing";
+    onStatus(status);
+  }
 
   async function seekTo(positionSec: number): Promise<void> {
     if (isSeeking) return;
@@ -63,6 +74,8 @@ export function createMeditationPlayer(
     release() {
       activePlayer?.release();
       activePlayer = null;
+      // If headphones were unplugged, the chant would resume on the loudspeaker.
+      if (isPausedBySystem) chant.preventResume();
       releaseLease();
     },
   };
