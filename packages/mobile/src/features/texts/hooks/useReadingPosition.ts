@@ -49,7 +49,11 @@ export function useReadingPosition(text: TextItem, target: Passage | undefined, 
     cancelAnimationFrame(restoreFrameRef.current);
     restoreFrameRef.current = requestAnimationFrame(() => {
       const y = tracker.restoreOffset();
-      if (y !== null) scrollViewRef.current?.scrollTo({ y, animated: false });
+      if (y === null) return;
+      const position = tracker.trackEarlyScroll();
+      if (position) queuePosition({ textItemId: text.id, ...position });
+      // Scrolling to 0 could only undo a scroll by the user.
+      if (y > 0) scrollViewRef.current?.scrollTo({ y, animated: false });
     });
   }
 

@@ -43,6 +43,17 @@ test("a scroll that arrives before the new heights is ignored", () => {
   expect(tracker.trackScroll({ ...metrics, contentHeight: 3000, offset: 1800 })).toBeNull();
 });
 
+test("a scroll from the start is tracked once the blocks are measured", () => {
+  const tracker = createScrollTracker(PASSAGE_NUMBERS, {
+    passageNumber: HEADER_NUMBER,
+    fraction: 0,
+  });
+  tracker.trackScroll({ ...metrics, contentHeight: 3000, offset: 1500 });
+  for (const number of BLOCK_NUMBERS) tracker.setHeight(number, 1000);
+  tracker.restoreOffset();
+  expect(tracker.trackEarlyScroll()).toEqual({ passageNumber: 17, fraction: 0.5, isAtEnd: false });
+});
+
 test("a restore that stops at the end of the content is not a scroll by the user", () => {
   expect(createMeasuredTracker(24, 0.9).trackScroll({ ...metrics, offset: 3800 })).toBeNull();
 });

@@ -18,12 +18,17 @@ export function createScrollTracker(passageNumbers: number[], initialAnchor: Scr
   const heights = new Map<number, number>();
   let anchor = initialAnchor;
   let needsRestore = true;
+  let earlyScroll: ScrollMetrics | null = null;
 
   const getHeight = (blockNumber: number) => heights.get(blockNumber) ?? 0;
 
   function getTop(blockNumber: number): number {
     const earlierNumbers = blockNumbers.filter((number) => number < blockNumber);
     return earlierNumbers.reduce((sum, number) => sum + getHeight(number), 0);
+  }
+
+  function getMeasuredHeight(): number {
+    return getTop(FOOTER_NUMBER) + getHeight(FOOTER_NUMBER);
   }
 
   function getAnchorOffset(): number {
@@ -54,10 +59,14 @@ export function createScrollTracker(passageNumbers: number[], initialAnchor: Scr
   }
 
   /** Returns the new position, or null when a layout or a restore caused the scroll. */
-  function trackScroll({ offset, contentHeight, viewportHeight }: ScrollMetrics) {
-    const measuredHeight = getTop(FOOTER_NUMBER) + getHeight(FOOTER_NUMBER);
+  function trackScroll(metrics: ScrollMetrics) {
+    const { offset, contentHeight, viewportHeight } = metrics;
+    // A layout cannot scroll a text that is at its start, so this scroll is the user's.
+    if (needsRestore && anchor.passageNumber === HEADER_NUMBER && anchor.fraction === 0) {
+      earlyScroll = metrics;
+    }
     // Each block's height may be rounded by up to one point.
-    const hasStaleHeights = Math.abs(contentHeight - measuredHeight) > blockNumbers.length;
+    const hasStaleHeights = Math.abs(contentHeight - getMeasuredHeight()) > blockNumbers.length;
     const maxOffset = Math.max(0, contentHeight - viewportHeight);
     const isAtAnchor = Math.abs(offset - Math.min(getAnchorOffset(), maxOffset)) < OFFSET_TOLERANCE;
     if (needsRestore || hasStaleHeights || isAtAnchor) return null;
@@ -66,5 +75,12 @@ export function createScrollTracker(passageNumbers: number[], initialAnchor: Scr
     return { ...anchor, isAtEnd: maxOffset - offset <= 2 * OFFSET_TOLERANCE };
   }
 
-  return { setHeight, restoreOffset, trackScroll };
+  /** After `restoreOffset`, returns the position of a scroll that preceded the measurements. */
+  function trackEarlyScroll() {
+    const metrics = earlyScroll;
+    earlyScroll = null;
+    return metrics && trackScroll({ ...metrics, contentHeight: getMeasuredHeight() });
+  }
+
+  return { setHeight, restoreOffset, trackScroll, trackEarlyScroll };
 }

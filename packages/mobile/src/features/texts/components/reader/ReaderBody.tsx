@@ -82,7 +82,10 @@ export function ReaderBody({ entry, text, target, terms, navigation }: ReaderBod
             </View>
           ))}
         </TextDirectionView>
-        {passages.length === text.body.length && (
+        {passages.length < text.body.length ? (
+          // The key remounts the footer, since a browser observes `onLayout` only from mount.
+          <View key="pending" style={styles.pendingPassages} />
+        ) : (
           <View onLayout={(event) => handleBlockLayout(FOOTER_NUMBER, event)} style={styles.footer}>
             <Ornament />
             {navigation}
@@ -107,5 +110,7 @@ const styles = StyleSheet.create({
   // The verse numbers sit in the page's margin.
   scrollView: { marginHorizontal: -SPACE.lg },
   page: { alignSelf: "center", width: "100%" },
+  // Lets a scroll begin before the other passages have rendered.
+  pendingPassages: { height: 1500 },
   footer: { gap: SPACE.xxl, padding: SPACE.xl, paddingBottom: SPACE.section },
 });
