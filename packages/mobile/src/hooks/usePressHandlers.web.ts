@@ -1,27 +1,31 @@
-import { type Touch, type TouchEvent, useRef } from "react";
+import { type Touch, type TouchEvent, useId, useRef } from "react";
+
+import { acceptTap } from "@/store/acceptTap";
 
 const MAX_TAP_DISTANCE = 10;
 
 /**
- * Returns Pressable props that call `onPress` as a tap ends. The browser would first emulate mouse
- * and focus events, and only then click. Any other touch is left to the browser.
+ * Calls `onPress` as a tap ends, like a phone. The browser would first emulate mouse and focus
+ * events, and only then click. Any other input is left to the browser.
  */
-export function useTouchPress(onPress: () => void, isDisabled = false) {
+export function usePressHandlers(onPress: () => void, disabled = false) {
+  const buttonId = useId();
   const startTouchRef = useRef<Touch>(undefined);
 
   return {
+    disabled,
+    onPress: () => onPress(),
     onTouchStart(event: TouchEvent) {
-      startTouchRef.current = event.changedTouches[0];
+      startTouchRef.current = event.targetTouches[0];
     },
     onTouchEnd(event: TouchEvent) {
       const start = startTouchRef.current;
       // A touch that scrolls the page or stops a fling is not cancelable.
-      if (isDisabled || !start || !event.cancelable) return;
-      const end = event.changedTouches[0]!;
-      const distance = Math.hypot(end.clientX - start.clientX, end.clientY - start.clientY);
-      if (distance > MAX_TAP_DISTANCE) return;
+      if (disabled || !start || !event.cancelable) return;
+      const { clientX: x, clientY: y } = event.changedTouches[0]!;
+      if (Math.hypot(x - start.clientX, y - start.clientY) > MAX_TAP_DISTANCE) return;
       event.preventDefault();
-      onPress();
+      if (acceptTap({ buttonId, x, y, timeMs: event.timeStamp })) onPress();
     },
   };
 }

@@ -1,5 +1,6 @@
 import { Pressable, View } from "react-native";
 
+import { usePressHandlers } from "@/hooks/usePressHandlers";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { PRESSED_TRANSFORM, RADIUS, SPACE } from "@/theme/tokens";
 
@@ -18,12 +19,12 @@ type CaptionedButtonProps = {
 /** The label is below the glyph, so that a long translation still fits a third of a row. */
 export function CaptionedButton({ glyph, label, disabled, onPress, testID }: CaptionedButtonProps) {
   const styles = useStyles();
+  const pressHandlers = usePressHandlers(onPress, disabled);
   const color = disabled ? "muted" : "brand";
   return (
     <Pressable
       role="button"
-      disabled={disabled}
-      onPress={() => onPress()}
+      {...pressHandlers}
       testID={testID}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >

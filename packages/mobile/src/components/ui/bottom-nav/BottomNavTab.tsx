@@ -1,7 +1,7 @@
 import { Pressable, View } from "react-native";
 
 import { useLayout } from "@/hooks/useLayout";
-import { useTouchPress } from "@/hooks/useTouchPress";
+import { usePressHandlers } from "@/hooks/usePressHandlers";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { PRESSED_TRANSFORM, RADIUS, SPACE } from "@/theme/tokens";
 
@@ -28,7 +28,7 @@ export function BottomNavTab({
 }: BottomNavTabProps) {
   const styles = useStyles();
   const { isCompact } = useLayout();
-  const touchPressProps = useTouchPress(() => onSelect(value));
+  const pressHandlers = usePressHandlers(() => onSelect(value));
   return (
     <Pressable
       role="tab"
@@ -36,8 +36,7 @@ export function BottomNavTab({
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      onPress={() => onSelect(value)}
-      {...touchPressProps}
+      {...pressHandlers}
       testID={testID}
       style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
     >

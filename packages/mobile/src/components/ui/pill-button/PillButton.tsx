@@ -1,7 +1,7 @@
 import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { useLayout } from "@/hooks/useLayout";
-import { useTouchPress } from "@/hooks/useTouchPress";
+import { usePressHandlers } from "@/hooks/usePressHandlers";
 import type { ColorRole } from "@/theme/palettes";
 import { CONTROL_SIZE, PRESSED_TRANSFORM, RADIUS, SPACE } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -50,15 +50,13 @@ export function PillButton({
 }: PillButtonProps) {
   const { colors, shadows } = useTheme();
   const { isCompact } = useLayout();
-  const touchPressProps = useTouchPress(onPress, disabled);
+  const pressHandlers = usePressHandlers(onPress, disabled);
   const roles = disabled ? getDisabledColors(variant) : VARIANT_COLORS[variant];
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
-      disabled={disabled}
-      onPress={() => onPress()}
-      {...touchPressProps}
+      {...pressHandlers}
       testID={testID}
       style={({ pressed }) => [
         styles.button,

@@ -1,6 +1,6 @@
 import { Pressable } from "react-native";
 
-import { useTouchPress } from "@/hooks/useTouchPress";
+import { usePressHandlers } from "@/hooks/usePressHandlers";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTROL_SIZE, PRESSED_TRANSFORM, RADIUS } from "@/theme/tokens";
 
@@ -38,7 +38,7 @@ export function RoundButton({
   testID,
 }: RoundButtonProps) {
   const styles = useStyles();
-  const touchPressProps = useTouchPress(onPress, disabled);
+  const pressHandlers = usePressHandlers(onPress, disabled);
   const diameter = CONTROL_SIZE[size];
   const shownVariant = isOn && variant !== "floating" ? "solid" : variant;
   return (
@@ -46,9 +46,7 @@ export function RoundButton({
       role={isOn === undefined ? "button" : "switch"}
       aria-label={label}
       aria-checked={isOn}
-      disabled={disabled}
-      onPress={() => onPress()}
-      {...touchPressProps}
+      {...pressHandlers}
       testID={testID}
       style={({ pressed }) => [
         styles.button,
