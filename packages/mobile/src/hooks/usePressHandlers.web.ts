@@ -1,4 +1,4 @@
-import { type Touch, type TouchEvent, useId, useRef } from "react";
+import { type MouseEvent, type Touch, type TouchEvent, useId, useRef } from "react";
 
 import { acceptTap } from "@/store/acceptTap";
 
@@ -14,7 +14,9 @@ export function usePressHandlers(onPress: () => void, disabled = false) {
 
   return {
     disabled,
-    onPress: () => onPress(),
+    onPress({ clientX: x, clientY: y, timeStamp, detail: clickCount }: MouseEvent) {
+      if (acceptTap({ buttonId, x, y, timeMs: timeStamp }) || clickCount < 2) onPress();
+    },
     onTouchStart(event: TouchEvent) {
       startTouchRef.current = event.targetTouches[0];
     },
