@@ -46,6 +46,7 @@ export function DayCell({ date, content, isToday, isSelected, onPress, testID }:
       testID={testID}
       style={({ pressed }) => [
         styles.cell,
+        !content.caption && styles.centred,
         content.marks.length === 0 && styles.unmarked,
         content.tint && styles[content.tint],
         isSelected && styles.selected,
@@ -76,6 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: "transparent",
   },
+  centred: { justifyContent: "center" },
   unmarked: { paddingBottom: SPACE.xs + MARK_ROW_HEIGHT },
   dayNumber: { marginBottom: 2 },
   brandWash: { backgroundColor: colors.brandWash },

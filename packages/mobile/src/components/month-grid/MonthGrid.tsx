@@ -21,6 +21,9 @@ export type MonthGridProps = {
 };
 
 const MAX_WEEKDAY_LENGTH = 5;
+const GAP = 2;
+/** Six weeks of plain cells. Fewer weeks stretch to it, so a turn does not move what is below. */
+const MIN_WEEKS_HEIGHT = 300;
 
 export function MonthGrid({
   month,
@@ -37,6 +40,8 @@ export function MonthGrid({
   const hasLongNames = weekdays.some(
     (weekday) => formatWeekday(weekday, "short").length > MAX_WEEKDAY_LENGTH,
   );
+  const weeks = buildMonthWeeks(month, firstWeekday);
+  const weekStyle = [styles.week, { minHeight: MIN_WEEKS_HEIGHT / weeks.length - GAP }];
 
   return (
     <View style={styles.grid}>
@@ -53,8 +58,8 @@ export function MonthGrid({
           </AppText>
         ))}
       </View>
-      {buildMonthWeeks(month, firstWeekday).map((week, weekIndex) => (
-        <View key={weekIndex} style={styles.week}>
+      {weeks.map((week, weekIndex) => (
+        <View key={weekIndex} style={weekStyle}>
           {week.map((date, dayIndex) => (
             <View key={dayIndex} style={styles.column}>
               {date && (
@@ -76,7 +81,7 @@ export function MonthGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: 2 },
-  week: { flexDirection: "row", gap: 2 },
+  grid: { gap: GAP },
+  week: { flexDirection: "row", gap: GAP },
   column: { flex: 1, minWidth: 0 },
 });
