@@ -25,14 +25,19 @@ type TabViewProps = NavigatorContentProps<
   PreloadingProps,
   TabActions
 >;
+type TabScreenProps = { descriptor: TabViewProps["descriptors"][string]; isHidden: boolean };
 
 // These render in the background, one at a time. The temple is built only when it is opened.
 const PRELOADED_TABS = TABS.filter(({ screen }) => screen !== "temple");
 const PRELOAD_INTERVAL_MS = 100;
 
 /** A component of its own, so that React Compiler skips the screen when only visibility changes. */
-function TabScreen({ descriptor }: { descriptor: TabViewProps["descriptors"][string] }) {
-  return <>{descriptor.render()}</>;
+function TabScreen({ descriptor, isHidden }: TabScreenProps) {
+  return (
+    <HideableView isHidden={isHidden} style={StyleSheet.absoluteFill}>
+      {descriptor.render()}
+    </HideableView>
+  );
 }
 
 export function TabView({
@@ -75,13 +80,11 @@ export function TabView({
     <View style={styles.fill}>
       <View style={styles.fill}>
         {state.routes.map(({ key, name }) => (
-          <HideableView
+          <TabScreen
             key={key}
+            descriptor={descriptors[key]!}
             isHidden={name !== visibleRouteName}
-            style={StyleSheet.absoluteFill}
-          >
-            <TabScreen descriptor={descriptors[key]!} />
-          </HideableView>
+          />
         ))}
         {!isMounted(visibleRouteName) && <PendingTab routeName={visibleRouteName} />}
       </View>

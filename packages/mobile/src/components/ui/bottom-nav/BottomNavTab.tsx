@@ -40,8 +40,12 @@ export function BottomNavTab({
       testID={testID}
       style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
     >
-      <View style={[styles.glyph, isSelected && styles.selectedGlyph]}>
-        <Glyph name={glyph} size={22} color={isSelected ? "brandLabel" : "muted"} />
+      {/* Both glyphs stay mounted, so that a tab change redraws no SVG. */}
+      <View style={styles.glyph}>
+        <Glyph name={glyph} size={22} color="muted" />
+        <View style={[styles.glyph, styles.selectedGlyph, !isSelected && styles.hidden]}>
+          <Glyph name={glyph} size={22} color="brandLabel" />
+        </View>
       </View>
       {!isCompact && (
         <AppText
@@ -68,6 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: "hidden",
     borderRadius: RADIUS.pill,
   },
-  selectedGlyph: { backgroundColor: colors.brand },
+  selectedGlyph: { position: "absolute", backgroundColor: colors.brand },
+  hidden: { opacity: 0 },
   label: { alignSelf: "stretch" },
 }));
