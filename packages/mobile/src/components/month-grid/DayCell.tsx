@@ -22,18 +22,20 @@ export type DayCellContent = {
 
 type DayCellProps = {
   date: IsoDate;
-  content: DayCellContent;
+  /** Called here, so that React Compiler keeps the result when only the selection changes. */
+  getContent: (date: IsoDate) => DayCellContent;
   isToday: boolean;
   isSelected: boolean;
   onPress: (date: IsoDate) => void;
   testID: string;
 };
 
-export function DayCell({ date, content, isToday, isSelected, onPress, testID }: DayCellProps) {
+export function DayCell({ date, getContent, isToday, isSelected, onPress, testID }: DayCellProps) {
   const { t } = useTranslation();
   const { formatDate, formatDigits } = useFormatters();
   const { isCompact } = useLayout();
   const styles = useStyles();
+  const content = getContent(date);
   const labelParts = [
     formatDate(date, "full"),
     ...(isToday ? [t("common.today")] : []),

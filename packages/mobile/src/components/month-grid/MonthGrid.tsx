@@ -65,7 +65,7 @@ export function MonthGrid({
               {date && (
                 <DayCell
                   date={date}
-                  content={getDayContent(date)}
+                  getContent={getDayContent}
                   isToday={date === today}
                   isSelected={date === selectedDate}
                   onPress={onPressDate}

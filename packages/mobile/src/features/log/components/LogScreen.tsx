@@ -11,10 +11,11 @@ import { usePracticeTotals } from "@/hooks/usePracticeTotals";
 import { usePracticeDate } from "@/hooks/useToday";
 import { useFormatters } from "@/i18n/useFormatters";
 import { addMonths, getFirstDate, getIsoMonth, type IsoMonth } from "@/lib/isoMonth";
-import { sumTotals, type TotalsByDate } from "@/lib/practice/practiceTotals";
+import type { TotalsByDate } from "@/lib/practice/practiceTotals";
 
 import { ChartCard } from "./ChartCard";
 import { DaySessions } from "./DaySessions";
+import { LifetimeTotals } from "./LifetimeTotals";
 import { StreakCards } from "./StreakCards";
 import { TotalsGroup } from "./TotalsGroup";
 
@@ -73,11 +74,7 @@ function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
         showsChart && (
           <>
             <ChartCard date={date} totalsByDate={totalsByDate} />
-            <TotalsGroup
-              title={t("log.lifetime")}
-              totals={sumTotals(Object.values(totalsByDate))}
-              testIDPrefix="log-lifetime"
-            />
+            <LifetimeTotals totalsByDate={totalsByDate} />
           </>
         )
       }

@@ -30,7 +30,7 @@ export function WeekCard() {
             </AppText>
             <DayCell
               date={date}
-              content={getDayContent(date)}
+              getContent={getDayContent}
               isToday={date === today}
               isSelected={false}
               onPress={() => router.navigate(`/day/${date}`)}
