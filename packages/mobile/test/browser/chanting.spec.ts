@@ -17,16 +17,30 @@ async function chooseFile(page: Page, file: Parameters<FileChooser["setFiles"]>[
   await (await fileChooser).setFiles(file);
 }
 
-test("one button in the temple turns the chanting off", async ({ page }) => {
+async function startTempleChant(page: Page) {
   const readChantLog = await installChantProbe(page);
   await disableWebGl(page);
   await openApp(page, "/");
   await page.getByTestId("temple-location").click();
   await expect.poll(readChantLog).toMatchObject(BUILT_IN_CHANT);
+  return readChantLog;
+}
+
+test("one button in the temple turns the chanting off", async ({ page }) => {
+  const readChantLog = await startTempleChant(page);
 
   await page.getByRole("switch", { name: "Chanting" }).click();
 
   await expect.poll(readChantLog).toMatchObject({ playingUrls: [] });
+});
+
+test("the button resumes a chant that the system paused", async ({ page }) => {
+  const readChantLog = await startTempleChant(page);
+  await page.evaluate(() => window.chantLog.streams.forEach((stream) => stream.pause()));
+
+  await page.getByRole("switch", { name: "Chanting", checked: false }).click();
+
+  await expect.poll(readChantLog).toMatchObject(BUILT_IN_CHANT);
 });
 
 test("the user's file plays after a restart, until the built-in chant is selected", async ({

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { AudioDriver, BackgroundPlayer, PlaybackState, PlaybackStatus } from "./audioDriver";
+import type { AudioDriver, BackgroundPlayer, PlaybackState } from "./audioDriver";
 import type { AudioModeManager } from "./audioModeManager";
+import { createMonitoredPlayer } from "./createMonitoredPlayer";
 
 export type ChantRequest = {
   /** null plays the bundled chant. */
@@ -13,8 +14,14 @@ export type ChantRequest = {
 /** "suspended" means that a higher-priority usage, such as a sit, holds the audio mode. */
 type ChantState = PlaybackState | "off" | "suspended";
 
+type ChantStatus = {
+  state: ChantState;
+  /** Outlives the player, so that the end of a sit does not undo a pause by unplugged headphones. */
+  isPausedBySystem: boolean;
+};
+
 export type ChantPlayer = {
-  store: StoreApi<{ state: ChantState }>;
+  store: StoreApi<ChantStatus>;
   /** Starts the loop, switches its source or mode, or resumes it after the system paused it. */
   play: (request: ChantRequest) => void;
   setGain: (gain: number) => void;
@@ -24,19 +31,19 @@ export type ChantPlayer = {
 };
 
 export function createChantPlayer(driver: AudioDriver, modeManager: AudioModeManager): ChantPlayer {
-  const store = createStore<{ state: ChantState }>(() => ({ state: "off" }));
+  const store = createStore<ChantStatus>(() => ({ state: "off", isPausedBySystem: false }));
   let request: ChantRequest | null = null;
   let player: BackgroundPlayer | null = null;
   let releaseLease: (() => void) | null = null;
   let lockScreenTitle: string | null = null;
   let gain = 0;
-  // Outlives the player, so that the end of a sit does not undo a pause by unplugged headphones.
-  let isPausedBySystem = false;
 
-  function handleStatus({ state, positionSec }: PlaybackStatus): void {
-    // A player also reports "paused" at position 0, between loading and its first playback.
-    isPausedBySystem = state === "paused" && positionSec > 0;
-    store.setState({ state });
+  function createPlayer({ uri }: ChantRequest): BackgroundPlayer {
+    const source = uri === null ? { id: "chant" as const } : { uri };
+    return createMonitoredPlayer(
+      (onStatus) => driver.createStreamPlayer(source, { isLooping: true }, onStatus),
+      ({ state, isPausedBySystem }) => store.setState({ state, isPausedBySystem }),
+    );
   }
 
   function releasePlayer(state: ChantState): void {
@@ -56,11 +63,7 @@ export function createChantPlayer(driver: AudioDriver, modeManager: AudioModeMan
     if (!request) return;
     if (isPreempted(request)) return releasePlayer("suspended");
 
-    player ??= driver.createStreamPlayer(
-      request.uri === null ? { id: "chant" } : { uri: request.uri },
-      { isLooping: true },
-      handleStatus,
-    );
+    player ??= createPlayer(request);
     const title = request.privateListening?.lockScreenTitle ?? null;
     if (title !== lockScreenTitle) {
       player.setLockScreen(title === null ? null : { title });
@@ -83,7 +86,7 @@ export function createChantPlayer(driver: AudioDriver, modeManager: AudioModeMan
   modeManager.addLeaseListener(() => {
     if (!request) return;
     if (isPreempted(request)) releasePlayer("suspended");
-    else if (!player && !isPausedBySystem) void startPlayback();
+    else if (!player && !store.getState().isPausedBySystem) void startPlayback();
   });
 
   return {
@@ -92,7 +95,7 @@ export function createChantPlayer(driver: AudioDriver, modeManager: AudioModeMan
       const needsNewPlayer =
         nextRequest.uri !== request?.uri || store.getState().state === "failed";
       if (needsNewPlayer) releasePlayer("loading");
-      isPausedBySystem = false;
+      store.setState({ isPausedBySystem: false });
       replaceRequest(nextRequest);
       void startPlayback();
     },
@@ -101,9 +104,7 @@ export function createChantPlayer(driver: AudioDriver, modeManager: AudioModeMan
       gain = nextGain;
       player?.setVolume(gain);
     },
-    preventResume() {
-      isPausedBySystem = true;
-    },
+    preventResume: () => store.setState({ isPausedBySystem: true }),
     stop() {
       releasePlayer("off");
       replaceRequest(null);

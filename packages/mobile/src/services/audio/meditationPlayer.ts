@@ -1,11 +1,16 @@
-import type { BackgroundPlayer, PlaybackStatus, StatusListener } from "./audioDriver";
+import type { BackgroundPlayer } from "./audioDriver";
 import type { AudioModeManager } from "./audioModeManager";
 import type { ChantPlayer } from "./chantPlayer";
+import {
+  createMonitoredPlayer,
+  type MonitoredStatus,
+  type PlayerFactory,
+} from "./createMonitoredPlayer";
 
 export type MeditationOptions = {
   lockScreenTitle: string;
   startSec?: number;
-  onStatus: StatusListener;
+  onStatus: (status: MonitoredStatus) => void;
 };
 
 /** Plays with the screen locked and the phone silenced. Calls after `release` do nothing. */
@@ -20,24 +25,19 @@ export type MeditationPlayer = {
 
 /** Creates a player and starts it. */
 export function createMeditationPlayer(
-  createPlayer: (onStatus: StatusListener) => BackgroundPlayer,
+  createPlayer: PlayerFactory,
   modeManager: AudioModeManager,
   chant: ChantPlayer,
   { lockScreenTitle, startSec = 0, onStatus }: MeditationOptions,
 ): MeditationPlayer {
   let shouldPlay = true;
   let isSeeking = false;
-  let wasPlaying = false;
   let isPausedBySystem = false;
-  let activePlayer: BackgroundPlayer | null = createPlayer(handleStatus);
-  const releaseLease = modeManager.acquireLease("meditation");
-
-  function handleStatus(status: PlaybackStatus): void {
-    if (status.state !== "paused") isPausedBySystem = false;
-    else if (wasPlaying && shouldPlay) isPausedBySystem = true;
-    wasPlaying = status.state === "playing";
+  let activePlayer: BackgroundPlayer | null = createMonitoredPlayer(createPlayer, (status) => {
+    isPausedBySystem = status.isPausedBySystem;
     onStatus(status);
-  }
+  });
+  const releaseLease = modeManager.acquireLease("meditation");
 
   async function seekTo(positionSec: number): Promise<void> {
     if (isSeeking) return;

@@ -44,6 +44,10 @@ function createChantingController(runtime: AppRuntime) {
   void customChant.loadFile();
 
   return {
+    /** Resumes a chant that the system paused. */
+    resumePlayback(): void {
+      if (activeRequest) chant.play(activeRequest);
+    },
     setLockScreenTitle(title: string): void {
       lockScreenTitle = title;
       updatePlayback();

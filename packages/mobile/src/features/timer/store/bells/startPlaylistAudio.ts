@@ -1,5 +1,5 @@
 import { i18n } from "@/i18n/i18n";
-import type { PlaybackStatus } from "@/services/audio/audioDriver";
+import type { MonitoredStatus } from "@/services/audio/createMonitoredPlayer";
 
 import { assessPlayback } from "../../lib/assessPlayback";
 import { BELL_DECAY_SEC } from "../../lib/bells";
@@ -57,12 +57,10 @@ export function startPlaylistAudio({
     }
   }
 
-  function handleStatus(status: PlaybackStatus): void {
-    // A player reports "paused" between loading and its first playback.
-    const isPending =
-      status.state === "loading" || (status.state === "paused" && state === "starting");
+  function handleStatus(status: MonitoredStatus): void {
+    const hasEnded = status.state === "finished" || status.state === "failed";
     if (status.state === "playing") handlePlaying(status.positionSec);
-    else if (!isPending) handleStopped(status.positionSec);
+    else if (status.isPausedBySystem || hasEnded) handleStopped(status.positionSec);
     onStatus();
   }
 
