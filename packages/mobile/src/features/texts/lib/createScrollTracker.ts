@@ -9,6 +9,10 @@ const OFFSET_TOLERANCE = 2;
 export type ScrollAnchor = Pick<ReadingPosition, "passageNumber" | "fraction">;
 type ScrollMetrics = { offset: number; contentHeight: number; viewportHeight: number };
 
+export function isStartAnchor({ passageNumber, fraction }: ScrollAnchor): boolean {
+  return passageNumber === HEADER_NUMBER && fraction === 0;
+}
+
 /**
  * Converts between scroll offsets and an anchor in the text, which survives a change of font size
  * or width. It sums block heights, because a browser reports a layout only when the size changes.
@@ -62,9 +66,7 @@ export function createScrollTracker(passageNumbers: number[], initialAnchor: Scr
   function trackScroll(metrics: ScrollMetrics) {
     const { offset, contentHeight, viewportHeight } = metrics;
     // A layout cannot scroll a text that is at its start, so this scroll is the user's.
-    if (needsRestore && anchor.passageNumber === HEADER_NUMBER && anchor.fraction === 0) {
-      earlyScroll = metrics;
-    }
+    if (needsRestore && isStartAnchor(anchor)) earlyScroll = metrics;
     // Each block's height may be rounded by up to one point.
     const hasStaleHeights = Math.abs(contentHeight - getMeasuredHeight()) > blockNumbers.length;
     const maxOffset = Math.max(0, contentHeight - viewportHeight);

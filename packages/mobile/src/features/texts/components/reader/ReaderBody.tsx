@@ -10,7 +10,7 @@ import { SPACE } from "@/theme/tokens";
 import { useBookmarks } from "../../hooks/useBookmarks";
 import { useReadingPosition } from "../../hooks/useReadingPosition";
 import { useStagedItems } from "../../hooks/useStagedItems";
-import { FOOTER_NUMBER, HEADER_NUMBER } from "../../lib/createScrollTracker";
+import { FOOTER_NUMBER, HEADER_NUMBER, isStartAnchor } from "../../lib/createScrollTracker";
 import { TextDirectionView } from "../TextDirectionView";
 import { Ornament } from "./Ornament";
 import { PassageRow } from "./PassageRow";
@@ -42,8 +42,8 @@ export function ReaderBody({ entry, text, target, terms, navigation }: ReaderBod
     terms,
   );
   // Scrolling to any other position needs the heights of all passages.
-  const opensAtStart = initialAnchor.passageNumber === HEADER_NUMBER;
-  const passages = useStagedItems(text.body, opensAtStart ? INITIAL_PASSAGE_COUNT : Infinity);
+  const initialCount = isStartAnchor(initialAnchor) ? INITIAL_PASSAGE_COUNT : Infinity;
+  const passages = useStagedItems(text.body, initialCount);
   const [selectedPassage, setSelectedPassage] = useState<Passage | null>(null);
   const widthEm = text.body.some(({ kind }) => kind === "prose") ? PROSE_WIDTH_EM : VERSE_WIDTH_EM;
 
