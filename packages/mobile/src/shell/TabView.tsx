@@ -27,8 +27,6 @@ type TabViewProps = NavigatorContentProps<
 >;
 type TabScreenProps = { descriptor: TabViewProps["descriptors"][string]; isHidden: boolean };
 
-// These render in the background, one at a time. The temple is built only when it is opened.
-const PRELOADED_TABS = TABS.filter(({ screen }) => screen !== "temple");
 const PRELOAD_INTERVAL_MS = 100;
 
 /** A component of its own, so that React Compiler skips the screen when only visibility changes. */
@@ -50,11 +48,11 @@ export function TabView({
   const { t } = useTranslation();
   const [pressedRouteName, setPressedRouteName] = useState<string | null>(null);
   const visibleRouteName = pressedRouteName ?? state.routes[state.index]!.name;
+  const unmountedTabs = TABS.filter(
+    (tab) => !state.routes.some(({ name }) => name === tab.routeName),
+  );
+  const pendingTab = unmountedTabs.find(({ routeName }) => routeName === visibleRouteName);
   useReconcileTabHistory();
-
-  function isMounted(routeName: string): boolean {
-    return state.routes.some(({ name }) => name === routeName);
-  }
 
   function selectTab(routeName: string): void {
     Keyboard.dismiss();
@@ -67,7 +65,8 @@ export function TabView({
     });
   }
 
-  const nextPreloadName = PRELOADED_TABS.find(({ routeName }) => !isMounted(routeName))?.routeName;
+  // Tabs render in the background, one at a time. The temple is built only when it is opened.
+  const nextPreloadName = unmountedTabs.find(({ screen }) => screen !== "temple")?.routeName;
   const preloadNextTab = useEffectEvent(() => nextPreloadName && preloadTab(nextPreloadName));
 
   useEffect(() => {
@@ -86,7 +85,7 @@ export function TabView({
             isHidden={name !== visibleRouteName}
           />
         ))}
-        {!isMounted(visibleRouteName) && <PendingTab routeName={visibleRouteName} />}
+        {pendingTab && <PendingTab screen={pendingTab.screen} />}
       </View>
       <BottomNav>
         {TABS.map(({ routeName, screen, glyph }) => (

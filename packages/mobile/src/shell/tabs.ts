@@ -5,3 +5,5 @@ export const TABS = [
   { routeName: "texts", screen: "texts", glyph: "book-open" },
   { routeName: "more", screen: "more", glyph: "ellipsis" },
 ] as const;
+
+export type Tab = (typeof TABS)[number];
