@@ -6,6 +6,7 @@ import ICAL from "ical.js";
 import { buildSession } from "../fakes/buildSession";
 import { expect, test } from "../support/appTest";
 import { openApp } from "../support/openApp";
+import { createTouchDispatcher, getCenterPoint } from "../support/touchScreen";
 
 const THAI_USER = {
   now: "2027-05-18T09:00:00+07:00",
@@ -59,15 +60,13 @@ test("deleting a session in Day Detail updates the cell and the streak", async (
   await expect(cell).not.toHaveAccessibleName(/Mala/);
 });
 
-test("a swipe turns the month and Today returns", async ({ page, context }) => {
+test("a swipe turns the month and Today returns", async ({ page }) => {
   await openApp(page, "/calendar", THAI_USER);
   await expect(page.getByTestId("calendar-month")).toHaveText("May 2027");
-  const session = await context.newCDPSession(page);
-  for (const x of [320, 280, 240, 160, 80]) {
-    const type = x === 320 ? "touchStart" : "touchMove";
-    await session.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x, y: 300 }] });
-  }
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  const dispatchTouch = await createTouchDispatcher(page);
+  await dispatchTouch("touchStart", [{ x: 320, y: 300 }]);
+  for (const x of [280, 240, 160, 80]) await dispatchTouch("touchMove", [{ x, y: 300 }]);
+  await dispatchTouch("touchEnd");
   await expect(page.getByTestId("calendar-month")).toHaveText("June 2027");
   await page.getByTestId("calendar-today").click();
   await expect(page.getByTestId("calendar-month")).toHaveText("May 2027");
@@ -124,8 +123,8 @@ for (const [locale, firstWeekday] of [
       });
       const cell = page.getByTestId("calendar-2027-01-07");
       await expect(cell).toHaveAccessibleName(/^Thursday, 7 January 2027, Today/);
-      const headerBox = await page.getByText("Thu", { exact: true }).boundingBox();
-      expect((await cell.boundingBox())?.x).toBe(headerBox?.x);
+      const headerCenter = await getCenterPoint(page.getByText("Thu", { exact: true }));
+      expect((await getCenterPoint(cell)).x).toBe(headerCenter.x);
       await expect(page.getByText(/^(Sun|Mon)$/).first()).toHaveText(firstWeekday);
     });
   });

@@ -1,8 +1,25 @@
 import { buildSession } from "../fakes/buildSession";
 import { expect, test } from "../support/appTest";
 import { openApp } from "../support/openApp";
+import { createTouchDispatcher, getCenterPoint } from "../support/touchScreen";
 
 const now = "2050-05-18T09:00:00+07:00";
+
+/** Explicit timestamps make the taps a double tap on a machine of any speed. */
+async function doubleTap(target, waitForFirstResult) {
+  const point = await getCenterPoint(target);
+  const dispatchTouch = await createTouchDispatcher(target.page());
+  const firstTapSec = Date.now() / 1000;
+
+  async function dispatchTap(timestampSec) {
+    await dispatchTouch("touchStart", [point], timestampSec);
+    await dispatchTouch("touchEnd", [], timestampSec);
+  }
+
+  await dispatchTap(firstTapSec);
+  await waitForFirstResult();
+  await dispatchTap(firstTapSec + 0.01);
+}
 
 test("a tap presses a round button once", async ({ page }) => {
   await openApp(page, "/calendar", { now });
@@ -20,42 +37,40 @@ test("a tap does not press a disabled round button", async ({ page }) => {
   await expect(sheet.getByText("2049").first()).toBeVisible();
 });
 
-test("sliding off a tab cancels its press", async ({ page, context }) => {
+test("sliding off a tab cancels its press", async ({ page }) => {
   await openApp(page, "/calendar", { now });
-  const { x, y } = await page.getByTestId("tab-more").boundingBox();
-  const session = await context.newCDPSession(page);
-  const dispatchTouch = (type, touchPoints) =>
-    session.send("Input.dispatchTouchEvent", { type, touchPoints });
-  await dispatchTouch("touchStart", [{ x: x + 30, y: y + 30 }]);
-  await dispatchTouch("touchMove", [{ x: x + 30, y: y - 100 }]);
-  await dispatchTouch("touchEnd", []);
+  const { x, y } = await getCenterPoint(page.getByTestId("tab-more"));
+  const dispatchTouch = await createTouchDispatcher(page);
+  await dispatchTouch("touchStart", [{ x, y }]);
+  await dispatchTouch("touchMove", [{ x, y: y - 130 }]);
+  await dispatchTouch("touchEnd");
   await page.getByTestId("calendar-next-month").click();
   await expect(page.getByTestId("tab-calendar")).toHaveAttribute("aria-selected", "true");
 });
 
-test("a double tap on Delete spares the row that moves up", async ({ page, context }) => {
+test("a double tap on Delete spares the row that moves up", async ({ page }) => {
   const sessions = Array.from({ length: 3 }, () => buildSession({ localDate: "2027-01-07" }));
   await openApp(page, "/day/2027-01-07", { sessions });
-  const deleteButton = page.getByTestId("session-delete").first();
-  await deleteButton.scrollIntoViewIfNeeded();
-  const { x, y } = await deleteButton.boundingBox();
-  const session = await context.newCDPSession(page);
-
-  // Explicit timestamps make the taps a double tap on a machine of any speed.
-  async function dispatchTap(timestamp) {
-    const touchPoints = [{ x: x + 20, y: y + 20 }];
-    await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints, timestamp });
-    await session.send("Input.dispatchTouchEvent", {
-      type: "touchEnd",
-      touchPoints: [],
-      timestamp,
-    });
-  }
-
-  const firstTapSec = Date.now() / 1000;
-  await dispatchTap(firstTapSec);
-  await expect(page.getByTestId("session-row")).toHaveCount(2);
-  await dispatchTap(firstTapSec + 0.01);
+  const rows = page.getByTestId("session-row");
+  await doubleTap(page.getByTestId("session-delete").first(), () => expect(rows).toHaveCount(2));
   await page.getByTestId("snack-action").click();
-  await expect(page.getByTestId("session-row")).toHaveCount(3);
+  await expect(rows).toHaveCount(3);
+});
+
+test("a double tap on a collection opens none of its texts", async ({ page }) => {
+  await openApp(page, "/texts");
+  await page.getByTestId("verse-of-the-day").waitFor();
+  await doubleTap(page.getByTestId("collection-dhammapada"), () =>
+    page.getByTestId("text-dhp-26").waitFor(),
+  );
+  await page.goBack();
+  await expect(page).toHaveURL("/texts");
+});
+
+test("a double tap on Continue advances onboarding by one step", async ({ page }) => {
+  await page.goto("/");
+  const backButton = page.getByTestId("onboarding-back");
+  await doubleTap(page.getByTestId("onboarding-continue"), () => backButton.waitFor());
+  await backButton.click();
+  await expect(page.getByTestId("onboarding-restore")).toBeVisible();
 });

@@ -1,5 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 
+import { createTouchDispatcher } from "./touchScreen";
+
 /** Alternates two thumbs, each touching down before the other lifts. */
 export async function tapWithTwoThumbs(pad: Locator, tapCount: number): Promise<void> {
   await pad.click({ trial: true });
@@ -9,16 +11,13 @@ export async function tapWithTwoThumbs(pad: Locator, tapCount: number): Promise<
     x: x + width * fraction,
     y: y + height / 2,
   }));
-  const session = await pad.page().context().newCDPSession(pad.page());
-  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [thumbs[0]] });
+  const dispatchTouch = await createTouchDispatcher(pad.page());
+  await dispatchTouch("touchStart", [thumbs[0]]);
   for (let index = 1; index < tapCount; index += 1) {
-    await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: thumbs });
-    await session.send("Input.dispatchTouchEvent", {
-      type: "touchEnd",
-      touchPoints: [thumbs[(index + 1) % 2]],
-    });
+    await dispatchTouch("touchStart", thumbs);
+    await dispatchTouch("touchEnd", [thumbs[(index + 1) % 2]]);
   }
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await dispatchTouch("touchEnd");
 }
 
 export async function leaveAndOpenLog(page: Page): Promise<void> {

@@ -5,6 +5,7 @@ import type { ZoneId } from "@/lib/zones";
 
 import { expect } from "./appTest";
 import { openApp } from "./openApp";
+import { createTouchDispatcher, getCenterPoint } from "./touchScreen";
 
 /** Software rendering takes time for each pixel, so tests that draw use the smallest phone. */
 export const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -32,26 +33,22 @@ export async function travelTo(page: Page, zone: ZoneId): Promise<void> {
 
 /** Holds the joystick fully forward with a real touch, until `releaseTouches`. */
 export async function holdJoystickForward(page: Page) {
-  const session = await page.context().newCDPSession(page);
-  const { x, y, width, height } = (await page.getByTestId("temple-joystick").boundingBox())!;
-  const thumb = { id: 0, x: x + width / 2, y: y + height / 2 };
+  const dispatchTouch = await createTouchDispatcher(page);
+  const thumb = { id: 0, ...(await getCenterPoint(page.getByTestId("temple-joystick"))) };
 
-  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [thumb] });
+  await dispatchTouch("touchStart", [thumb]);
   for (const distance of [20, 40]) {
     thumb.y -= distance;
-    await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [thumb] });
+    await dispatchTouch("touchMove", [thumb]);
   }
 
   return {
     async dragSecondFingerRight(): Promise<void> {
       for (const offset of [0, 20, 40, 60]) {
-        await session.send("Input.dispatchTouchEvent", {
-          type: offset === 0 ? "touchStart" : "touchMove",
-          touchPoints: [thumb, { id: 1, x: 200 + offset, y: 220 }],
-        });
+        const finger = { id: 1, x: 200 + offset, y: 220 };
+        await dispatchTouch(offset === 0 ? "touchStart" : "touchMove", [thumb, finger]);
       }
     },
-    releaseTouches: () =>
-      session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] }),
+    releaseTouches: () => dispatchTouch("touchEnd"),
   };
 }

@@ -1,9 +1,9 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
-import { usePressHandlers } from "@/hooks/usePressHandlers";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { PRESSED_TRANSFORM, RADIUS, SPACE } from "@/theme/tokens";
 
+import { AppPressable } from "../ui/app-pressable/AppPressable";
 import { AppText } from "../ui/app-text/AppText";
 import { Glyph } from "../ui/glyph/Glyph";
 import type { GlyphName } from "../ui/glyph/glyphRegistry";
@@ -19,12 +19,12 @@ type CaptionedButtonProps = {
 /** The label is below the glyph, so that a long translation still fits a third of a row. */
 export function CaptionedButton({ glyph, label, disabled, onPress, testID }: CaptionedButtonProps) {
   const styles = useStyles();
-  const pressHandlers = usePressHandlers(onPress, disabled);
   const color = disabled ? "muted" : "brand";
   return (
-    <Pressable
+    <AppPressable
       role="button"
-      {...pressHandlers}
+      disabled={disabled}
+      onPress={onPress}
       testID={testID}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
@@ -34,7 +34,7 @@ export function CaptionedButton({ glyph, label, disabled, onPress, testID }: Cap
       <AppText variant="captionBold" color={color} align="center" style={styles.label}>
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -2,9 +2,9 @@ import Svg, { Path } from "react-native-svg";
 
 import { useTheme } from "@/theme/useTheme";
 
-import { type Mark, MARK_ROW_HEIGHT } from "./MarkRow";
+import { type Mark, MAX_MARK_SIZE } from "./mark";
 
-export function MarkIcon({ mark, size = MARK_ROW_HEIGHT }: { mark: Mark; size?: number }) {
+export function MarkIcon({ mark, size = MAX_MARK_SIZE }: { mark: Mark; size?: number }) {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${mark.size} ${mark.size}`}>

@@ -1,6 +1,6 @@
 import type { PracticeType } from "@/lib/practice/practiceSession";
 
-import type { Mark } from "./MarkRow";
+import type { Mark } from "./mark";
 
 const TRIANGLE_PATH = "m3.5 .35l3.5 6.3h-7z";
 const RING_PATH =

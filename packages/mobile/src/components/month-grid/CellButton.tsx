@@ -1,7 +1,6 @@
-import { Pressable } from "react-native";
-
+import { AppPressable } from "../ui/app-pressable/AppPressable";
 import type { CellButtonProps } from "./cellButtonProps";
 
 export function CellButton({ label, ...pressableProps }: CellButtonProps) {
-  return <Pressable role="button" aria-label={label} {...pressableProps} />;
+  return <AppPressable role="button" aria-label={label} {...pressableProps} />;
 }

@@ -7,13 +7,15 @@ import { useFormatters } from "@/i18n/useFormatters";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTROL_SIZE, RADIUS, SPACE } from "@/theme/tokens";
 
-import { type Mark, MARK_ROW_HEIGHT, MarkRow } from "../marks/MarkRow";
+import type { Mark } from "../marks/mark";
+import { MARKS_PADDING } from "../marks/WeekMarks";
 import { AppText } from "../ui/app-text/AppText";
 import { CellButton } from "./CellButton";
 
 export type DayCellContent = {
   /** Drawn below the day number. */
   caption?: ReactNode;
+  /** Drawn by the week, over the bottom of the cell. */
   marks: Mark[];
   /** Spoken after the date. */
   descriptions: string[];
@@ -22,20 +24,18 @@ export type DayCellContent = {
 
 type DayCellProps = {
   date: IsoDate;
-  /** Called here, so that React Compiler keeps the result when only the selection changes. */
-  getContent: (date: IsoDate) => DayCellContent;
+  content: DayCellContent;
   isToday: boolean;
   isSelected: boolean;
   onPress: (date: IsoDate) => void;
   testID: string;
 };
 
-export function DayCell({ date, getContent, isToday, isSelected, onPress, testID }: DayCellProps) {
+export function DayCell({ date, content, isToday, isSelected, onPress, testID }: DayCellProps) {
   const { t } = useTranslation();
   const { formatDate, formatDigits } = useFormatters();
   const { isCompact } = useLayout();
   const styles = useStyles();
-  const content = getContent(date);
   const labelParts = [
     formatDate(date, "full"),
     ...(isToday ? [t("common.today")] : []),
@@ -49,7 +49,6 @@ export function DayCell({ date, getContent, isToday, isSelected, onPress, testID
       style={({ pressed }) => [
         styles.cell,
         !content.caption && styles.centred,
-        content.marks.length === 0 && styles.unmarked,
         content.tint && styles[content.tint],
         isSelected && styles.selected,
         isToday && styles.today,
@@ -60,12 +59,10 @@ export function DayCell({ date, getContent, isToday, isSelected, onPress, testID
         variant={isCompact ? "tinyBold" : "label"}
         color={isToday ? "brand" : "text"}
         align="center"
-        style={styles.dayNumber}
       >
         {formatDigits(parseIsoDate(date).day)}
       </AppText>
       {content.caption}
-      {content.marks.length > 0 && <MarkRow marks={content.marks} />}
     </CellButton>
   );
 }
@@ -74,14 +71,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   cell: {
     flexGrow: 1,
     minHeight: CONTROL_SIZE.regular,
-    paddingVertical: SPACE.xs,
+    marginHorizontal: 1,
+    paddingTop: SPACE.xs,
+    paddingBottom: MARKS_PADDING,
     borderRadius: RADIUS.field,
     borderWidth: 2,
     borderColor: "transparent",
   },
   centred: { justifyContent: "center" },
-  unmarked: { paddingBottom: SPACE.xs + MARK_ROW_HEIGHT },
-  dayNumber: { marginBottom: 2 },
   brandWash: { backgroundColor: colors.brandWash },
   highlightWash: { backgroundColor: colors.highlightWash },
   selected: { borderColor: colors.highlight },

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { useLayout } from "@/hooks/useLayout";
 import { useFormatters } from "@/i18n/useFormatters";
@@ -8,6 +8,7 @@ import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTROL_SIZE, RADIUS, SPACE } from "@/theme/tokens";
 
 import { ChangeAnnouncement } from "../change-announcement/ChangeAnnouncement";
+import { AppPressable } from "../ui/app-pressable/AppPressable";
 import { AppText } from "../ui/app-text/AppText";
 import { Glyph } from "../ui/glyph/Glyph";
 
@@ -45,13 +46,13 @@ export function MonthTitle({ month, subtitle, onPress, testID }: MonthTitleProps
   return (
     <>
       {onPress ? (
-        <Pressable
+        <AppPressable
           role="button"
-          onPress={() => onPress()}
+          onPress={onPress}
           style={({ pressed }) => [styles.title, pressed && styles.pressed]}
         >
           {content}
-        </Pressable>
+        </AppPressable>
       ) : (
         <View style={styles.title}>{content}</View>
       )}

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import type { PressableProps } from "react-native";
 
-export type CellButtonProps = PressableProps & {
+import type { AppPressableProps } from "../ui/app-pressable/AppPressable";
+
+export type CellButtonProps = AppPressableProps & {
   /** Spoken instead of `children`. */
   label: string;
   children: ReactNode;

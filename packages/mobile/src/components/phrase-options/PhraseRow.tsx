@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { useLayout } from "@/hooks/useLayout";
 
+import { AppPressable } from "../ui/app-pressable/AppPressable";
 import { Glyph } from "../ui/glyph/Glyph";
 import { useRowStyles } from "../ui/list-row/useRowStyles";
 import { type PhraseContent, PhraseText } from "./PhraseText";
@@ -18,10 +19,10 @@ export function PhraseRow({ phrase, onPress, isSelected, testID }: PhraseRowProp
   const rowStyles = useRowStyles();
   const { isCompact } = useLayout();
   return (
-    <Pressable
+    <AppPressable
       role={isSelected === undefined ? "button" : "radio"}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       testID={testID}
       style={({ pressed }) => [
         rowStyles.row,
@@ -32,7 +33,7 @@ export function PhraseRow({ phrase, onPress, isSelected, testID }: PhraseRowProp
       <PhraseText phrase={phrase} />
       {isSelected && <Glyph name="check" color="brand" />}
       {isSelected === undefined && <Glyph name="chevron-down" color="muted" />}
-    </Pressable>
+    </AppPressable>
   );
 }
 

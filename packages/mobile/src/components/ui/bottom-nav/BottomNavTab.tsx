@@ -1,10 +1,10 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { useLayout } from "@/hooks/useLayout";
-import { usePressHandlers } from "@/hooks/usePressHandlers";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { PRESSED_TRANSFORM, RADIUS, SPACE } from "@/theme/tokens";
 
+import { AppPressable } from "../app-pressable/AppPressable";
 import { AppText } from "../app-text/AppText";
 import { Glyph } from "../glyph/Glyph";
 import type { GlyphName } from "../glyph/glyphRegistry";
@@ -28,15 +28,14 @@ export function BottomNavTab({
 }: BottomNavTabProps) {
   const styles = useStyles();
   const { isCompact } = useLayout();
-  const pressHandlers = usePressHandlers(() => onSelect(value));
   return (
-    <Pressable
+    <AppPressable
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      {...pressHandlers}
+      onPress={() => onSelect(value)}
       testID={testID}
       style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
     >
@@ -57,7 +56,7 @@ export function BottomNavTab({
           {label}
         </AppText>
       )}
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,8 +1,9 @@
-import { Pressable, type StyleProp, type ViewStyle } from "react-native";
+import { type StyleProp, type ViewStyle } from "react-native";
 
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTROL_SIZE, PRESSED_TRANSFORM, RADIUS, SPACE } from "@/theme/tokens";
 
+import { AppPressable } from "../app-pressable/AppPressable";
 import { AppText } from "../app-text/AppText";
 
 type ChipProps = {
@@ -26,10 +27,10 @@ export function Chip({
 }: ChipProps) {
   const styles = useStyles();
   return (
-    <Pressable
+    <AppPressable
       role={role}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       testID={testID}
       style={({ pressed }) => [
         styles.chip,
@@ -46,7 +47,7 @@ export function Chip({
       >
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
 
 import { useLayout } from "@/hooks/useLayout";
 
+import { AppPressable } from "../app-pressable/AppPressable";
 import { Glyph } from "../glyph/Glyph";
 import { RowContent, type RowContentProps } from "./RowContent";
 import { useRowStyles } from "./useRowStyles";
@@ -28,10 +28,10 @@ export function ListRow({
   const { isCompact } = useLayout();
   const isOption = isSelected !== undefined;
   return (
-    <Pressable
+    <AppPressable
       role={isOption ? "radio" : "button"}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       testID={testID}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
@@ -40,6 +40,6 @@ export function ListRow({
       {trailing}
       {isSelected && <Glyph name="check" color="brand" />}
       {!isOption && !isCompact && <Glyph name="chevron-right" size={18} color="outline" />}
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,8 +1,9 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { RADIUS } from "@/theme/tokens";
 
+import { AppPressable } from "../app-pressable/AppPressable";
 import { RowContent, type RowContentProps } from "./RowContent";
 import { useRowStyles } from "./useRowStyles";
 
@@ -16,7 +17,7 @@ export function ToggleRow({ isOn, onChange, testID, ...content }: ToggleRowProps
   const rowStyles = useRowStyles();
   const styles = useStyles();
   return (
-    <Pressable
+    <AppPressable
       role="switch"
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
@@ -27,7 +28,7 @@ export function ToggleRow({ isOn, onChange, testID, ...content }: ToggleRowProps
       <View style={[styles.track, isOn && styles.trackOn]}>
         <View style={styles.thumb} />
       </View>
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,11 +1,11 @@
-import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { useLayout } from "@/hooks/useLayout";
-import { usePressHandlers } from "@/hooks/usePressHandlers";
 import type { ColorRole } from "@/theme/palettes";
 import { CONTROL_SIZE, PRESSED_TRANSFORM, RADIUS, SPACE } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
+import { AppPressable } from "../app-pressable/AppPressable";
 import { AppText } from "../app-text/AppText";
 import { Glyph } from "../glyph/Glyph";
 import type { GlyphName } from "../glyph/glyphRegistry";
@@ -21,8 +21,8 @@ const VARIANT_COLORS = {
   floating: { label: "text", fill: "panel", pressedFill: "rule" },
 } satisfies Record<string, ButtonColors>;
 
-function getDisabledColors(variant: keyof typeof VARIANT_COLORS): ButtonColors {
-  return { label: "muted", fill: variant === "bare" ? null : "rule", pressedFill: "rule" };
+function getDisabledColors({ fill }: ButtonColors): ButtonColors {
+  return { label: "muted", fill: fill && "rule", pressedFill: "rule" };
 }
 
 type PillButtonProps = {
@@ -50,13 +50,13 @@ export function PillButton({
 }: PillButtonProps) {
   const { colors, shadows } = useTheme();
   const { isCompact } = useLayout();
-  const pressHandlers = usePressHandlers(onPress, disabled);
-  const roles = disabled ? getDisabledColors(variant) : VARIANT_COLORS[variant];
+  const roles = disabled ? getDisabledColors(VARIANT_COLORS[variant]) : VARIANT_COLORS[variant];
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={accessibilityLabel}
-      {...pressHandlers}
+      disabled={disabled}
+      onPress={onPress}
       testID={testID}
       style={({ pressed }) => [
         styles.button,
@@ -78,7 +78,7 @@ export function PillButton({
       >
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }
 

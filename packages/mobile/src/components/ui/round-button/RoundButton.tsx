@@ -1,9 +1,7 @@
-import { Pressable } from "react-native";
-
-import { usePressHandlers } from "@/hooks/usePressHandlers";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTROL_SIZE, PRESSED_TRANSFORM, RADIUS } from "@/theme/tokens";
 
+import { AppPressable } from "../app-pressable/AppPressable";
 import { Glyph } from "../glyph/Glyph";
 import type { GlyphName } from "../glyph/glyphRegistry";
 
@@ -38,15 +36,15 @@ export function RoundButton({
   testID,
 }: RoundButtonProps) {
   const styles = useStyles();
-  const pressHandlers = usePressHandlers(onPress, disabled);
   const diameter = CONTROL_SIZE[size];
   const shownVariant = isOn && variant !== "floating" ? "solid" : variant;
   return (
-    <Pressable
+    <AppPressable
       role={isOn === undefined ? "button" : "switch"}
       aria-label={label}
       aria-checked={isOn}
-      {...pressHandlers}
+      disabled={disabled}
+      onPress={onPress}
       testID={testID}
       style={({ pressed }) => [
         styles.button,
@@ -57,7 +55,7 @@ export function RoundButton({
       ]}
     >
       <Glyph name={glyph} size={diameter / 2} color={GLYPH_COLORS[shownVariant]} />
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,9 +1,10 @@
 import { useState } from "react";
-import { type LayoutChangeEvent, Pressable, View } from "react-native";
+import { type LayoutChangeEvent, View } from "react-native";
 
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTROL_SIZE, PRESSED_TRANSFORM, RADIUS, SPACE } from "@/theme/tokens";
 
+import { AppPressable } from "../app-pressable/AppPressable";
 import { AppText } from "../app-text/AppText";
 import type { ChoiceProps } from "../chip/choice";
 
@@ -27,7 +28,7 @@ export function Segments<Value>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Pressable
+          <AppPressable
             key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
@@ -49,7 +50,7 @@ export function Segments<Value>({
             >
               {option.label}
             </AppText>
-          </Pressable>
+          </AppPressable>
         );
       })}
     </View>

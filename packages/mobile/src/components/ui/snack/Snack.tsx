@@ -1,8 +1,9 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { CONTROL_SIZE, RADIUS, SPACE } from "@/theme/tokens";
 
+import { AppPressable } from "../app-pressable/AppPressable";
 import { AppText } from "../app-text/AppText";
 
 type SnackProps = { text: string; action?: { label: string; onPress: () => void } };
@@ -15,7 +16,7 @@ export function Snack({ text, action }: SnackProps) {
         {text}
       </AppText>
       {action && (
-        <Pressable
+        <AppPressable
           role="button"
           onPress={action.onPress}
           testID="snack-action"
@@ -24,7 +25,7 @@ export function Snack({ text, action }: SnackProps) {
           <AppText variant="label" color="page" style={styles.actionLabel}>
             {action.label}
           </AppText>
-        </Pressable>
+        </AppPressable>
       )}
     </View>
   );

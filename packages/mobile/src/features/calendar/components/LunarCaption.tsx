@@ -36,6 +36,6 @@ export function LunarCaption({ text, language }: LunarCaptionProps) {
 
 // The longest words need the width of the cell's border too.
 const styles = StyleSheet.create({
-  tallCaption: { marginHorizontal: -2, marginTop: -7, marginBottom: -2 },
-  caption: { marginHorizontal: -2, marginBottom: 2 },
+  tallCaption: { marginHorizontal: -2, marginTop: -5, marginBottom: -4 },
+  caption: { marginHorizontal: -2, marginTop: 2 },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
+import { AppPressable } from "@/components/ui/app-pressable/AppPressable";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { GlyphBadge } from "@/components/ui/glyph/GlyphBadge";
 import { useLayout } from "@/hooks/useLayout";
@@ -21,7 +22,7 @@ export function GuidedCard({ meditationId, disabled, onPress }: GuidedCardProps)
   const styles = useStyles();
 
   return (
-    <Pressable
+    <AppPressable
       role="button"
       disabled={disabled}
       onPress={onPress}
@@ -47,7 +48,7 @@ export function GuidedCard({ meditationId, disabled, onPress }: GuidedCardProps)
         </View>
         {!isCompact && <GlyphBadge name="play" size={44} />}
       </View>
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -42,6 +42,8 @@ export function OnboardingScreen({ reminderOptions }: { reminderOptions: ReactNo
       message={t(`onboarding.${step}.message`)}
       primaryAction={
         <PillButton
+          // Each step has its own button, so that a double tap does not skip one.
+          key={step}
           size="large"
           label={t(isLastStep ? "onboarding.enter" : "common.continue")}
           onPress={advanceStep}

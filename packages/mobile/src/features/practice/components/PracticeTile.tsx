@@ -1,6 +1,7 @@
 import { router } from "expo-router";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
+import { AppPressable } from "@/components/ui/app-pressable/AppPressable";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { Glyph } from "@/components/ui/glyph/Glyph";
 import type { GlyphName } from "@/components/ui/glyph/glyphRegistry";
@@ -25,7 +26,7 @@ export function PracticeTile({ routeName, title, detail, glyph, color }: Practic
   const styles = useStyles();
   const { isCompact } = useLayout();
   return (
-    <Pressable
+    <AppPressable
       role="button"
       onPress={() => router.navigate(`/practice/${routeName}`)}
       testID={`practice-${routeName}`}
@@ -42,7 +43,7 @@ export function PracticeTile({ routeName, title, detail, glyph, color }: Practic
           </View>
         </Panel>
       )}
-    </Pressable>
+    </AppPressable>
   );
 }
 

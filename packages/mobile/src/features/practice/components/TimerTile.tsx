@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
+import { AppPressable } from "@/components/ui/app-pressable/AppPressable";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { Glyph } from "@/components/ui/glyph/Glyph";
 import { useLayout } from "@/hooks/useLayout";
@@ -24,7 +25,7 @@ export function TimerTile() {
   const isRightToLeft = useIsRightToLeft();
   return (
     <ThemeContext value={THEMES.light}>
-      <Pressable
+      <AppPressable
         role="button"
         onPress={() => router.navigate("/practice/timer")}
         testID="practice-timer"
@@ -51,7 +52,7 @@ export function TimerTile() {
         <AppText variant="caption" color="brandLabel">
           {t("practice.timer.detail")}
         </AppText>
-      </Pressable>
+      </AppPressable>
     </ThemeContext>
   );
 }

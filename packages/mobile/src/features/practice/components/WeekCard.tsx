@@ -1,43 +1,33 @@
-import { getWeekday } from "@pinegate/calendar/civilDate";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { DayCell } from "@/components/month-grid/DayCell";
 import { usePracticeDayContent } from "@/components/month-grid/usePracticeDayContent";
-import { AppText } from "@/components/ui/app-text/AppText";
+import { WeekdayNames } from "@/components/month-grid/WeekdayNames";
+import { WeekRow } from "@/components/month-grid/WeekRow";
 import { ListRow } from "@/components/ui/list-row/ListRow";
 import { RowGroup } from "@/components/ui/list-row/RowGroup";
 import { usePracticeDate } from "@/hooks/useToday";
 import { useFirstWeekday } from "@/i18n/useFirstWeekday";
-import { useFormatters } from "@/i18n/useFormatters";
 import { getWeekDates } from "@/lib/buildMonthWeeks";
 import { SPACE } from "@/theme/tokens";
 
 export function WeekCard() {
   const { t } = useTranslation();
-  const { formatWeekday } = useFormatters();
   const today = usePracticeDate();
   const getDayContent = usePracticeDayContent();
   const dates = getWeekDates(today, useFirstWeekday());
   return (
     <RowGroup title={t("practice.thisWeek")}>
       <View style={styles.week}>
-        {dates.map((date) => (
-          <View key={date} style={styles.day}>
-            <AppText aria-hidden variant="tinyBold" color="muted" align="center">
-              {formatWeekday(getWeekday(date), "narrow")}
-            </AppText>
-            <DayCell
-              date={date}
-              getContent={getDayContent}
-              isToday={date === today}
-              isSelected={false}
-              onPress={() => router.navigate(`/day/${date}`)}
-              testID={`practice-day-${date}`}
-            />
-          </View>
-        ))}
+        <WeekdayNames />
+        <WeekRow
+          dates={dates}
+          today={today}
+          getDayContent={getDayContent}
+          onPressDate={(date) => router.navigate(`/day/${date}`)}
+          testIDPrefix="practice-day"
+        />
       </View>
       <ListRow
         glyph="chart-column"
@@ -57,7 +47,4 @@ export function WeekCard() {
   );
 }
 
-const styles = StyleSheet.create({
-  week: { flexDirection: "row", paddingVertical: SPACE.md },
-  day: { flex: 1, gap: SPACE.xs },
-});
+const styles = StyleSheet.create({ week: { gap: SPACE.xs, paddingVertical: SPACE.md } });

@@ -1,5 +1,6 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
+import { AppPressable } from "@/components/ui/app-pressable/AppPressable";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { getInheritedLanguageProps } from "@/components/ui/app-text/getLanguageProps";
 import { useRowStyles } from "@/components/ui/list-row/useRowStyles";
@@ -24,7 +25,7 @@ export function ContentsRow({ entry, rowNumber, isCurrent, onSelect }: ContentsR
   const { id, language, title, originalTitle, reference } = entry;
   return (
     <TextDirectionView language={language}>
-      <Pressable
+      <AppPressable
         {...getInheritedLanguageProps(language)}
         role="button"
         aria-current={isCurrent}
@@ -54,7 +55,7 @@ export function ContentsRow({ entry, rowNumber, isCurrent, onSelect }: ContentsR
             {`${originalTitle} · ${reference.replace(" ", "\u00A0")}`}
           </AppText>
         </View>
-      </Pressable>
+      </AppPressable>
     </TextDirectionView>
   );
 }

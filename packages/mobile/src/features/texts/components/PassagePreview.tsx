@@ -1,6 +1,7 @@
 import { router } from "expo-router";
-import { Keyboard, Pressable, StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 
+import { AppPressable } from "@/components/ui/app-pressable/AppPressable";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { getLanguageProps } from "@/components/ui/app-text/getLanguageProps";
 import { useRowStyles } from "@/components/ui/list-row/useRowStyles";
@@ -43,7 +44,7 @@ export function PassagePreview({
   }
 
   return (
-    <Pressable
+    <AppPressable
       {...getLanguageProps(entry.language)}
       role="button"
       onPress={openReader}
@@ -61,7 +62,7 @@ export function PassagePreview({
           fontSize={15}
         />
       </TextDirectionView>
-    </Pressable>
+    </AppPressable>
   );
 }
 

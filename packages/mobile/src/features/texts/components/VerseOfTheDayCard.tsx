@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { AppPressable } from "@/components/ui/app-pressable/AppPressable";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { getLanguageProps } from "@/components/ui/app-text/getLanguageProps";
 import { useLayout } from "@/hooks/useLayout";
@@ -50,7 +51,7 @@ export function VerseOfTheDayCard() {
           </AppText>
           <FallbackLabel entries={[entry]} />
         </View>
-        <Pressable
+        <AppPressable
           {...getLanguageProps(language)}
           role="button"
           onPress={() => router.navigate(route)}
@@ -87,7 +88,7 @@ export function VerseOfTheDayCard() {
               {reference}
             </AppText>
           </TextDirectionView>
-        </Pressable>
+        </AppPressable>
       </View>
     </ThemeContext>
   );

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
+import { AppPressable } from "@/components/ui/app-pressable/AppPressable";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { Glyph } from "@/components/ui/glyph/Glyph";
 import { Sheet } from "@/components/ui/sheet/Sheet";
@@ -30,7 +31,7 @@ export function VisitorsIndicator() {
 
   return (
     <View>
-      <Pressable
+      <AppPressable
         role="button"
         aria-label={countLabel ?? t("visitors.title")}
         onPress={() => setIsSheetOpen(true)}
@@ -43,7 +44,7 @@ export function VisitorsIndicator() {
             {formatNumber(liveCount)}
           </AppText>
         )}
-      </Pressable>
+      </AppPressable>
       <Sheet isOpen={isSheetOpen} title={t("visitors.title")} onClose={() => setIsSheetOpen(false)}>
         <View>
           {presence && isEnabled && (

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
+import { AppPressable } from "@/components/ui/app-pressable/AppPressable";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { Glyph } from "@/components/ui/glyph/Glyph";
 import { useLayout } from "@/hooks/useLayout";
@@ -25,7 +26,7 @@ export function AdjacentTexts({ onSelect, ...entries }: AdjacentTextsProps) {
         if (!entry) return null;
         const isNext = direction === "next";
         return (
-          <Pressable
+          <AppPressable
             key={direction}
             role="button"
             onPress={() => onSelect(entry.id)}
@@ -51,7 +52,7 @@ export function AdjacentTexts({ onSelect, ...entries }: AdjacentTextsProps) {
             >
               {entry.title}
             </AppText>
-          </Pressable>
+          </AppPressable>
         );
       })}
     </View>

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
+import { AppPressable } from "@/components/ui/app-pressable/AppPressable";
 import { AppText } from "@/components/ui/app-text/AppText";
 import { getInheritedLanguageProps } from "@/components/ui/app-text/getLanguageProps";
 import { Glyph } from "@/components/ui/glyph/Glyph";
@@ -42,7 +43,7 @@ export function PassageRow({
   const firstLineHeight = getLineHeight("scripture", entry.language, fontSize) * getFontScale();
   const reference = formatReference(entry, passage.number);
   return (
-    <Pressable
+    <AppPressable
       accessible={false}
       importantForAccessibility="no"
       tabIndex={-1}
@@ -51,7 +52,7 @@ export function PassageRow({
       style={({ pressed }) => [styles.row, (pressed || isHighlighted) && styles.highlighted]}
       testID={`passage-${passage.number}`}
     >
-      <Pressable
+      <AppPressable
         {...getInheritedLanguageProps(entry.language)}
         role="button"
         aria-label={isBookmarked ? `${reference}, ${t("texts.bookmarks.marked")}` : reference}
@@ -74,9 +75,9 @@ export function PassageRow({
             </View>
           )}
         </View>
-      </Pressable>
+      </AppPressable>
       <PassageText entry={entry} passage={passage} terms={terms} fontSize={fontSize} />
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,10 +1,9 @@
 import { useId } from "react";
 import type { GestureResponderEvent } from "react-native";
 
-import { acceptTap } from "@/store/acceptTap";
+import { acceptTap } from "./acceptTap";
 
-/** Returns Pressable props that call `onPress`, except for a double tap that began on another button. */
-export function usePressHandlers(onPress: () => void, disabled = false) {
+export function usePressHandlers(onPress: () => void, disabled: boolean) {
   const buttonId = useId();
 
   return {
