@@ -27,6 +27,10 @@ export function applyStatus(
   return { ...playback, state, positionSec: Math.min(furthestSec, durationSec) };
 }
 
+export function getPausedMs({ startedAtMs, positionSec }: GuidedPlayback, nowMs: number): number {
+  return nowMs - startedAtMs - positionSec * 1000;
+}
+
 export function buildGuidedSession(playback: GuidedPlayback, nowMs: number): PracticeSession {
   return {
     id: playback.sessionId,

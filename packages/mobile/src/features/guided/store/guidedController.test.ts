@@ -51,6 +51,17 @@ it("shows as paused when the system does not resume it", async () => {
   expect(controller.store.getState().playback).toMatchObject({ state: "paused", positionSec: 180 });
 });
 
+it("ends instead of resuming after a pause of over an hour", async () => {
+  const { phone, controller } = startBodyScan();
+  await phone.advanceTime(180);
+  controller.pauseMeditation();
+  await phone.advanceTime(3601);
+  controller.resumeMeditation();
+  await phone.advanceTime(60);
+
+  expect(await phone.readSessions()).toMatchObject([{ durationSec: 180 }]);
+});
+
 it("excludes pauses from the logged time", async () => {
   const { phone, controller } = startBodyScan();
   await phone.advanceTime(40);

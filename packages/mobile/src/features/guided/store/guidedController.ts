@@ -1,7 +1,11 @@
 import { createStore } from "zustand/vanilla";
 
 import { i18n } from "@/i18n/i18n";
-import { MIN_LOGGED_MEDITATION_SEC, type MeditationResult } from "@/lib/practice/meditationResult";
+import {
+  MAX_PAUSE_MS,
+  MIN_LOGGED_MEDITATION_SEC,
+  type MeditationResult,
+} from "@/lib/practice/meditationResult";
 import { getPracticeDate } from "@/lib/practice/practiceSession";
 import type { PlaybackState, PlaybackStatus } from "@/services/audio/audioDriver";
 import type { MeditationPlayer } from "@/services/audio/meditationPlayer";
@@ -10,7 +14,12 @@ import { getActiveMeditations } from "@/store/activeMeditations";
 import { defineRuntimeSingleton, type AppRuntime } from "@/store/appRuntime";
 import { logMeditation } from "@/store/logMeditation";
 
-import { applyStatus, buildGuidedSession, type GuidedPlayback } from "../lib/guidedPlayback";
+import {
+  applyStatus,
+  buildGuidedSession,
+  getPausedMs,
+  type GuidedPlayback,
+} from "../lib/guidedPlayback";
 
 /** The most listening time that a killed process can lose. */
 const DRAFT_INTERVAL_SEC = 5;
@@ -45,7 +54,8 @@ function createGuidedController(runtime: AppRuntime) {
     const playback = applyStatus(previous, status);
     store.setState({ playback });
 
-    if (playback.state === "finished") void endMeditation();
+    const hasExpired = getPausedMs(playback, Date.now()) > MAX_PAUSE_MS;
+    if (playback.state === "finished" || hasExpired) void endMeditation();
     else if (playback.positionSec >= nextDraftSec) {
       nextDraftSec = playback.positionSec + DRAFT_INTERVAL_SEC;
       void runtime.recorder.saveDraft(buildGuidedSession(playback, Date.now()));

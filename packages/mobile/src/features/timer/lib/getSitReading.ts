@@ -1,4 +1,4 @@
-import { getDurationMin, getMeditatedSec, getPhase, getPositionSec, type Sit } from "./sit";
+import { getDurationMin, getMeditatedSec, getPositionSec, type Sit } from "./sit";
 
 export type SitReading = {
   label: "settling" | "remaining" | "elapsed" | "paused";
@@ -18,5 +18,5 @@ function getRunningReading(sit: Sit, nowMs: number): SitReading {
 /** Returns the time that the screen shows, and what it measures. */
 export function getSitReading(sit: Sit, nowMs: number): SitReading {
   const reading = getRunningReading(sit, nowMs);
-  return getPhase(sit, nowMs) === "paused" ? { ...reading, label: "paused" } : reading;
+  return sit.pausedAtMs === null ? reading : { ...reading, label: "paused" };
 }

@@ -1,6 +1,7 @@
 import type { IsoDate } from "@pinegate/calendar/civilDate";
 
 import { clamp } from "@/lib/clamp";
+import { MAX_PAUSE_MS } from "@/lib/practice/meditationResult";
 import type { PracticeSession } from "@/lib/practice/practiceSession";
 import { DURATION_MIN_RANGE, type TimerConfig } from "@/store/timerPresets";
 
@@ -53,7 +54,7 @@ export function getMeditatedSec(sit: Sit, nowMs: number): number {
 export function getPhase(sit: Sit, nowMs: number): SitPhase {
   const positionSec = getPositionSec(sit, nowMs);
   if (sit.endedAtMs !== null || positionSec >= getEndPositionSec(sit.config)) return "ended";
-  if (sit.pausedAtMs !== null) return "paused";
+  if (sit.pausedAtMs !== null) return nowMs - sit.pausedAtMs > MAX_PAUSE_MS ? "ended" : "paused";
   return positionSec < sit.config.settleSec ? "settling" : "sitting";
 }
 

@@ -72,6 +72,30 @@ it("continues the playlist after a relaunch", async () => {
   expect(listBellTimesSec(phone)).toEqual([0, 120, 180]);
 });
 
+it("logs a sit that was left paused for days at the next launch", async () => {
+  const phone = createFakePhone();
+  const { controller } = await startSit(phone, { durationMin: 30 });
+  await phone.advanceTime(300);
+  controller.pauseSit();
+  await phone.advanceTime(2 * 86_400);
+  phone.killApp();
+  await launchTimer(phone);
+
+  expect(await phone.readSessions()).toMatchObject([{ durationSec: 300 }]);
+});
+
+it("ends a sit instead of resuming it after a pause of over an hour", async () => {
+  const phone = createFakePhone();
+  const { controller } = await startSit(phone, { durationMin: 30 });
+  await phone.advanceTime(300);
+  controller.pauseSit();
+  await phone.advanceTime(3601);
+  controller.resumeSit();
+  await phone.advanceTime(600);
+
+  expect(controller.store.getState().result).toEqual({ durationSec: 300, outcome: "logged" });
+});
+
 it("stays paused across a relaunch", async () => {
   const phone = createFakePhone();
   const firstLaunch = await startSit(phone);

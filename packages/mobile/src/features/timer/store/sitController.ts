@@ -149,7 +149,8 @@ function createSitController(runtime: AppRuntime) {
     resumeSit(): void {
       const nowMs = Date.now();
       const sit = sitDocument.getValue();
-      if (!sit || getPhase(sit, nowMs) !== "paused") return;
+      if (!sit || isRunning(sit, nowMs)) return;
+      if (getPhase(sit, nowMs) === "ended") return void logEndedSit();
       applyTransition(applyResume, nowMs);
       startBells(applyResume(sit, nowMs), getPositionSec(sit, nowMs));
     },
