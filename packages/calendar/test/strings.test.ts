@@ -37,6 +37,7 @@ describe("describeLunarDate", () => {
     ["thailand", "2027-01-07", "Month 1, day 14 of the waning moon"],
     ["myanmar", "2026-07-29", "Waso, day 15 of the waxing moon"],
     ["sri-lanka", "2026-05-01", "Vesak (leap month), day 15 of the waxing moon"],
+    ["sri-lanka", "2027-05-22", "Vesak, day 2 of the waning moon (a doubled day)"],
     ["china", "2025-07-25", "Leap month 6, day 1"],
     ["tibet", "2024-07-10", "Leap month 6, day 4 (a doubled day)"],
   ] as const)("describes %s %s as %s", (traditionId, date, expected) => {

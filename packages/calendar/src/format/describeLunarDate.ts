@@ -61,12 +61,13 @@ function describeMonth({ lunarStyle }: Tradition, month: Month, translate: Trans
 
 function describeDay(tradition: Tradition, day: CalendarDay, translate: Translate): string {
   const month = describeMonth(tradition, day.month, translate);
-  if (tradition.family === "theravada") {
-    const key = day.isWaxing ? "lunar.waxingDate" : "lunar.waningDate";
-    return translate(key, { month, day: day.fortnightDay });
-  }
+  const fortnightKey = day.isWaxing ? "lunar.waxingDate" : "lunar.waningDate";
+  const date =
+    tradition.family === "theravada"
+      ? translate(fortnightKey, { month, day: day.fortnightDay })
+      : translate("lunar.date", { month, day: day.day });
   const isDoubled = day.month.days.indexOf(day.day) !== day.month.days.lastIndexOf(day.day);
-  return translate(isDoubled ? "lunar.doubledDate" : "lunar.date", { month, day: day.day });
+  return isDoubled ? translate("lunar.doubledDate", { date }) : date;
 }
 
 function describeYear(tradition: Tradition, day: CalendarDay, translate: Translate): string[] {

@@ -4,7 +4,7 @@ import { findObservance } from "../../test/helpers";
 import { findCounterparts } from "./counterparts";
 
 describe("findCounterparts", () => {
-  it("lists the main day of Vesak in every other tradition, by date", () => {
+  it("lists Vesak or its equivalent in every other tradition, by date", () => {
     const counterparts = findCounterparts(findObservance("thailand", "vesak", 2026));
     expect(counterparts.map(({ date, traditionId, id }) => `${date} ${traditionId} ${id}`)).toEqual(
       [
@@ -12,11 +12,11 @@ describe("findCounterparts", () => {
         "2026-04-30 myanmar vesak",
         "2026-05-01 laos vesak",
         "2026-05-01 cambodia vesak",
-        "2026-05-24 china buddha-birthday",
-        "2026-05-24 taiwan buddha-birthday",
-        "2026-05-24 hong-kong-macau buddha-birthday",
         "2026-05-24 korea buddha-birthday",
         "2026-05-30 sri-lanka vesak",
+        "2026-05-31 china vesak",
+        "2026-05-31 taiwan vesak",
+        "2026-05-31 hong-kong-macau vesak",
         "2026-05-31 singapore-malaysia vesak",
         "2026-05-31 singapore-malaysia vesak-malaysia",
         "2026-05-31 vietnam vesak",
@@ -25,6 +25,12 @@ describe("findCounterparts", () => {
         "2026-05-31 bhutan saga-dawa-duchen",
       ],
     );
+  });
+
+  it("matches the Buddha's birthday to that day where a tradition also has Vesak", () => {
+    const counterparts = findCounterparts(findObservance("korea", "buddha-birthday", 2027));
+    const vietnameseDays = counterparts.filter(({ traditionId }) => traditionId === "vietnam");
+    expect(vietnameseDays).toMatchObject([{ id: "buddha-birthday", date: "2027-05-13" }]);
   });
 
   it("lists a festival of several days once", () => {

@@ -27,6 +27,12 @@ const SECONDARY_FESTIVAL_IDS: Partial<Record<TraditionId, string>> = {
   tibet: "buddha-birthday",
 };
 
+/** Selects a tradition's lesser day if that has the id `festivalId`, and its main day otherwise. */
+function isPreferredDay({ id, traditionId }: Observance, festivalId: string): boolean {
+  const secondaryId = SECONDARY_FESTIVAL_IDS[traditionId];
+  return festivalId === secondaryId ? id === secondaryId : id !== secondaryId;
+}
+
 /**
  * Returns the days on which the other traditions keep a great festival in the same Gregorian year,
  * by date. Any other observance has none.
@@ -38,6 +44,6 @@ export function findCounterparts({ id, traditionId, date }: Observance): Observa
   return TRADITION_IDS.filter((otherId) => otherId !== traditionId)
     .flatMap((otherId) => observancesBetween(otherId, `${year}-01-01`, `${year}-12-31`))
     .filter((other) => festivalIds.includes(other.id) && !other.isContinuation)
-    .filter((other) => other.id !== SECONDARY_FESTIVAL_IDS[other.traditionId])
+    .filter((other) => isPreferredDay(other, id))
     .sort((left, right) => toDayNumber(left.date) - toDayNumber(right.date));
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 
 import { MessageCard } from "@/components/ui/message-card/MessageCard";
 import { useFormatters } from "@/i18n/useFormatters";
+import { uniqueBy } from "@/lib/uniqueBy";
 
 import { Counterparts } from "./Counterparts";
 import { LunarDateCard } from "./LunarDateCard";
@@ -27,6 +28,8 @@ export function DayDetail({ traditionId, date, renderPractice }: DayDetailProps)
   }
 
   const observances = observancesBetween(traditionId, date, date);
+  // Singapore's and Malaysia's Vesak are one festival, which needs one list of counterparts.
+  const festivals = uniqueBy(observances, ({ aboutKey }) => aboutKey);
   return (
     <>
       <LunarDateCard traditionId={traditionId} date={date} />
@@ -34,7 +37,7 @@ export function DayDetail({ traditionId, date, renderPractice }: DayDetailProps)
         <ObservanceCard key={observance.id} observance={observance} />
       ))}
       {renderPractice(date)}
-      {observances.map((observance) => (
+      {festivals.map((observance) => (
         <Counterparts key={observance.id} observance={observance} />
       ))}
     </>
