@@ -18,6 +18,10 @@ type ContentsRowProps = {
   onSelect: (textId: string) => void;
 };
 
+function preventLineBreaks(reference: string): string {
+  return reference.replace(" ", "\u00A0").replace("–", "–\u2060");
+}
+
 export function ContentsRow({ entry, rowNumber, isCurrent, onSelect }: ContentsRowProps) {
   const rowStyles = useRowStyles();
   const styles = useStyles();
@@ -52,7 +56,7 @@ export function ContentsRow({ entry, rowNumber, isCurrent, onSelect }: ContentsR
             {title}
           </AppText>
           <AppText variant="caption" color="muted" language="en">
-            {`${originalTitle} · ${reference.replace(" ", "\u00A0")}`}
+            {`${originalTitle} · ${preventLineBreaks(reference)}`}
           </AppText>
         </View>
       </AppPressable>

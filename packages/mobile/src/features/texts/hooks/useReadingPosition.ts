@@ -23,7 +23,9 @@ export function useReadingPosition(text: TextItem, target: Passage | undefined, 
   const runtime = useRuntime();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const restoreFrameRef = useRef(0);
-  const [{ queuePosition, flushPosition }] = useState(() => createPositionWriter(runtime));
+  const [{ queuePosition, flushPosition }] = useState(() =>
+    createPositionWriter(runtime, target?.number),
+  );
   const [initialAnchor] = useState(() => {
     const positions = runtime.getDocument(READING_POSITIONS_DOCUMENT).getValue();
     const saved = positions.find(({ textItemId }) => textItemId === text.id);
@@ -38,10 +40,9 @@ export function useReadingPosition(text: TextItem, target: Passage | undefined, 
 
   useOnBackground(flushPosition);
   useEffect(() => {
-    // Looking up a passage leaves the saved position alone until the user scrolls.
-    if (!target) queuePosition({ textItemId: text.id, ...initialAnchor, isAtEnd: false });
+    queuePosition({ textItemId: text.id, ...initialAnchor, isAtEnd: false });
     return flushPosition;
-  }, [text.id, target, initialAnchor, queuePosition, flushPosition]);
+  }, [text.id, initialAnchor, queuePosition, flushPosition]);
 
   function handleBlockLayout(blockNumber: number, { nativeEvent }: LayoutChangeEvent): void {
     tracker.setHeight(blockNumber, nativeEvent.layout.height);

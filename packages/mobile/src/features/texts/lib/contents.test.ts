@@ -26,3 +26,8 @@ test.each([
   const position = { textItemId, isAtEnd, passageNumber: 0, fraction: 0 };
   expect(findEntryToContinue(catalogue, [position])?.id).toBe(expectedId);
 });
+
+test("a chant does not replace the text to continue", () => {
+  const positions = ["homage", "mn10"].map((textItemId) => ({ textItemId, isAtEnd: false }));
+  expect(findEntryToContinue(catalogue, positions)?.id).toBe("mn10");
+});

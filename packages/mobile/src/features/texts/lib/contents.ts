@@ -27,8 +27,16 @@ export function findPassage(body: Passage[], passageNumber: number): Passage | u
   );
 }
 
-/** Returns the text that was read last or, if it was read to its end, the one after it. */
-export function findEntryToContinue(catalogue: CatalogueEntry[], [latest]: ReadingPosition[]) {
-  const entry = catalogue.find(({ id }) => id === latest?.textItemId);
-  return entry && latest?.isAtEnd ? findAdjacentEntries(catalogue, entry).next : entry;
+export function isChant(entry: CatalogueEntry): boolean {
+  return entry.families !== undefined;
+}
+
+/** Returns the text that was read last, or the next one if it was finished. Chants do not count. */
+export function findEntryToContinue(catalogue: CatalogueEntry[], positions: ReadingPosition[]) {
+  for (const { textItemId, isAtEnd } of positions) {
+    const entry = catalogue.find(({ id }) => id === textItemId);
+    if (!entry || isChant(entry)) continue;
+    return isAtEnd ? findAdjacentEntries(catalogue, entry).next : entry;
+  }
+  return undefined;
 }

@@ -17,6 +17,7 @@ import { PassageText } from "./PassageText";
 
 // Without a delay, the passage under the finger flashes at the start of every scroll.
 const PRESS_DELAY_MS = 120;
+const LARGE_FONT_SIZE = 24;
 
 type PassageRowProps = {
   entry: CatalogueEntry;
@@ -62,7 +63,7 @@ export function PassageRow({
         <View style={[styles.marker, { height: firstLineHeight }]}>
           {hasNumber && (
             <AppText
-              variant="tiny"
+              variant={fontSize >= LARGE_FONT_SIZE ? "body" : "tiny"}
               color={isBookmarked ? "highlightText" : "muted"}
               language={entry.language}
             >

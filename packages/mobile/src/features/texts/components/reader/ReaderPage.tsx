@@ -9,7 +9,7 @@ import type { CatalogueEntry } from "@/lib/texts/textItem";
 import { SPACE } from "@/theme/tokens";
 
 import { useReaderText } from "../../hooks/useLibrary";
-import { findAdjacentEntries, findPassage, listContents } from "../../lib/contents";
+import { findAdjacentEntries, findPassage, isChant, listContents } from "../../lib/contents";
 import { parseTerms } from "../../lib/search/foldText";
 import { LoadStatus } from "../LoadStatus";
 import { AdjacentTexts } from "./AdjacentTexts";
@@ -35,11 +35,10 @@ export function ReaderPage({ catalogue, entry, passageNumber, query }: ReaderPag
   const { isWide } = useLayout();
   const text = useReaderText(entry);
   const { collectionId } = entry;
-  const isChant = entry.families !== undefined;
   return (
     <Page
-      title={isChant ? t(`texts.collections.${collectionId}.title`) : entry.reference}
-      titleLanguage={isChant ? undefined : entry.language}
+      title={isChant(entry) ? t(`texts.collections.${collectionId}.title`) : entry.reference}
+      titleLanguage={isChant(entry) ? undefined : entry.language}
       parentRoute={`/texts/${collectionId}`}
       actions={text.value && <ReaderOptions text={text.value} />}
       width="wide"

@@ -2,6 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 
+import { getInheritedLanguageProps } from "@/components/ui/app-text/getLanguageProps";
 import { getTextStyle } from "@/components/ui/app-text/getTextStyle";
 import { Glyph } from "@/components/ui/glyph/Glyph";
 import { RoundButton } from "@/components/ui/round-button/RoundButton";
@@ -36,6 +37,8 @@ export function SearchInput({ value, onChange, onFocus, onSubmit }: SearchInputP
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        // An empty field has no direction of its own from which to align the placeholder.
+        {...(value === "" && getInheritedLanguageProps(language))}
         value={value}
         onChangeText={onChange}
         onFocus={onFocus}

@@ -1,16 +1,14 @@
+import { TEXT_SPELLINGS, TRANSLATED_TERMS } from "../../data/searchSynonyms";
 import { parseTerms } from "./foldText";
 
-const PALI_BY_SANSKRIT = new Map([
-  ["arhat", "arahant"],
-  ["dharma", "dhamma"],
-  ["karma", "kamma"],
-  ["nirvana", "nibbana"],
-  ["sutra", "sutta"],
-]);
-
-/** Returns `query`, followed by its Pali spelling if it contains a common Sanskrit term. */
-export function listSpellings(query: string): string[] {
+function replaceTerms(query: string, replacements: Map<string, string>): string {
   const terms = parseTerms(query);
-  if (!terms.some((term) => PALI_BY_SANSKRIT.has(term))) return [query];
-  return [query, terms.map((term) => PALI_BY_SANSKRIT.get(term) ?? term).join(" ")];
+  if (!terms.some((term) => replacements.has(term))) return query;
+  return terms.map((term) => replacements.get(term) ?? term).join(" ");
+}
+
+/** Returns `query`, then its translation and its spelling in the texts, where those differ. */
+export function listSpellings(query: string): string[] {
+  const respelledQuery = replaceTerms(query, TEXT_SPELLINGS);
+  return [...new Set([query, replaceTerms(respelledQuery, TRANSLATED_TERMS), respelledQuery])];
 }

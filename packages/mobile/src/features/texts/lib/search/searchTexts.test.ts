@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { formatReference } from "@/lib/texts/formatReference";
 
 import { createFakeTextFiles } from "../../../../../test/fakes/fakeTextFiles";
+import { TEXT_SPELLINGS, TRANSLATED_TERMS } from "../../data/searchSynonyms";
 import { buildSearchIndex } from "../../store/searchIndex";
 import { findByReference } from "./findByReference";
 import { searchTexts } from "./searchTexts";
@@ -101,3 +102,17 @@ test.each(["", "   ", ".*", "m.tta", "[a-z]", "((", "\\", "a{2}"])(
     expect(listLocations(query)).toEqual([]);
   },
 );
+
+test.each([
+  ["anapanasati", "mn118"],
+  ["Sigalovada Sutta", "dn31"],
+  ["anicca", "dhp-20:277"],
+  ["karma", "dhp-22:307"],
+])("the well-known term %j finds %s", (query, expected) => {
+  expect(listLocations(query)).toContain(expected);
+});
+
+test("every synonym is a word in the texts", () => {
+  const synonyms = [...TEXT_SPELLINGS.values(), ...TRANSLATED_TERMS.values()];
+  expect(synonyms.filter((synonym) => listLocations(synonym).length === 0)).toEqual([]);
+});

@@ -1,3 +1,5 @@
+import { uniqueBy } from "@/lib/uniqueBy";
+
 import type { SearchField, SearchRecord } from "./buildSearchRecords";
 import { findByReference } from "./findByReference";
 import { parseTerms } from "./foldText";
@@ -40,6 +42,6 @@ function findHits(index: SearchRecord[], query: string): SearchHit[] {
 /** Finds the records that contain every word of `query`, with the best matches first. */
 export function searchTexts(index: SearchRecord[], query: string): SearchHit[] {
   const hits = listSpellings(query).flatMap((spelling) => findHits(index, spelling));
-  const hitsByRecord = new Map(hits.map((hit) => [hit.record, hit]));
-  return [...hitsByRecord.values()].sort((left, right) => left.rank - right.rank);
+  hits.sort((left, right) => left.rank - right.rank);
+  return uniqueBy(hits, ({ record }) => record);
 }
