@@ -56,6 +56,13 @@ test.describe("with permission and a Buddhist system calendar", () => {
     await expect(page.getByRole("main")).toContainText(body, { useInnerText: true });
   });
 
+  test("Next reminder moves on once its reminder has fired", async ({ page }) => {
+    await openApp(page, "/reminders", { ...THAI_USER, documents: EVENING_ON });
+    await expect(page.getByTestId("next-reminder")).toContainText("14 January 2027");
+    await page.clock.fastForward("01:30:00");
+    await expect(page.getByTestId("next-reminder")).toContainText("21 January 2027");
+  });
+
   test("a change of time or of the days that count replans", async ({ page }) => {
     await openApp(page, "/reminders", { ...THAI_USER, documents: EVENING_ON });
     await page.getByLabel("Time: Evening before").fill("20:30");
@@ -107,5 +114,12 @@ test.describe("with permission denied", () => {
     await expect(page.getByTestId("reminders-denied")).toContainText("Notifications are off");
     await page.clock.pauseAt("2027-01-14T19:01:00+07:00");
     expect(await notifications.evaluate((shown) => shown.length)).toBe(0);
+  });
+
+  test("the verse switch's notice is in view on a small phone", async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openApp(page, "/reminders", THAI_USER);
+    await page.getByTestId("reminder-verse").click();
+    await expect(page.getByText("Notifications are off")).toBeInViewport();
   });
 });

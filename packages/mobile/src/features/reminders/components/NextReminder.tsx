@@ -1,11 +1,12 @@
 import { getLocalDate } from "@pinegate/calendar/civilDate";
 import { router } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { ListRow } from "@/components/ui/list-row/ListRow";
 import { RowGroup } from "@/components/ui/list-row/RowGroup";
+import { subscribeToClock } from "@/hooks/subscribeToClock";
 import { useFormatters } from "@/i18n/useFormatters";
 
 import { useReminderScheduler } from "../hooks/useReminderScheduler";
@@ -15,9 +16,14 @@ export function NextReminder() {
   const { formatDate, formatTime } = useFormatters();
   const scheduler = useReminderScheduler();
   const reminder = useStore(scheduler.store, (status) => status.nextReminder);
+  const hasFired = useSyncExternalStore(
+    subscribeToClock,
+    () => reminder !== null && reminder.fireAtMs <= Date.now(),
+  );
 
-  // The stored reminder may have fired since the last plan.
-  useEffect(() => void scheduler.refreshPlan(), [scheduler]);
+  useEffect(() => {
+    if (hasFired) void scheduler.refreshPlan();
+  }, [scheduler, hasFired]);
 
   if (!reminder) return null;
   const fireAt = new Date(reminder.fireAtMs);

@@ -14,7 +14,7 @@ import { ReminderRow } from "./ReminderRow";
 export function RemindersScreen() {
   const { t } = useTranslation();
   const { value: settings } = useDocument(REMINDER_SETTINGS_DOCUMENT);
-  // The warning follows the first enabled switch, so it is in view on a small screen.
+  // The warning is next to the first enabled switch, so it is in view on a small screen.
   const hasObservanceReminder = settings.eveningOn || settings.morningOn;
   return (
     <Page title={t("common.screens.reminders")} parentRoute="/more" testID="reminders-screen">
@@ -25,10 +25,10 @@ export function RemindersScreen() {
       </RowGroup>
       {hasObservanceReminder && <DeliveryWarning />}
       <DaySetPicker />
+      {!hasObservanceReminder && <DeliveryWarning />}
       <RowGroup title={t("common.screens.texts")}>
         <ReminderRow kind="verse" />
       </RowGroup>
-      {!hasObservanceReminder && <DeliveryWarning />}
       <NextReminder />
     </Page>
   );
