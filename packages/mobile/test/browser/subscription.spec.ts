@@ -67,6 +67,16 @@ test.describe("with simulated billing", () => {
     });
   }
 
+  test("the price appears when the connection returns", async ({ page, context }) => {
+    await openApp(page, "/more");
+    await page.waitForLoadState("networkidle");
+    await context.setOffline(true);
+    await page.getByTestId("more-subscription").click();
+    await page.getByText("The store could not be reached").waitFor();
+    await context.setOffline(false);
+    await expect(page.getByText("$0.99 (simulated) a month")).toBeVisible();
+  });
+
   test("offline, a subscription lasts three days past its expiry", async ({ page, context }) => {
     const status = page.getByTestId("subscription-status");
     await purchaseWithOutcome(page, "active");

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { useDocument } from "@/hooks/useDocument";
+import { useServices } from "@/hooks/useRuntime";
 import type { BillingService, Product } from "@/services/billing/billingService";
 
 import { ENTITLEMENT_DOCUMENT } from "../store/entitlementDocument";
@@ -8,14 +9,24 @@ import { ENTITLEMENT_DOCUMENT } from "../store/entitlementDocument";
 type PurchaseMessage = "cancelled" | "nothingToRestore" | "storeUnreachable" | null;
 
 export function usePurchase(billing: BillingService) {
+  const { network } = useServices();
   const { update } = useDocument(ENTITLEMENT_DOCUMENT);
   const [products, setProducts] = useState<Product[]>([]);
   const [message, setMessage] = useState<PurchaseMessage>(null);
   const [isBusy, setIsBusy] = useState(false);
 
   useEffect(() => {
-    billing.getProducts().then(setProducts, () => setMessage("storeUnreachable"));
-  }, [billing]);
+    async function loadProducts(): Promise<void> {
+      try {
+        setProducts(await billing.getProducts());
+        setMessage(null);
+      } catch {
+        setMessage("storeUnreachable");
+      }
+    }
+    // The monitor reports at once and on each change, so a reconnection retries.
+    return network.subscribe(() => void loadProducts());
+  }, [billing, network]);
 
   async function runRequest(request: () => Promise<PurchaseMessage>): Promise<void> {
     setIsBusy(true);
@@ -35,7 +46,7 @@ export function usePurchase(billing: BillingService) {
   async function restorePurchase(): Promise<PurchaseMessage> {
     const entitlement = await billing.restore();
     await update(() => entitlement);
-    return entitlement.adFree ? null : "nothingToRestore";
+    return entitlement.adFree || entitlement.status === "pending" ? null : "nothingToRestore";
   }
 
   return {
