@@ -57,6 +57,8 @@ export const BENCH_SEAT: Viewpoint = {
 /** The first zone that contains a point wins, and the rest is courtyard. Each contains its own viewpoint. */
 export const ZONES: { id: ZoneId; area: Rectangle }[] = [
   { id: "main-hall", area: MAIN_HALL },
+  // The porch belongs to the hall, so that a step back does not end a round of bows.
+  { id: "main-hall", area: { ...HALL_DOOR, depth: 5 } },
   { id: "notice-board", area: { ...offsetPoint(NOTICE_BOARD, -0.4, 2.4), width: 4.4, depth: 5 } },
   { id: "bench", area: { ...offsetPoint(BENCH, 1, 1.2), width: 6, depth: 7 } },
   { id: "bell-pavilion", area: { ...offsetPoint(BELL_PAVILION, 3, 0), width: 16, depth: 10 } },

@@ -31,6 +31,14 @@ test("the joystick cancels travel", () => {
   expect(visit.store.getState().destination).toBeNull();
 });
 
+test("a short step back from the hall's viewpoint stays in the hall", () => {
+  const visit = createTempleVisit();
+  visit.travelTo("main-hall", true);
+  visit.setAxes(0, -1);
+  for (let count = 0; count < 7; count += 1) visit.step(0.1, 0);
+  expect(visit.store.getState().zone).toBe("main-hall");
+});
+
 test("an instant walk from the bench stands the user up at the target", () => {
   const visit = createTempleVisit();
   visit.travelTo("bench", true);
