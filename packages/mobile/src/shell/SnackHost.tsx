@@ -10,6 +10,7 @@ import { SPACE } from "@/theme/tokens";
 const MESSAGE_DURATION_MS = 3000;
 const ACTION_DURATION_MS = 8000;
 const TAB_BAR_CLEARANCE = 88;
+const HEADER_CLEARANCE = 64;
 
 export function SnackHost() {
   const message = useSnackStore((state) => state.message);
@@ -29,8 +30,13 @@ export function SnackHost() {
     message?.action?.onPress();
   }
 
+  // An action must be within the thumb's reach. A plain message must not cover the controls there.
+  const position = message?.action
+    ? { bottom: insets.bottom + TAB_BAR_CLEARANCE }
+    : { top: insets.top + HEADER_CLEARANCE };
+
   return (
-    <View style={[styles.host, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
+    <View style={[styles.host, position]}>
       <Announcement text={message?.text ?? ""} />
       {message && (
         <Snack

@@ -36,6 +36,8 @@ export function Overlay({ isOpen, label, onClose, onDismiss, children }: Overlay
         />
         <KeyboardAvoidingView
           behavior="padding"
+          // Takes a browser's initial focus, which would otherwise ring the first button.
+          tabIndex={-1}
           style={styles.content}
           onAccessibilityEscape={onClose}
         >
@@ -48,5 +50,5 @@ export function Overlay({ isOpen, label, onClose, onDismiss, children }: Overlay
 
 const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.scrim },
-  content: { flex: 1, pointerEvents: "box-none" },
+  content: { flex: 1, pointerEvents: "box-none", outlineStyle: "solid", outlineWidth: 0 },
 }));

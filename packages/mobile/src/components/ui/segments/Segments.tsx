@@ -6,7 +6,11 @@ import { CONTROL_SIZE, PRESSED_TRANSFORM, RADIUS, SPACE } from "@/theme/tokens";
 
 import { AppPressable } from "../app-pressable/AppPressable";
 import { AppText } from "../app-text/AppText";
-import type { ChoiceProps } from "../chip/choice";
+import type { ChoiceOption, ChoiceProps } from "../chip/choice";
+
+type SegmentsProps<Value> = Omit<ChoiceProps<Value>, "options"> & {
+  options: readonly (ChoiceOption<Value> & { accessibilityLabel?: string })[];
+};
 
 export function Segments<Value>({
   label,
@@ -14,7 +18,7 @@ export function Segments<Value>({
   value,
   onChange,
   testIDPrefix,
-}: ChoiceProps<Value>) {
+}: SegmentsProps<Value>) {
   const styles = useStyles();
   const [isWrapped, setIsWrapped] = useState(false);
   const detectWrap = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
@@ -31,6 +35,7 @@ export function Segments<Value>({
           <AppPressable
             key={String(option.value)}
             role="radio"
+            aria-label={option.accessibilityLabel}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             onLayout={option === options.at(-1) ? detectWrap : undefined}

@@ -17,14 +17,26 @@ type SheetProps = {
   titleLanguage?: string;
   onClose: () => void;
   children: ReactNode;
+  /** Stays below the scrolling content, unless large text leaves no room for that. */
+  footer?: ReactNode;
   testID?: string;
 };
 
-export function Sheet({ isOpen, title, titleLanguage, onClose, children, testID }: SheetProps) {
+export function Sheet({
+  isOpen,
+  title,
+  titleLanguage,
+  onClose,
+  children,
+  footer,
+  testID,
+}: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isCompact } = useLayout();
   const insets = useSafeAreaInsets();
+  const isFooterPinned = footer !== undefined && !isCompact;
+  const bottomPadding = { paddingBottom: SPACE.xl + insets.bottom };
   return (
     <Overlay isOpen={isOpen} label={title} onClose={onClose}>
       <View style={styles.sheet} testID={testID}>
@@ -42,10 +54,12 @@ export function Sheet({ isOpen, title, titleLanguage, onClose, children, testID 
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: SPACE.xl + insets.bottom }]}
+          contentContainerStyle={[styles.content, !isFooterPinned && bottomPadding]}
         >
           {children}
+          {!isFooterPinned && footer}
         </ScrollView>
+        {isFooterPinned && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
       </View>
     </Overlay>
   );
@@ -71,5 +85,17 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingEnd: SPACE.sm,
   },
   title: { flex: 1, minWidth: 0 },
-  content: { gap: SPACE.lg, paddingTop: SPACE.sm, paddingHorizontal: SPACE.xl },
+  content: {
+    gap: SPACE.lg,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.lg,
+    paddingHorizontal: SPACE.xl,
+  },
+  footer: {
+    gap: SPACE.sm,
+    paddingTop: SPACE.md,
+    paddingHorizontal: SPACE.xl,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
+  },
 }));

@@ -64,6 +64,22 @@ export function AccumulationSheet({ accumulation, onClose }: AccumulationSheetPr
       title={t(isStored ? "accumulations.edit" : "accumulations.add")}
       hasUnsavedChanges={hasUnsavedChanges}
       onClose={onClose}
+      footer={
+        <ButtonRow>
+          {isStored && (
+            <ConfirmedDeleteButton
+              title={t("accumulations.deleteTitle")}
+              onDelete={deleteAccumulation}
+              testID="accumulation-delete"
+            />
+          )}
+          <PillButton
+            label={t("common.save")}
+            onPress={saveAccumulation}
+            testID="accumulation-save"
+          />
+        </ButtonRow>
+      }
       testID="accumulation-sheet"
     >
       <PhraseSelect
@@ -90,20 +106,6 @@ export function AccumulationSheet({ accumulation, onClose }: AccumulationSheetPr
         error={getRangeError(openingCount, OPENING_COUNT_RANGE)}
         testID="accumulation-opening"
       />
-      <ButtonRow>
-        {isStored && (
-          <ConfirmedDeleteButton
-            title={t("accumulations.deleteTitle")}
-            onDelete={deleteAccumulation}
-            testID="accumulation-delete"
-          />
-        )}
-        <PillButton
-          label={t("common.save")}
-          onPress={saveAccumulation}
-          testID="accumulation-save"
-        />
-      </ButtonRow>
     </FormSheet>
   );
 }

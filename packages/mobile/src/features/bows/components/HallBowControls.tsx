@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   controls: { gap: SPACE.md },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.sm },
   rounds: { alignSelf: "center" },
-  count: { minWidth: 60 },
-  bowButton: { flexGrow: 1 },
+  count: { minWidth: 52 },
+  bowButton: { flexGrow: 1, paddingHorizontal: SPACE.sm },
 });

@@ -1,5 +1,5 @@
 import type { IsoDate } from "@pinegate/calendar/civilDate";
-import { startTransition, useDeferredValue, useState } from "react";
+import { startTransition, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MonthCard } from "@/components/month-grid/MonthCard";
@@ -31,8 +31,6 @@ function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
   const isToday = date === today;
   const dayTitle = isToday ? t("common.today") : formatDate(date, "full");
   const dayTotals = totalsByDate[date];
-  // The chart is below the fold, so the month appears first.
-  const showsChart = useDeferredValue(true, false);
   const showsTotals = isToday || dayTotals !== undefined;
 
   function stepMonth(monthCount: number): void {
@@ -71,12 +69,10 @@ function LogContent({ totalsByDate }: { totalsByDate: TotalsByDate }) {
         </>
       }
       secondary={
-        showsChart && (
-          <>
-            <ChartCard date={date} totalsByDate={totalsByDate} />
-            <LifetimeTotals totalsByDate={totalsByDate} />
-          </>
-        )
+        <>
+          <ChartCard date={date} totalsByDate={totalsByDate} />
+          <LifetimeTotals totalsByDate={totalsByDate} />
+        </>
       }
     />
   );

@@ -49,7 +49,24 @@ export function SessionSheet({ title, original, onClose }: SessionSheetProps) {
   }
 
   return (
-    <FormSheet isOpen title={title} hasUnsavedChanges={hasUnsavedChanges} onClose={onClose}>
+    <FormSheet
+      isOpen
+      title={title}
+      hasUnsavedChanges={hasUnsavedChanges}
+      onClose={onClose}
+      footer={
+        <>
+          {" "}
+          {hasSaveFailed && <AlertText color="critical">{t("common.saveFailed")}</AlertText>}
+          <PillButton
+            size="large"
+            label={t("common.save")}
+            onPress={submitForm}
+            testID="session-save"
+          />
+        </>
+      }
+    >
       <DateStepper date={form.localDate} onChange={(localDate) => updateForm({ localDate })} />
       <ChipGroup
         label={t("log.kind")}
@@ -98,13 +115,6 @@ export function SessionSheet({ title, original, onClose }: SessionSheetProps) {
           onChange={(phraseId) => updateForm({ phraseId })}
         />
       )}
-      {hasSaveFailed && <AlertText color="critical">{t("common.saveFailed")}</AlertText>}
-      <PillButton
-        size="large"
-        label={t("common.save")}
-        onPress={submitForm}
-        testID="session-save"
-      />
     </FormSheet>
   );
 }

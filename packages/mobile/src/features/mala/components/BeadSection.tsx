@@ -15,7 +15,7 @@ export const BeadSection = memo(function BeadSection({
     const isCounted = index < countedBeadCount;
     const wood = isCounted ? "sandalwood" : "rosewood";
     return {
-      ...(isCounted ? bead.counted : bead.uncounted),
+      ...bead.buildShape(isCounted),
       fill: getMaterialFill(bead.isMarker ? "jade" : wood),
     };
   });

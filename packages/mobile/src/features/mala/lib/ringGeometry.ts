@@ -12,7 +12,7 @@ const BEADS_PER_SECTION = 9;
 
 /** SVG path data for one bead in one position. */
 type BeadShape = { outline: string; grain: string };
-export type Bead = { isMarker: boolean; counted: BeadShape; uncounted: BeadShape };
+export type Bead = { isMarker: boolean; buildShape: (isCounted: boolean) => BeadShape };
 type RingGeometry = {
   radius: number;
   guruRadius: number;
@@ -64,8 +64,7 @@ export function buildRingGeometry(beadCount: number): RingGeometry {
 
   const beads = Array.from({ length: beadCount }, (_, index) => ({
     isMarker: (index + 1) % MARKER_INTERVAL === 0 && index + 1 < beadCount,
-    counted: buildShape(index, 0),
-    uncounted: buildShape(index, GAP_LENGTH),
+    buildShape: (isCounted: boolean) => buildShape(index, isCounted ? 0 : GAP_LENGTH),
   }));
   const sections = Array.from({ length: Math.ceil(beadCount / BEADS_PER_SECTION) }, (_, index) => {
     const startIndex = index * BEADS_PER_SECTION;

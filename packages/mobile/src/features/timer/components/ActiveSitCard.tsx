@@ -15,12 +15,13 @@ export function ActiveSitCard({ isFloating }: { isFloating?: boolean }) {
 
 function SitCard({ sit, isFloating }: { sit: Sit; isFloating?: boolean }) {
   const { t } = useTranslation();
+  const { isAudioInterrupted } = useSit();
   const { label, valueSec } = getSitReading(sit, useSitClock(sit));
   return (
     <ActiveMeditationCard
       title={t("common.practiceTypes.meditation")}
-      detail={t(`timer.${label}`)}
-      glyph="timer"
+      detail={t(isAudioInterrupted ? "timer.interrupted" : `timer.${label}`)}
+      glyph={isAudioInterrupted ? "volume-x" : "timer"}
       valueSec={valueSec}
       route="/practice/timer"
       isFloating={isFloating}

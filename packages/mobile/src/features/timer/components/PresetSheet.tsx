@@ -68,6 +68,23 @@ export function PresetSheet({ draft, onSave, onClose }: PresetSheetProps) {
       title={draft.isNew ? t("timer.presets.add") : t("common.edit")}
       hasUnsavedChanges={hasUnsavedChanges}
       onClose={onClose}
+      footer={
+        <ButtonRow>
+          {!draft.isNew && (
+            <PillButton
+              variant="destructive"
+              glyph="trash-2"
+              label={t("common.delete")}
+              onPress={deletePreset}
+            />
+          )}
+          <PillButton
+            label={t("common.save")}
+            disabled={name === null || config === null}
+            onPress={savePreset}
+          />
+        </ButtonRow>
+      }
       testID="preset-sheet"
     >
       <Field
@@ -89,21 +106,6 @@ export function PresetSheet({ draft, onSave, onClose }: PresetSheetProps) {
           <BellFields form={form} onChange={setForm} />
         </>
       )}
-      <ButtonRow>
-        {!draft.isNew && (
-          <PillButton
-            variant="destructive"
-            glyph="trash-2"
-            label={t("common.delete")}
-            onPress={deletePreset}
-          />
-        )}
-        <PillButton
-          label={t("common.save")}
-          disabled={name === null || config === null}
-          onPress={savePreset}
-        />
-      </ButtonRow>
     </FormSheet>
   );
 }
