@@ -5,14 +5,11 @@ import { mixRhythm, RHYTHM_LOOP_SEC } from "./mixRhythm";
 import { getPlaylistDurationSec, getTrackStartsSec, type Track } from "./playlist";
 import { STREAM_FILES } from "./soundFiles";
 import { SOUND_DURATIONS_SEC, type SoundId } from "./sounds";
-import { getRunningContext } from "./web/audioContext";
+import { scheduleContextStart } from "./web/audioContext";
 import { createExclusivePlayer } from "./web/createExclusivePlayer";
 import { createMediaPlayer } from "./web/createMediaPlayer";
 import { createTimelinePlayer, type Clip } from "./web/createTimelinePlayer";
 import { loadSoundBuffer } from "./web/loadSoundBuffer";
-
-/** Creating an AudioContext blocks the page, so the screen that needs it is painted first. */
-const CONTEXT_START_DELAY_MS = 250;
 
 /** The Audio Session API, which only Safari implements. It controls the silent switch. */
 type NavigatorWithAudioSession = Navigator & { audioSession?: { type: "ambient" | "playback" } };
@@ -62,7 +59,7 @@ export function createDeviceAudioDriver(): AudioDriver {
     createSoundPlayer(soundId, onStatus) {
       // Both are too slow to leave until the first tap.
       void loadSoundBuffer(soundId);
-      setTimeout(() => void getRunningContext(), CONTEXT_START_DELAY_MS);
+      scheduleContextStart();
       const loadClips = async () => [await loadClip(soundId)];
       return createTimelinePlayer(
         { loadClips, durationSec: SOUND_DURATIONS_SEC[soundId] },

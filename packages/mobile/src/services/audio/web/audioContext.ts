@@ -1,6 +1,8 @@
 const GESTURE_EVENTS = ["pointerdown", "pointerup", "keydown"];
+const START_DELAY_MS = 400;
 
 let contextPromise: Promise<AudioContext> | undefined;
+let startTimeout: ReturnType<typeof setTimeout> | undefined;
 
 /** Browsers refuse playback, and log a warning, until the user has interacted with the page. */
 function waitForUserActivation(): Promise<void> {
@@ -27,4 +29,10 @@ export async function getRunningContext(): Promise<AudioContext> {
   const context = await contextPromise;
   if (context.state !== "running") await context.resume();
   return context;
+}
+
+/** Creating the context blocks the page, so the screen that needs it is painted first. */
+export function scheduleContextStart(): void {
+  clearTimeout(startTimeout);
+  startTimeout = setTimeout(() => void getRunningContext(), START_DELAY_MS);
 }
