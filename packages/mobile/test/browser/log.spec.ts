@@ -91,3 +91,14 @@ test("damaged records are reported while the others stay visible", async ({ page
   await expect(page.getByTestId("storage-notice")).toContainText("damaged");
   await expect(page.getByTestId("log-streak")).toHaveText("3");
 });
+
+test("the browser's Back asks before it discards a typed note", async ({ page }) => {
+  await openApp(page, "/practice");
+  await page.getByTestId("practice-log").click();
+  await page.getByTestId("session-add").click();
+  await page.getByTestId("session-note").fill("At the temple");
+  await page.evaluate(() => history.back());
+  await page.getByTestId("confirm-cancel").click();
+  await expect(page.getByTestId("session-note")).toHaveValue("At the temple");
+  await expect(page).toHaveURL("/log");
+});

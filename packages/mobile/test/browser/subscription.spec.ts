@@ -67,13 +67,17 @@ test.describe("with simulated billing", () => {
     });
   }
 
-  test("the price appears when the connection returns", async ({ page, context }) => {
-    await openApp(page, "/more");
-    await page.waitForLoadState("networkidle");
-    await context.setOffline(true);
-    await page.getByTestId("more-subscription").click();
+  test("the price appears when the connection returns", async ({ page }) => {
+    // `setOffline` would also keep the app from loading.
+    await page.addInitScript(() =>
+      Object.defineProperty(navigator, "onLine", { value: false, writable: true }),
+    );
+    await openApp(page, "/subscription");
     await page.getByText("The store could not be reached").waitFor();
-    await context.setOffline(false);
+    await page.evaluate(() => {
+      navigator.onLine = true;
+      dispatchEvent(new Event("online"));
+    });
     await expect(page.getByText("$0.99 (simulated) a month")).toBeVisible();
   });
 

@@ -30,7 +30,7 @@ test("the keyboard cannot focus a covered screen", async ({ page }) => {
 });
 
 test("a tab keeps its scroll position", async ({ page }) => {
-  const lastRow = page.getByTestId("practice-screen").getByRole("button").last();
+  const lastRow = page.getByTestId("practice-accumulations");
   await page.setViewportSize({ width: 390, height: 500 });
   await lastRow.scrollIntoViewIfNeeded();
   await page.getByTestId("tab-more").click();

@@ -1,3 +1,4 @@
+import { usePreventRemove } from "expo-router";
 import { type ComponentProps, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -13,6 +14,7 @@ export function FormSheet({ hasUnsavedChanges, onClose, children, ...sheetProps 
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   useBlockReload(hasUnsavedChanges);
+  usePreventRemove(hasUnsavedChanges, () => setIsConfirming(true));
 
   function discardChanges(): void {
     setIsConfirming(false);
