@@ -28,7 +28,8 @@ export function WeekMarks({ marksByDay }: { marksByDay: Mark[][] }) {
             key={index}
             d={commands}
             fill={colors[color]}
-            transform={scale < 1 ? `scale(${scale})` : undefined}
+            // iOS keeps a reused path's previous transform if the prop is omitted.
+            transform={`scale(${scale})`}
           />
         ))}
       </Svg>

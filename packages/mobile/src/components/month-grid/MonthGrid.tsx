@@ -10,7 +10,7 @@ import { type DayProps, WeekRow } from "./WeekRow";
 export type MonthGridProps = DayProps & { month: IsoMonth };
 
 const GAP = 2;
-/** Six weeks of plain cells. Fewer weeks stretch to it, so a turn does not move what is below. */
+/** Six weeks of a phone's plain cells. Fewer weeks stretch to it, so a turn moves nothing below. */
 const MIN_WEEKS_HEIGHT = 300;
 
 export function MonthGrid({ month, ...dayProps }: MonthGridProps) {
