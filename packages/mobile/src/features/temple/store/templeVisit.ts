@@ -3,8 +3,9 @@ import { createStore } from "zustand/vanilla";
 import type { ZoneId } from "@/lib/zones";
 import { defineRuntimeSingleton } from "@/store/appRuntime";
 
+import { MAIN_HALL } from "../data/sitePlan";
 import { createWalker } from "../lib/navigation/createWalker";
-import type { Point } from "../lib/planGeometry";
+import { containsPoint, type Point } from "../lib/planGeometry";
 import { createFrameState, type FrameState } from "../scene/frameState";
 
 const TURN_RADIANS_PER_SECOND = 1.6;
@@ -33,7 +34,7 @@ export function createTempleVisit() {
   const store = createStore<VisitState>(() => ({
     zone: walker.getZone(),
     destination: null,
-    hallDistanceMetres: getHallDistance(walker.getZone()),
+    hallDistanceMetres: getHallDistance(),
     isSeated: false,
     isIncenseLit: false,
     isSceneLoading: false,
@@ -43,14 +44,14 @@ export function createTempleVisit() {
   let incenseEndsAtMs = 0;
   let areFramesFast = false;
 
-  function getHallDistance(zone: ZoneId): number {
-    if (zone === "main-hall") return 0;
+  function getHallDistance(): number {
+    if (containsPoint(MAIN_HALL, walker.camera.x, walker.camera.z)) return 0;
     return Math.round(walker.getDistanceToHallDoor() / DISTANCE_STEP_METRES) * DISTANCE_STEP_METRES;
   }
 
   function publishState(): void {
     const zone = walker.getZone();
-    const hallDistanceMetres = getHallDistance(zone);
+    const hallDistanceMetres = getHallDistance();
     const isSeated = walker.isSeated();
     if (zone === destination || !walker.isFollowingRoute()) destination = null;
 
