@@ -44,7 +44,10 @@ test("an out-of-range count shows its limits and keeps the typed text", async ({
   await page.getByTestId("session-edit").click();
   await page.getByTestId("session-count").fill("0");
   await page.getByTestId("session-save").click();
-  await expect(page.getByRole("alert")).toContainText("from 1 to 1,000,000");
+  await expect(page.getByRole("alert")).toContainText([
+    "from 1 to 1,000,000",
+    "Correct the marked",
+  ]);
   await expect(page.getByTestId("session-count")).toHaveValue("0");
 });
 

@@ -131,3 +131,11 @@ test("a guided meditation plays, pauses and blocks a second meditation", async (
   await page.getByText("Sit in silence").click();
   await expect(page.getByTestId("timer-start")).toBeDisabled();
 });
+
+test("a sit that stays paused on screen ends after an hour", async ({ page }) => {
+  await openApp(page, "/practice/timer", { now: "2027-01-08T09:00:00+07:00" });
+  await page.getByTestId("timer-start").click();
+  await page.getByTestId("meditation-toggle").click();
+  await page.clock.fastForward("01:01:00");
+  await expect(page.getByTestId("meditation-result")).toBeVisible();
+});

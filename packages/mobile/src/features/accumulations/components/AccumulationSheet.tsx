@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ConfirmedDeleteButton } from "@/components/counter/ConfirmedDeleteButton";
 import { PhraseSelect } from "@/components/phrase-options/PhraseSelect";
 import { Field } from "@/components/ui/field/Field";
+import { FieldMessage } from "@/components/ui/field/FieldMessage";
 import { ButtonRow } from "@/components/ui/pill-button/ButtonRow";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
 import { FormSheet } from "@/components/ui/sheet/FormSheet";
@@ -35,6 +36,7 @@ export function AccumulationSheet({ accumulation, onClose }: AccumulationSheetPr
   const isStored = accumulations.some(({ id }) => id === accumulation.id);
   const targetCount = parseIntegerInRange(targetText, TARGET_COUNT_RANGE);
   const openingCount = parseIntegerInRange(openingText.trim() || "0", OPENING_COUNT_RANGE);
+  const isInvalid = targetCount === null || openingCount === null;
   const hasUnsavedChanges =
     phraseId !== accumulation.phraseId ||
     targetCount !== accumulation.targetCount ||
@@ -46,7 +48,7 @@ export function AccumulationSheet({ accumulation, onClose }: AccumulationSheetPr
 
   function saveAccumulation(): void {
     setHasSubmitted(true);
-    if (targetCount === null || openingCount === null) return;
+    if (isInvalid) return;
     void update((items) =>
       upsertById(items, { ...accumulation, phraseId, targetCount, openingCount }),
     );
@@ -65,20 +67,23 @@ export function AccumulationSheet({ accumulation, onClose }: AccumulationSheetPr
       hasUnsavedChanges={hasUnsavedChanges}
       onClose={onClose}
       footer={
-        <ButtonRow>
-          {isStored && (
-            <ConfirmedDeleteButton
-              title={t("accumulations.deleteTitle")}
-              onDelete={deleteAccumulation}
-              testID="accumulation-delete"
+        <>
+          {hasSubmitted && isInvalid && <FieldMessage error={t("common.invalidNumbers")} />}
+          <ButtonRow>
+            {isStored && (
+              <ConfirmedDeleteButton
+                title={t("accumulations.deleteTitle")}
+                onDelete={deleteAccumulation}
+                testID="accumulation-delete"
+              />
+            )}
+            <PillButton
+              label={t("common.save")}
+              onPress={saveAccumulation}
+              testID="accumulation-save"
             />
-          )}
-          <PillButton
-            label={t("common.save")}
-            onPress={saveAccumulation}
-            testID="accumulation-save"
-          />
-        </ButtonRow>
+          </ButtonRow>
+        </>
       }
       testID="accumulation-sheet"
     >

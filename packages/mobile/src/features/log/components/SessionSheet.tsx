@@ -5,6 +5,7 @@ import { PhraseSelect } from "@/components/phrase-options/PhraseSelect";
 import { AlertText } from "@/components/ui/announcement/AlertText";
 import { ChipGroup } from "@/components/ui/chip/ChipGroup";
 import { Field } from "@/components/ui/field/Field";
+import { FieldMessage } from "@/components/ui/field/FieldMessage";
 import { PillButton } from "@/components/ui/pill-button/PillButton";
 import { FormSheet } from "@/components/ui/sheet/FormSheet";
 import {
@@ -56,7 +57,7 @@ export function SessionSheet({ title, original, onClose }: SessionSheetProps) {
       onClose={onClose}
       footer={
         <>
-          {" "}
+          {invalidFields.length > 0 && <FieldMessage error={t("common.invalidNumbers")} />}
           {hasSaveFailed && <AlertText color="critical">{t("common.saveFailed")}</AlertText>}
           <PillButton
             size="large"

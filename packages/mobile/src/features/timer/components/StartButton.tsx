@@ -29,7 +29,7 @@ export function StartButton({ config }: { config: TimerConfig | null }) {
           align="center"
           testID="timer-warning"
         >
-          {t(`timer.${warning}`)}
+          {t(warning)}
         </AppText>
       )}
       <PillButton

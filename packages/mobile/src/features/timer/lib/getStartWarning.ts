@@ -1,8 +1,8 @@
 type StartConditions = { isMeditating: boolean; isFormValid: boolean; isVolumeZero: boolean };
 
-/** Returns the highest-priority warning to show above Start, or null. */
+/** Returns the message key of the highest-priority warning above Start, or null. */
 export function getStartWarning({ isMeditating, isFormValid, isVolumeZero }: StartConditions) {
-  if (isMeditating) return "alreadyRunning";
-  if (!isFormValid) return "invalid";
-  return isVolumeZero ? "volumeOff" : null;
+  if (isMeditating) return "timer.alreadyRunning";
+  if (!isFormValid) return "common.invalidNumbers";
+  return isVolumeZero ? "timer.volumeOff" : null;
 }

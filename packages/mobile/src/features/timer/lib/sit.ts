@@ -51,10 +51,14 @@ export function getMeditatedSec(sit: Sit, nowMs: number): number {
   return Math.max(0, Math.floor(getPositionSec(sit, nowMs)) - sit.config.settleSec);
 }
 
+export function hasPauseExpired({ pausedAtMs }: Sit, nowMs: number): boolean {
+  return pausedAtMs !== null && nowMs - pausedAtMs > MAX_PAUSE_MS;
+}
+
 export function getPhase(sit: Sit, nowMs: number): SitPhase {
   const positionSec = getPositionSec(sit, nowMs);
   if (sit.endedAtMs !== null || positionSec >= getEndPositionSec(sit.config)) return "ended";
-  if (sit.pausedAtMs !== null) return nowMs - sit.pausedAtMs > MAX_PAUSE_MS ? "ended" : "paused";
+  if (sit.pausedAtMs !== null) return hasPauseExpired(sit, nowMs) ? "ended" : "paused";
   return positionSec < sit.config.settleSec ? "settling" : "sitting";
 }
 

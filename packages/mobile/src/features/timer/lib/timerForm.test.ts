@@ -56,6 +56,6 @@ it.each([
 
 it("warns before Start at zero volume", () => {
   expect(getStartWarning({ isMeditating: false, isFormValid: true, isVolumeZero: true })).toBe(
-    "volumeOff",
+    "timer.volumeOff",
   );
 });
