@@ -71,6 +71,14 @@ for (const [name, path, testID] of [
   });
 }
 
+test("Shift+Tab wraps to the last button of a sheet", async ({ page }) => {
+  await openApp(page, "/log");
+  await page.getByTestId("session-add").press("Enter");
+  await page.getByRole("dialog").locator(":focus").waitFor({ state: "attached" });
+  await page.keyboard.press("Shift+Tab");
+  await expect(page.getByTestId("session-save")).toBeFocused();
+});
+
 test("a switch can be reached and toggled with the keyboard", async ({ page }) => {
   await openApp(page, "/settings");
   const chantingSwitch = page.getByRole("switch", { name: "Play chanting" });

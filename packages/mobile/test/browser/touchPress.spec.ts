@@ -63,8 +63,8 @@ test("a double tap on a collection opens none of its texts", async ({ page }) =>
   await doubleTap(page.getByTestId("collection-dhammapada"), () =>
     page.getByTestId("text-dhp-26").waitFor(),
   );
-  await page.goBack();
-  await expect(page).toHaveURL("/texts");
+  await page.getByTestId("text-dhp-26").click();
+  await expect(page).toHaveURL("/texts/read/dhp-26");
 });
 
 test("a double tap on Continue advances onboarding by one step", async ({ page }) => {
@@ -73,4 +73,11 @@ test("a double tap on Continue advances onboarding by one step", async ({ page }
   await doubleTap(page.getByTestId("onboarding-continue"), () => backButton.waitFor());
   await backButton.click();
   await expect(page.getByTestId("onboarding-restore")).toBeVisible();
+});
+
+test("a tap on a chip blurs the focused field", async ({ page }) => {
+  await openApp(page, "/practice/timer");
+  await page.getByTestId("timer-duration").focus();
+  await page.getByRole("radio", { name: "45" }).tap();
+  await expect(page.getByTestId("timer-duration")).not.toBeFocused();
 });

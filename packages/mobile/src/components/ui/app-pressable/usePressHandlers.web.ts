@@ -19,6 +19,11 @@ function isTap(start: TouchPoint | null, current: TouchPoint): boolean {
   return distance <= MAX_TAP_DISTANCE && current.timeMs - start.timeMs <= MAX_TAP_DURATION_MS;
 }
 
+/** Only the browser's own tap blurs a field or clears a selection. */
+function isTextActive(): boolean {
+  return document.activeElement?.matches("input, textarea") || getSelection()?.type === "Range";
+}
+
 /**
  * Calls `onPress` as a tap ends, like a phone. The browser would first emulate mouse and focus
  * events, and only then click. Any other input is left to the browser.
@@ -42,7 +47,7 @@ export function usePressHandlers(onPress: () => void, disabled: boolean) {
       const point = getTouchPoint(event);
       // A touch that stops a fling is not cancelable, and a nested pressable prevents the default.
       if (!event.cancelable || event.isDefaultPrevented()) return;
-      if (disabled || !isTap(startPointRef.current, point)) return;
+      if (disabled || isTextActive() || !isTap(startPointRef.current, point)) return;
       event.preventDefault();
       if (acceptTap({ buttonId, ...point })) onPress();
     },

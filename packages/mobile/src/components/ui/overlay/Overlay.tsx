@@ -34,10 +34,10 @@ export function Overlay({ isOpen, label, onClose, onDismiss, children }: Overlay
           onStartShouldSetResponder={() => true}
           onResponderRelease={() => onClose()}
         />
+        {/* Takes a browser's initial focus, which would otherwise outline the first button. */}
+        <View tabIndex={-1} style={styles.focusTarget} />
         <KeyboardAvoidingView
           behavior="padding"
-          // Takes a browser's initial focus, which would otherwise ring the first button.
-          tabIndex={-1}
           style={styles.content}
           onAccessibilityEscape={onClose}
         >
@@ -50,5 +50,6 @@ export function Overlay({ isOpen, label, onClose, onDismiss, children }: Overlay
 
 const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.scrim },
-  content: { flex: 1, pointerEvents: "box-none", outlineStyle: "solid", outlineWidth: 0 },
+  content: { flex: 1, pointerEvents: "box-none" },
+  focusTarget: { outlineStyle: "solid", outlineWidth: 0 },
 }));

@@ -37,7 +37,7 @@ export function buildRingGeometry(beadCount: number): RingGeometry {
   const halfWidth = Math.max(beadLength * 1.04, MIN_BEAD_WIDTH) / 2;
 
   // Shapes are paths in ring coordinates, because a rotate transform would also rotate the shading.
-  function buildShape(index: number, offset: number): BeadShape {
+  function buildShapeAt(index: number, offset: number): BeadShape {
     const angle = (guruRadius + (index + 0.5) * beadLength + offset) / radius;
     const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
 
@@ -64,7 +64,7 @@ export function buildRingGeometry(beadCount: number): RingGeometry {
 
   const beads = Array.from({ length: beadCount }, (_, index) => ({
     isMarker: (index + 1) % MARKER_INTERVAL === 0 && index + 1 < beadCount,
-    buildShape: (isCounted: boolean) => buildShape(index, isCounted ? 0 : GAP_LENGTH),
+    buildShape: (isCounted: boolean) => buildShapeAt(index, isCounted ? 0 : GAP_LENGTH),
   }));
   const sections = Array.from({ length: Math.ceil(beadCount / BEADS_PER_SECTION) }, (_, index) => {
     const startIndex = index * BEADS_PER_SECTION;

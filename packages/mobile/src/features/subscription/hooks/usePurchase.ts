@@ -19,7 +19,7 @@ export function usePurchase(billing: BillingService) {
     async function loadProducts(): Promise<void> {
       try {
         setProducts(await billing.getProducts());
-        setMessage(null);
+        setMessage((current) => (current === "storeUnreachable" ? null : current));
       } catch {
         setMessage("storeUnreachable");
       }
