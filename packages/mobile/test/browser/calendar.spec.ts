@@ -123,7 +123,9 @@ for (const [locale, firstWeekday] of [
       });
       const cell = page.getByTestId("calendar-2027-01-07");
       await expect(cell).toHaveAccessibleName(/^Thursday, 7 January 2027, Today/);
-      const headerCenter = await getCenterPoint(page.getByText("Thu", { exact: true }));
+      // The preloaded months have hidden headers.
+      const header = page.getByText("Thu", { exact: true }).filter({ visible: true });
+      const headerCenter = await getCenterPoint(header);
       expect((await getCenterPoint(cell)).x).toBe(headerCenter.x);
       await expect(page.getByText(/^(Sun|Mon)$/).first()).toHaveText(firstWeekday);
     });
