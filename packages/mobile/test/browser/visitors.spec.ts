@@ -73,6 +73,8 @@ test.describe("a build with a server URL", () => {
     await expectOneHeartbeat();
 
     await page.getByTestId("tab-practice").click();
+    // The temple loses focus with the route change, one frame after the press.
+    await expect(page).toHaveURL("/practice");
     await test.step("on, behind another tab", expectNoRequests);
     await page.getByTestId("tab-temple").click();
     await expectOneHeartbeat();
