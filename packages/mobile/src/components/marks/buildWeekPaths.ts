@@ -1,3 +1,4 @@
+import { groupBy } from "@/lib/groupBy";
 import type { ColorRole } from "@/theme/palettes";
 
 import { type Mark, MAX_MARK_SIZE } from "./mark";
@@ -27,13 +28,10 @@ function buildDayPaths(marks: Mark[], columnIndex: number): WeekPath[] {
 
 /** Centres each column's marks, shrunk to fit, and merges those that share a colour and a scale. */
 export function buildWeekPaths(marksByColumn: Mark[][]): WeekPath[] {
-  const mergedPaths: WeekPath[] = [];
-  for (const path of marksByColumn.flatMap(buildDayPaths)) {
-    const match = mergedPaths.find(
-      ({ color, scale }) => color === path.color && scale === path.scale,
-    );
-    if (match) match.commands += path.commands;
-    else mergedPaths.push(path);
-  }
-  return mergedPaths;
+  const paths = marksByColumn.flatMap(buildDayPaths);
+  const pathsByStyle = groupBy(paths, ({ color, scale }) => `${color} ${scale}`);
+  return [...pathsByStyle.values()].map((group) => ({
+    ...group[0]!,
+    commands: group.map(({ commands }) => commands).join(""),
+  }));
 }

@@ -1,3 +1,4 @@
+import { uniqueBy } from "../uniqueBy";
 import type { Passage } from "./textItem";
 
 // Shorter prose is a fragment of dialogue, such as "Yes, venerable sir."
@@ -25,9 +26,7 @@ function mergeContinuedPassages(body: Passage[]): Excerpt[] {
 
 /** Lists the candidates for the verse of the day. A repeated refrain is listed once. */
 export function listExcerpts(body: Passage[]): Excerpt[] {
-  const excerpts = mergeContinuedPassages(body);
-  const texts = excerpts.map(({ lines }) => lines.join(" "));
-  const distinct = excerpts.filter(({ lines }, index) => texts.indexOf(lines.join(" ")) === index);
+  const distinct = uniqueBy(mergeContinuedPassages(body), ({ lines }) => lines.join(" "));
   const selfContained = distinct.filter(
     ({ kind, lines }) => kind === "verse" || lines.join(" ").length >= MIN_PROSE_LENGTH,
   );

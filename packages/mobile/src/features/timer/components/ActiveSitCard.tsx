@@ -9,13 +9,16 @@ import type { Sit } from "../lib/sit";
 
 /** Renders nothing while there is no sit. */
 export function ActiveSitCard({ isFloating }: { isFloating?: boolean }) {
-  const { sit } = useSit();
-  return sit && <SitCard sit={sit} isFloating={isFloating} />;
+  const { sit, isAudioInterrupted } = useSit();
+  return (
+    sit && <SitCard sit={sit} isAudioInterrupted={isAudioInterrupted} isFloating={isFloating} />
+  );
 }
 
-function SitCard({ sit, isFloating }: { sit: Sit; isFloating?: boolean }) {
+type SitCardProps = { sit: Sit; isAudioInterrupted: boolean; isFloating?: boolean };
+
+function SitCard({ sit, isAudioInterrupted, isFloating }: SitCardProps) {
   const { t } = useTranslation();
-  const { isAudioInterrupted } = useSit();
   const { label, valueSec } = getSitReading(sit, useSitClock(sit));
   return (
     <ActiveMeditationCard
